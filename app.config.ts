@@ -1,0 +1,141 @@
+import type { ExpoConfig } from 'expo/config';
+
+import arabicLocale from './assets/locales/ar.json';
+
+const APP_ID = 'app.deemah.mobile';
+const BRAND_COLOR = '#2f4479';
+
+const FIREBASE_VARIABLES = {
+  apiKey: 'FIREBASE_API_KEY',
+  projectId: 'FIREBASE_PROJECT_ID',
+  appId: 'FIREBASE_APP_ID',
+};
+
+/** Returns undefined when none of `FIREBASE_VARIABLES` is set, and throws when only some are. */
+function readFirebaseOptions(): Record<string, string | undefined> | undefined {
+  const variableNames = Object.values(FIREBASE_VARIABLES);
+  const missingNames = variableNames.filter((name) => !process.env[name]);
+  if (missingNames.length === variableNames.length) return undefined;
+  if (missingNames.length > 0) {
+    throw new Error(`The Firebase configuration is incomplete: set ${missingNames.join(', ')}.`);
+  }
+  return Object.fromEntries(
+    Object.entries(FIREBASE_VARIABLES).map(([option, name]) => [option, process.env[name]]),
+  );
+}
+
+const firebase = readFirebaseOptions();
+
+const config: ExpoConfig = {
+  name: 'Deemah',
+  slug: 'deemah',
+  version: '1.0.0',
+  scheme: 'deemah',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  locales: { ar: './assets/locales/ar.json', en: './assets/locales/en.json' },
+  updates: { enabled: false },
+  experiments: { typedRoutes: true, reactCompiler: true },
+  extra: firebase ? { firebase } : {},
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: false,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: 'ar', RCTAsyncStorageExcludeFromBackup: true },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          // CA92.1: the app's own defaults. 1C8F.1: the App Group that holds the widget timeline.
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'SCHEDULE_EXACT_ALARM', 'VIBRATE'],
+    blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.USE_LOCATION_BUTTON',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-background-task',
+    './plugins/with-async-storage-size.ts',
+    './plugins/with-data-extraction-rules.ts',
+    // Manifest mods run in reverse order, so this one precedes expo-localization to override it.
+    './plugins/with-android-rtl-views.ts',
+    // React Native ignores the system's direction; the root layout sets the app's own.
+    ['expo-localization', { supportsRTL: false }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: arabicLocale.ios.NSLocationWhenInUseUsageDescription,
+        isIosReducedAccuracyByDefault: true,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: arabicLocale.ios.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash-icon.png',
+        imageWidth: 112,
+        backgroundColor: '#f7f3ea',
+        dark: { image: './assets/images/splash-icon.png', backgroundColor: '#131824' },
+      },
+    ],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: `group.${APP_ID}`,
+        widgets: [
+          {
+            name: 'NextPrayerWidget',
+            displayName: 'الصلاة القادمة | Next prayer',
+            description: 'كم بقي على الصلاة | Time left until the next prayer',
+            ios: {
+              supportedFamilies: [
+                'systemSmall',
+                'systemMedium',
+                'accessoryInline',
+                'accessoryCircular',
+                'accessoryRectangular',
+              ],
+            },
+          },
+        ],
+      },
+    ],
+  ],
+};
+
+export default config;
