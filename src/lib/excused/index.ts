@@ -1,0 +1,7 @@
+export {
+  type ExcusedPeriod,
+  excusedPeriodSchema,
+  groupPeriodsByDate,
+  isDayFullyExcused,
+  isPrayerExcused,
+} from './excused-period';

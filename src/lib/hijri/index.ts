@@ -1,0 +1,1 @@
+export { fromHijriDate, type HijriDate, toHijriDate } from './hijri-date';

@@ -1,0 +1,3 @@
+export { normalizeDigits } from './digits';
+export { parseInteger } from './integer';
+export { normalizeSearchText } from './search-text';

@@ -1,0 +1,23 @@
+export { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
+export {
+  addDays,
+  countDaysBetween,
+  getDateParts,
+  getUtcDate,
+  getWeekday,
+  getWeekStart,
+  isFriday,
+  type LocalDate,
+  localDateSchema,
+} from './local-date';
+export { addMonths, getMonth, type LocalMonth } from './local-month';
+export { listDates, listMonths } from './ranges';
+export {
+  getInstant,
+  getLocalDate,
+  getNextMidnight,
+  getUtcOffset,
+  getWallClock,
+  isValidTimeZone,
+  listSkippedDates,
+} from './time-zone';
