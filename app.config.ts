@@ -5,6 +5,12 @@ import arabicLocale from './assets/locales/ar.json';
 const APP_ID = 'app.deemah.mobile';
 const BRAND_COLOR = '#2f4479';
 
+/** expo-widgets does not localize the widget gallery, so each label has both languages. */
+const WIDGET_LABELS = {
+  displayName: 'الصلاة القادمة | Next prayer',
+  description: 'كم بقي على الصلاة | Time left until the next prayer',
+};
+
 const FIREBASE_VARIABLES = {
   apiKey: 'FIREBASE_API_KEY',
   projectId: 'FIREBASE_PROJECT_ID',
@@ -102,7 +108,14 @@ const config: ExpoConfig = {
         recordAudioAndroid: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/images/notification-icon.png',
+        color: BRAND_COLOR,
+        sounds: ['./assets/sounds/silence.wav'],
+      },
+    ],
     [
       'expo-splash-screen',
       {
@@ -119,18 +132,14 @@ const config: ExpoConfig = {
         groupIdentifier: `group.${APP_ID}`,
         widgets: [
           {
-            name: 'NextPrayerWidget',
-            displayName: 'الصلاة القادمة | Next prayer',
-            description: 'كم بقي على الصلاة | Time left until the next prayer',
-            ios: {
-              supportedFamilies: [
-                'systemSmall',
-                'systemMedium',
-                'accessoryInline',
-                'accessoryCircular',
-                'accessoryRectangular',
-              ],
-            },
+            name: 'HomeScreenWidget',
+            ...WIDGET_LABELS,
+            ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+          },
+          {
+            name: 'LockScreenWidget',
+            ...WIDGET_LABELS,
+            ios: { supportedFamilies: ['accessoryInline', 'accessoryCircular', 'accessoryRectangular'] },
           },
         ],
       },

@@ -1,0 +1,40 @@
+import type { LiveCountdown, TimelineEntry, WidgetTimeline } from '@/lib/widget-timeline';
+import { COLORS, SKY_GRADIENTS, type ColorScheme, type Colors } from '@/theme/tokens';
+
+// A function with the 'widget' directive is compiled to a string and evaluated in the widget extension.
+// It can use only its arguments and the exports of @expo/ui under their own names, so colours are props.
+
+type Palette = Pick<
+  Colors,
+  'surface' | 'textPrimary' | 'textSecondary' | 'primary' | 'current' | 'currentContainer' | 'currentGraphic'
+>;
+
+/** Without `entry`, the widget shows the placeholder. */
+export type WidgetProps = Omit<WidgetTimeline, 'entries'> & {
+  palettes: Record<ColorScheme, Palette>;
+  entry?: TimelineEntry;
+};
+
+/** Flat, so that a shallow comparison tells whether a running activity is up to date. */
+export type ActivityProps = LiveCountdown & {
+  backgroundColor: string;
+  textColor: string;
+  accentColor: string;
+};
+
+function pickPalette(colors: Colors): Palette {
+  const { surface, textPrimary, textSecondary, primary, current, currentContainer, currentGraphic } = colors;
+  return { surface, textPrimary, textSecondary, primary, current, currentContainer, currentGraphic };
+}
+
+export const WIDGET_PALETTES = { light: pickPalette(COLORS.light), dark: pickPalette(COLORS.dark) };
+
+/** The Dynamic Island is always black, so the activity has the night sky's colours in both themes. */
+export function createActivityProps(countdown: LiveCountdown): ActivityProps {
+  return {
+    ...countdown,
+    backgroundColor: SKY_GRADIENTS.night[1],
+    textColor: COLORS.dark.onSky,
+    accentColor: COLORS.dark.onSkyAccent,
+  };
+}
