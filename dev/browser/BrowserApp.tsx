@@ -1,0 +1,29 @@
+import { ExpoRoot } from 'expo-router';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSettingsStore } from '@/stores/settings-store';
+
+import { routeContext } from '../route-context';
+import { addPhoneInsets } from './add-phone-insets';
+
+const browserRouteContext = addPhoneInsets(routeContext);
+
+/** Renders the app with the document's `lang` and `dir` set from the language setting. */
+export function BrowserApp(): ReactElement {
+  const language = useSettingsStore((state) => state.language);
+  // react-native-web resolves `start` and `end` styles from the nearest `dir` prop, not from the document.
+  const localeProps = { lang: language, dir: language === 'ar' ? 'rtl' : 'ltr' };
+
+  useLayoutEffect(() => {
+    Object.assign(document.documentElement, { lang: localeProps.lang, dir: localeProps.dir });
+  }, [localeProps.lang, localeProps.dir]);
+
+  return (
+    <View {...localeProps} style={styles.root}>
+      <ExpoRoot context={browserRouteContext} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

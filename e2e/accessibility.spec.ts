@@ -1,0 +1,26 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { expect, test } from './support/fixtures';
+import { loadScenes, openScene } from './support/scenes';
+import { waitUntilStable } from './support/wait-until-stable';
+
+async function findSeriousViolations(scanner: AxeBuilder) {
+  const { violations } = await scanner.analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`));
+}
+
+for (const scene of loadScenes()) {
+  test(`${scene.name} has no serious accessibility violation`, async ({ page }) => {
+    await openScene(page, scene, 'ar');
+    const lightViolations = await findSeriousViolations(new AxeBuilder({ page }));
+
+    // Only colours differ in the dark theme.
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await waitUntilStable(page);
+    const darkViolations = await findSeriousViolations(new AxeBuilder({ page }).withRules('color-contrast'));
+
+    expect({ lightViolations, darkViolations }).toEqual({ lightViolations: [], darkViolations: [] });
+  });
+}
