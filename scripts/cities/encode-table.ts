@@ -1,5 +1,5 @@
 import { RECORD_FIELDS, RECORD_RADIX, type CityTableFile, type RecordField } from '@/content/cities/format';
-import { createKeyLine, hasArabicLetter } from '@/lib/cities/search-keys';
+import { createKeyLine, hasArabicLetter, removeArticles, splitSearchWords } from '@/lib/cities/search-keys';
 
 import { createCountry } from './countries';
 import searchAliases from './data/search-aliases.json';
@@ -56,8 +56,16 @@ function isLatinName(name: string): boolean {
 
 function listSearchNames(city: LabelledCity): string[] {
   const aliases = (searchAliases as Record<string, string[] | undefined>)[city.geonameId] ?? [];
-  const names = [city.latinName, city.arabicName, ...city.sourceNames, ...aliases];
+  const saintSpellings = ['St ', 'Saint '].map((prefix) =>
+    city.latinName.replace(/^(St\.?|Saint)[ -]/, prefix),
+  );
+  const names = [city.latinName, city.arabicName, ...city.sourceNames, ...saintSpellings, ...aliases];
   if (!isArabCountry(city.countryCode)) return names;
+
+  // The article can be typed joined to the name, as in "Alkhobar", where a query cannot be stripped of it.
+  if (city.arabicName.startsWith('ال')) {
+    names.push(`al ${removeArticles(splitSearchWords(city.latinName)).join(' ')}`);
+  }
 
   // A final ta marbuta is romanized as both "a" and "ah": Basra, Basrah.
   return names.flatMap((name) => [name, name.replace(/ah?$/, 'a'), name.replace(/ah?$/, 'ah')]);

@@ -25,16 +25,15 @@ export type CityTableFile = {
 };
 
 export const RECORD_RADIX = 36;
-export const RECORD_WIDTH = 17;
+export const RECORD_WIDTH = 12;
 
 /** A field holds `round((value - minimum) * scale)` in base `RECORD_RADIX`, padded with zeros to `width`. */
 export const RECORD_FIELDS = {
-  geonameId: { start: 0, width: 5, minimum: 0, scale: 1 },
-  lat: { start: 5, width: 3, minimum: -90, scale: 100 },
-  lng: { start: 8, width: 3, minimum: -180, scale: 100 },
-  areaIndex: { start: 11, width: 3, minimum: 0, scale: 1 },
+  lat: { start: 0, width: 3, minimum: -90, scale: 100 },
+  lng: { start: 3, width: 3, minimum: -180, scale: 100 },
+  areaIndex: { start: 6, width: 3, minimum: 0, scale: 1 },
   /** 0 for a district, whose residents count toward its city. */
-  population: { start: 14, width: 3, minimum: 0, scale: 0.001 },
+  population: { start: 9, width: 3, minimum: 0, scale: 0.001 },
 } as const;
 
 export type RecordField = keyof typeof RECORD_FIELDS;

@@ -1,5 +1,6 @@
+import { filterRows, listRowsInAreas, scanColumn } from './row-queries';
 import { hasArabicLetter, NAME_MARKER, removeArticles, splitSearchWords, WORD_MARKER } from './search-keys';
-import { loadAreas, loadColumn, loadTableFile, readCity, readField, type City } from './table';
+import { loadAreas, loadTableFile, readCity, type City } from './table';
 
 /** Longer than any city name followed by its country. */
 const MAX_QUERY_LENGTH = 100;
@@ -51,25 +52,19 @@ function findAreaIndexes(words: string[]): Set<number> | null {
 function findRows(words: string[], areaIndexes: Set<number> | null, limit: number): number[] {
   const fullKey = words.join('');
   const bareKey = removeArticles(words).join('');
-  const keyLines = loadColumn(hasArabicLetter(fullKey) ? 'arabicKeys' : 'latinKeys');
-
-  const candidates: number[] = [];
-  for (let rowIndex = 0; rowIndex < keyLines.length; rowIndex++) {
-    const keyLine = keyLines[rowIndex];
-    if (keyLine && (keyLine.includes(bareKey) || (fullKey !== bareKey && keyLine.includes(fullKey)))) {
-      candidates.push(rowIndex);
-    }
-  }
+  const columnName = hasArabicLetter(fullKey) ? 'arabicKeys' : 'latinKeys';
+  const areaRows = areaIndexes && listRowsInAreas(areaIndexes);
 
   const rowIndexes = new Set<number>();
   for (const pattern of listPatternsByRank(fullKey, bareKey)) {
-    for (const rowIndex of candidates) {
-      if (rowIndexes.size >= limit) break;
-      if (!keyLines[rowIndex]?.includes(pattern)) continue;
-      if (!areaIndexes || areaIndexes.has(readField(rowIndex, 'areaIndex'))) rowIndexes.add(rowIndex);
-    }
+    if (rowIndexes.size >= limit) break;
+
+    const matchingRows = areaRows
+      ? filterRows(columnName, pattern, areaRows)
+      : scanColumn(columnName, pattern, limit);
+    matchingRows.forEach((rowIndex) => rowIndexes.add(rowIndex));
   }
-  return [...rowIndexes];
+  return [...rowIndexes].slice(0, limit);
 }
 
 /** Returns the substrings to find in a line of keys, best match first. `bareKey` has no articles. */

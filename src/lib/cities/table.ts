@@ -8,7 +8,7 @@ import {
 import type { Coordinates } from '@/lib/geo';
 
 export type City = Coordinates & {
-  /** The GeoNames id. */
+  /** The row index. It changes when the table is regenerated, so it must not be stored. */
   id: number;
   /** `ar` is the Latin name if the table has no Arabic one. */
   name: { ar: string; en: string };
@@ -22,20 +22,39 @@ export type City = Coordinates & {
 };
 
 type Area = { countryCode: string; tz: string; regionKeys: string };
-type ColumnName = 'latinNames' | 'arabicNames' | 'regionNames' | 'latinKeys' | 'arabicKeys';
+export type ColumnName = (typeof COLUMN_NAMES)[number];
+
+const COLUMN_NAMES = ['latinNames', 'arabicNames', 'regionNames', 'latinKeys', 'arabicKeys'] as const;
 
 let cachedFile: CityTableFile | undefined;
 let cachedAreas: Area[] | undefined;
+let cachedAreaIndexes: number[] | undefined;
+const cachedLineEnds: Partial<Record<ColumnName, number[]>> = {};
 const cachedColumns: Partial<Record<ColumnName, string[]>> = {};
 
+/** Decodes the table now, so that the first search does not. Call it when a search field appears. */
+export function preloadCities(): void {
+  COLUMN_NAMES.forEach(loadColumn);
+  loadLineEnds('latinKeys');
+  loadLineEnds('arabicKeys');
+  loadAreas();
+  loadAreaIndexes();
+}
+
 export function loadTableFile(): CityTableFile {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would evaluate the table at launch.
+  // An import would evaluate the table at launch.
   cachedFile ??= require('@/content/cities/table.json') as CityTableFile;
   return cachedFile;
 }
 
 export function loadColumn(columnName: ColumnName): string[] {
   return (cachedColumns[columnName] ??= loadTableFile()[columnName].split('\n'));
+}
+
+/** Returns the offset in the column's text at which each line ends. */
+export function loadLineEnds(columnName: ColumnName): number[] {
+  let lineEnd = -1;
+  return (cachedLineEnds[columnName] ??= loadColumn(columnName).map((line) => (lineEnd += line.length + 1)));
 }
 
 export function loadAreas(): Area[] {
@@ -46,6 +65,14 @@ export function loadAreas(): Area[] {
       return { countryCode: fields[0], tz: fields[1], regionKeys: fields[2] };
     });
   return cachedAreas;
+}
+
+/** Returns each row's index into `loadAreas()`. */
+export function loadAreaIndexes(): number[] {
+  cachedAreaIndexes ??= Array.from({ length: countRows() }, (_, rowIndex) =>
+    readField(rowIndex, 'areaIndex'),
+  );
+  return cachedAreaIndexes;
 }
 
 export function countRows(): number {
@@ -75,7 +102,7 @@ export function readCity(rowIndex: number): City {
   const latinName = decodeURIComponent(encodedName);
   const encodedRegion = loadColumn('regionNames')[rowIndex];
   return {
-    id: readField(rowIndex, 'geonameId'),
+    id: rowIndex,
     name: { ar: loadColumn('arabicNames')[rowIndex] || latinName, en: latinName },
     country: country.name,
     region: encodedRegion ? decodeURIComponent(encodedRegion) : null,

@@ -1,0 +1,35 @@
+import { loadAreaIndexes, loadColumn, loadLineEnds, loadTableFile, type ColumnName } from './table';
+
+/** Returns the rows whose area is one of `areaIndexes`, in table order. */
+export function listRowsInAreas(areaIndexes: Set<number>): number[] {
+  const rowIndexes: number[] = [];
+  loadAreaIndexes().forEach((areaIndex, rowIndex) => {
+    if (areaIndexes.has(areaIndex)) rowIndexes.push(rowIndex);
+  });
+  return rowIndexes;
+}
+
+/** Returns those of `rowIndexes` whose line in the column contains `pattern`. */
+export function filterRows(columnName: ColumnName, pattern: string, rowIndexes: number[]): number[] {
+  const lines = loadColumn(columnName);
+  return rowIndexes.filter((rowIndex) => lines[rowIndex]?.includes(pattern));
+}
+
+/**
+ * Returns the first `limit` rows whose line in the column contains `pattern`. Without a JIT, one native
+ * search of the column's text is several times faster than `filterRows` over all rows.
+ */
+export function scanColumn(columnName: ColumnName, pattern: string, limit: number): number[] {
+  const text = loadTableFile()[columnName];
+  const lineEnds = loadLineEnds(columnName);
+
+  const rowIndexes: number[] = [];
+  let rowIndex = 0;
+  let offset = text.indexOf(pattern);
+  while (offset !== -1 && rowIndexes.length < limit) {
+    while ((lineEnds[rowIndex] ?? Infinity) < offset) rowIndex++;
+    rowIndexes.push(rowIndex);
+    offset = text.indexOf(pattern, lineEnds[rowIndex]);
+  }
+  return rowIndexes;
+}
