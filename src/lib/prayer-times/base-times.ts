@@ -24,6 +24,11 @@ function getSolarDate(date: LocalDate, lng: number, tz: string): Date {
   return new Date(year, month - 1, day - Math.round((civilOffset - solarOffset) / DAY_MS), 12);
 }
 
+/** adhan rounds the seconds but leaves the milliseconds of a time that its high-latitude rule produces. */
+function truncateToMinute(time: Date): number {
+  return Math.floor(time.getTime() / MINUTE_MS) * MINUTE_MS;
+}
+
 /** Returns false too when a time is NaN, which adhan gives when the sun does not rise or set. */
 function isValidDay(times: PrayerTimes): boolean {
   let previousInstant = -Infinity;
@@ -51,12 +56,12 @@ export function calculateBaseTimes(
     const coordinates = new Coordinates(lat - Math.sign(lat) * shiftDegrees, lng);
     const adhanTimes = new AdhanPrayerTimes(coordinates, solarDate, parameters);
     const times = {
-      fajr: adhanTimes.fajr.getTime(),
-      sunrise: adhanTimes.sunrise.getTime(),
-      dhuhr: adhanTimes.dhuhr.getTime(),
-      asr: adhanTimes.asr.getTime(),
-      maghrib: adhanTimes.maghrib.getTime(),
-      isha: adhanTimes.isha.getTime(),
+      fajr: truncateToMinute(adhanTimes.fajr),
+      sunrise: truncateToMinute(adhanTimes.sunrise),
+      dhuhr: truncateToMinute(adhanTimes.dhuhr),
+      asr: truncateToMinute(adhanTimes.asr),
+      maghrib: truncateToMinute(adhanTimes.maghrib),
+      isha: truncateToMinute(adhanTimes.isha),
       isEstimated: shiftDegrees > 0,
     };
     if (isValidDay(times)) return times;

@@ -10,6 +10,7 @@ export const localDateSchema = z.iso.date();
 const FRIDAY = 5;
 const SATURDAY = 6;
 const DAYS_PER_WEEK = 7;
+const MIN_DAYS_PER_MONTH = 28;
 
 /** Returns the instant at which `date` starts in UTC. Day arithmetic uses UTC, where every day has 24 hours. */
 export function getUtcMidnight(date: LocalDate): number {
@@ -26,6 +27,9 @@ export function getDateParts(date: LocalDate): { year: number; month: number; da
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  const day = Number(date.slice(8)) + dayCount;
+  // A streak steps through thousands of dates, and a step within the month needs no `Date`.
+  if (day >= 1 && day <= MIN_DAYS_PER_MONTH) return date.slice(0, 8) + (day < 10 ? '0' : '') + day;
   return getUtcDate(getUtcMidnight(date) + dayCount * DAY_MS);
 }
 

@@ -1,13 +1,11 @@
-import { DAY_MS } from './durations';
-import { getUtcDate, getUtcMidnight, type LocalDate } from './local-date';
+import { addDays, type LocalDate } from './local-date';
 import { addMonths, getMonth, type LocalMonth } from './local-month';
 
 /** Lists the dates from `first` to `last`, inclusive. The list is empty when `last` is before `first`. */
 export function listDates(first: LocalDate, last: LocalDate): LocalDate[] {
   const dates: LocalDate[] = [];
-  const lastMidnight = getUtcMidnight(last);
-  for (let midnight = getUtcMidnight(first); midnight <= lastMidnight; midnight += DAY_MS) {
-    dates.push(getUtcDate(midnight));
+  for (let date = first; date <= last; date = addDays(date, 1)) {
+    dates.push(date);
   }
   return dates;
 }
