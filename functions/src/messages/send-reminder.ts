@@ -1,0 +1,43 @@
+import { Timestamp } from 'firebase-admin/firestore';
+
+import type { CallableRequest, CallableResponse } from '../../../contract/callables';
+import { getCollection, runTransaction } from '../shared/database';
+import { createError } from '../shared/errors';
+import { requireCompanion, requireProfile } from '../shared/profiles';
+import { consumeQuota, countRemainingUses } from '../shared/rate-limit';
+import { getDailyMessageQuota } from './daily-message-quota';
+
+export function sendReminder(
+  userId: string,
+  { messageId, recipientId, presetId, note }: CallableRequest<'sendReminder'>,
+): Promise<CallableResponse<'sendReminder'>> {
+  return runTransaction(async (transaction) => {
+    await requireProfile(transaction, userId);
+    const recipient = await requireCompanion(transaction, userId, recipientId);
+    const quota = getDailyMessageQuota('reminder', userId, recipient);
+
+    const reference = getCollection('messages').doc(messageId);
+    const existing = (await transaction.get(reference)).data();
+    if (existing?.from === userId && existing.to === recipientId) {
+      return { remainingCount: await countRemainingUses(transaction, quota) };
+    }
+    if (existing) throw createError('invalidInput', `messageId "${messageId}" is in use`);
+
+    const remainingCount = await consumeQuota(transaction, quota);
+    if (remainingCount === null) {
+      throw createError(
+        'reminderLimitReached',
+        `The limit is ${quota.limit} reminders per recipient and day`,
+      );
+    }
+    transaction.create(reference, {
+      from: userId,
+      to: recipientId,
+      type: 'reminder',
+      presetId,
+      note,
+      sentAt: Timestamp.now(),
+    });
+    return { remainingCount };
+  });
+}

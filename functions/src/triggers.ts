@@ -1,0 +1,62 @@
+import type { CloudFunction } from 'firebase-functions/core';
+import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+
+import type { MessageDocument } from '../../contract/documents';
+import { purgeAccount } from './accounts/delete-account';
+import { recountFajrProgress } from './challenges/progress';
+import { copyTimeZones, copyUserTimeZone } from './companionships/time-zones';
+import { sendMessagePush } from './messages/send-message-push';
+import type { PushSender } from './senders/senders';
+import { deleteDisallowedSharedPrayers } from './sharing/delete-disallowed-shared-prayers';
+
+export type Triggers = Record<string, Pick<CloudFunction<never>, '__endpoint'>>;
+
+/**
+ * Events arrive at least once and in any order. Each retried handler therefore reads the current
+ * documents instead of the event's. A push is not retried, since a late reminder is worse than none.
+ */
+export function defineTriggers(pushSender: PushSender): Triggers {
+  return {
+    sendMessagePush: onDocumentCreated('messages/{messageId}', async ({ params, data }) => {
+      if (data) await sendMessagePush(params.messageId, data.data() as MessageDocument, pushSender);
+    }),
+
+    deleteDisallowedSharedPrayers: onDocumentUpdated(
+      { document: 'profiles/{userId}', retry: true },
+      async ({ params, data }) => {
+        if (data?.before.get('visibility') === data?.after.get('visibility')) return;
+        await deleteDisallowedSharedPrayers(params.userId);
+      },
+    ),
+
+    copyChangedTimeZone: onDocumentUpdated(
+      { document: 'profiles/{userId}', retry: true },
+      async ({ params, data }) => {
+        if (data?.before.get('timeZone') === data?.after.get('timeZone')) return;
+        await copyUserTimeZone(params.userId);
+      },
+    ),
+
+    copyTimeZonesOnAcceptance: onDocumentUpdated(
+      { document: 'companionships/{companionshipId}', retry: true },
+      async ({ params, data }) => {
+        if (data?.before.get('state') === 'accepted' || data?.after.get('state') !== 'accepted') return;
+        await copyTimeZones(params.companionshipId);
+      },
+    ),
+
+    recountFajrProgress: onDocumentWritten(
+      { document: 'sharedPrayers/{rowId}', retry: true },
+      async ({ data }) => {
+        const countedRow = [data?.before.data(), data?.after.data()].find(
+          (row) => row?.prayer === 'fajr' && row.status === 'mosque',
+        );
+        if (countedRow) await recountFajrProgress(countedRow.userId, countedRow.date);
+      },
+    ),
+
+    purgeAccount: onDocumentCreated({ document: 'deletions/{userId}', retry: true }, ({ params }) =>
+      purgeAccount(params.userId),
+    ),
+  };
+}
