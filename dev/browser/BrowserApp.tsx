@@ -12,15 +12,15 @@ const browserRouteContext = addPhoneInsets(routeContext);
 /** Renders the app with the document's `lang` and `dir` set from the language setting. */
 export function BrowserApp(): ReactElement {
   const language = useSettingsStore((state) => state.language);
-  // react-native-web resolves `start` and `end` styles from the nearest `dir` prop, not from the document.
-  const localeProps = { lang: language, dir: language === 'ar' ? 'rtl' : 'ltr' };
+  const direction = language === 'ar' ? 'rtl' : 'ltr';
 
   useLayoutEffect(() => {
-    Object.assign(document.documentElement, { lang: localeProps.lang, dir: localeProps.dir });
-  }, [localeProps.lang, localeProps.dir]);
+    Object.assign(document.documentElement, { lang: language, dir: direction });
+  }, [language, direction]);
 
+  // react-native-web resolves `start` and `end` styles from the nearest `dir` prop, not from the document.
   return (
-    <View {...localeProps} style={styles.root}>
+    <View dir={direction} style={styles.root}>
       <ExpoRoot context={browserRouteContext} />
     </View>
   );

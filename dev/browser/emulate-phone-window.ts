@@ -2,7 +2,8 @@ import { Dimensions, type ScaledSize } from 'react-native';
 
 /**
  * Makes `Dimensions` report the width of the phone frame (see public/index.html) and `fontScale`,
- * and scales all text by `fontScale`. Chromium scales the text only in device emulation.
+ * and scales all text by `fontScale`. Chromium scales the text only in device emulation,
+ * and, unlike a phone, ignores `maxFontSizeMultiplier` and `allowFontScaling`.
  */
 export function emulatePhoneWindow(fontScale: number): void {
   if (!(fontScale > 0)) throw new Error(`fontScale must be a positive number, received ${fontScale}.`);

@@ -9,16 +9,17 @@ import sirv from 'sirv';
 
 import { copyCanvasKit } from '@dev/copy-canvaskit';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+const DEV_DIRECTORY = path.resolve(__dirname, '../../dev');
 
 /** Exports the browser preview to a new directory, so that concurrent runs share no files. */
 function exportPreview(): string {
-  const parentDirectory = path.join(ROOT_DIRECTORY, 'dev', 'dist');
+  const parentDirectory = path.join(DEV_DIRECTORY, 'dist');
   mkdirSync(parentDirectory, { recursive: true });
   const outputDirectory = mkdtempSync(path.join(parentDirectory, 'preview-'));
   copyCanvasKit();
-  execFileSync('npx', ['expo', 'export', 'dev', '--platform', 'web', '--output-dir', outputDirectory], {
-    cwd: ROOT_DIRECTORY,
+  const expoArguments = ['export', '--platform', 'web', '--output-dir', outputDirectory];
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+    cwd: DEV_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
