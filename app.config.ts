@@ -1,14 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
 
-import arabicLocale from './assets/locales/ar.json';
+import englishLocale from './assets/locales/en.json';
 
 const APP_ID = 'app.deemah.mobile';
 const BRAND_COLOR = '#2f4479';
 
-/** expo-widgets does not localize the widget gallery, so each label has both languages. */
+/** The widget gallery's labels, which are also the keys of `Localizable.strings` in assets/locales. */
 const WIDGET_LABELS = {
-  displayName: 'الصلاة القادمة | Next prayer',
-  description: 'كم بقي على الصلاة | Time left until the next prayer',
+  displayName: 'Next prayer',
+  description: 'The time left until the next prayer',
 };
 
 const FIREBASE_VARIABLES = {
@@ -48,7 +48,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'ar', RCTAsyncStorageExcludeFromBackup: true },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -92,7 +92,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: arabicLocale.ios.NSLocationWhenInUseUsageDescription,
+        locationWhenInUsePermission: englishLocale.ios.NSLocationWhenInUseUsageDescription,
         isIosReducedAccuracyByDefault: true,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
@@ -103,7 +103,7 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: arabicLocale.ios.NSCameraUsageDescription,
+        cameraPermission: englishLocale.ios.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
       },

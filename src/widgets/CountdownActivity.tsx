@@ -20,7 +20,7 @@ import type { ActivityProps } from './widget-props';
 function CountdownLayout(props: ActivityProps, activity: LiveActivityEnvironment): LiveActivityLayout {
   'widget';
   const hasBegun = activity.isStale === true;
-  const isRtl = props.direction === 'rtl';
+  const isReversed = props.rowOrder === 'reversed';
 
   const renderLine = (text: string, style: Parameters<typeof font>[0]): JSX.Element => (
     <Text modifiers={[font(style), foregroundStyle(props.textColor), lineLimit(1), minimumScaleFactor(0.7)]}>
@@ -55,7 +55,7 @@ function CountdownLayout(props: ActivityProps, activity: LiveActivityEnvironment
   );
 
   const children = [
-    <VStack key="labels" alignment={isRtl ? 'trailing' : 'leading'} spacing={2}>
+    <VStack key="labels" alignment={isReversed ? 'trailing' : 'leading'} spacing={2}>
       {renderLine(hasBegun ? props.begunTitle : props.title, {
         textStyle: 'title3',
         weight: 'semibold',
@@ -66,8 +66,7 @@ function CountdownLayout(props: ActivityProps, activity: LiveActivityEnvironment
     <Spacer key="spacer" />,
     hasBegun ? renderDrop(28) : renderTimer(36),
   ];
-  // The extension lays out left to right whatever the app's language, so the row is mirrored here.
-  const row = isRtl ? children.reverse() : children;
+  const row = isReversed ? children.reverse() : children;
 
   return {
     banner: (

@@ -29,7 +29,7 @@ function HomeScreenLayout(props: WidgetProps | undefined, widget: WidgetEnvironm
   const { entry } = props;
   const palette = props.palettes[widget.colorScheme ?? 'light'];
   const isSmall = widget.widgetFamily === 'systemSmall';
-  const isRtl = props.direction === 'rtl';
+  const isReversed = props.rowOrder === 'reversed';
   const rootModifiers = [
     // iOS 16 has no content margins.
     padding({ all: widget.widgetContentMargins ? 0 : 16 }),
@@ -62,10 +62,9 @@ function HomeScreenLayout(props: WidgetProps | undefined, widget: WidgetEnvironm
     );
   }
 
-  // The extension lays out left to right whatever the app's language, so rows are mirrored here.
-  const start = isRtl ? 'trailing' : 'leading';
-  const end = isRtl ? 'leading' : 'trailing';
-  const orderRow = (children: JSX.Element[]): JSX.Element[] => (isRtl ? children.reverse() : children);
+  const start = isReversed ? 'trailing' : 'leading';
+  const end = isReversed ? 'leading' : 'trailing';
+  const orderRow = (children: JSX.Element[]): JSX.Element[] => (isReversed ? children.reverse() : children);
   const renderLine = (text: string, color: string, style: Parameters<typeof font>[0]): JSX.Element => (
     <Text modifiers={[font(style), foregroundStyle(color), lineLimit(1), minimumScaleFactor(0.6)]}>
       {text}

@@ -4,7 +4,7 @@ import type { LocalDate } from '@/lib/time';
 // These values cross to native code. iOS stores them in a property list, which cannot hold null.
 // modules/next-prayer parses the same field names in Payloads.kt.
 
-export type WidgetContext = {
+type WidgetContext = {
   direction: 'ltr' | 'rtl';
   /** The Apple locale identifier whose digits the system's timer text uses. */
   timerLocale: string;
