@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { instantSchema, recordIdSchema, storedRecordFields } from '@/lib/records/record-fields';
+import { localDateSchema } from '@/lib/time';
+
+export const MUSHAF_PAGE_COUNT = 604;
+
+export const khatmaPlanSchema = z.object({
+  id: recordIdSchema,
+  startDate: localDateSchema,
+  /** An extension can raise this above the limit for a new plan. */
+  days: z.int().positive(),
+  juzBoundaries: z.enum(['madinah', 'twentyPages']),
+  state: z.enum(['active', 'completed', 'abandoned']),
+  /** The date on which the plan was completed or abandoned. */
+  closedDate: localDateSchema.nullable(),
+  ...storedRecordFields,
+});
+
+export const pageEntrySchema = z.object({
+  id: recordIdSchema,
+  planId: recordIdSchema,
+  date: localDateSchema,
+  pages: z.int().min(1).max(MUSHAF_PAGE_COUNT),
+  createdAt: instantSchema,
+  ...storedRecordFields,
+});
+
+export type KhatmaPlan = z.infer<typeof khatmaPlanSchema>;
+export type PageEntry = z.infer<typeof pageEntrySchema>;

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { instantSchema, recordIdSchema, storedRecordFields } from '@/lib/records/record-fields';
+import { localDateSchema } from '@/lib/time';
+
+export const MAX_COVENANT_LENGTH = 500;
+export const MAX_DEED_TEXT_LENGTH = 300;
+export const MAX_REFLECTION_LENGTH = 1000;
+
+export const covenantSchema = z.object({
+  date: localDateSchema,
+  text: z.string().max(MAX_COVENANT_LENGTH),
+  confirmedAt: instantSchema.nullable(),
+  ...storedRecordFields,
+});
+
+export const deedEntrySchema = z.object({
+  id: recordIdSchema,
+  date: localDateSchema,
+  kind: z.enum(['good', 'shortcoming']),
+  catalogId: recordIdSchema.nullable(),
+  text: z.string().max(MAX_DEED_TEXT_LENGTH),
+  createdAt: instantSchema,
+  ...storedRecordFields,
+});
+
+const reflectionSchema = z.string().max(MAX_REFLECTION_LENGTH);
+
+export const weeklyReviewSchema = z.object({
+  /** A Saturday. */
+  weekStart: localDateSchema,
+  q1: reflectionSchema,
+  q2: reflectionSchema,
+  q3: reflectionSchema,
+  savedAt: instantSchema,
+  ...storedRecordFields,
+});
+
+export type Covenant = z.infer<typeof covenantSchema>;
+export type DeedEntry = z.infer<typeof deedEntrySchema>;
+export type WeeklyReview = z.infer<typeof weeklyReviewSchema>;

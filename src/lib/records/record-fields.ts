@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+export const instantSchema = z.int().nonnegative();
+
+/** Ids become part of storage keys, so they are restricted to ASCII. */
+export const recordIdSchema = z.string().regex(/^[A-Za-z0-9_-]{1,64}$/);
+
+/** The schema fields of `StoredRecord`, to spread into a record's schema. */
+export const storedRecordFields = { updatedAt: instantSchema, isDeleted: z.literal(true).optional() };

@@ -1,0 +1,31 @@
+import { shallow } from 'zustand/shallow';
+
+import { createFormatter, type Formatter, type FormatterOptions } from '@/i18n/formatter';
+
+import { useClockStore } from './clock-store';
+import { useLocationStore } from './location-store';
+import { useSettingsStore } from './settings-store';
+
+let cache: { options: FormatterOptions; formatter: Formatter } | undefined;
+
+/** Returns the formatter for the current settings. The same object is returned until one of them changes. */
+export function getFormatter(): Formatter {
+  const { language, digits, hijriAdjust } = useSettingsStore.getState();
+  const options = {
+    language,
+    digits,
+    hijriAdjust,
+    timeZone: useLocationStore.getState().location?.tz ?? 'UTC',
+    uses24HourClock: useClockStore.getState().uses24HourClock,
+  };
+  if (!cache || !shallow(cache.options, options)) cache = { options, formatter: createFormatter(options) };
+  return cache.formatter;
+}
+
+/** Calls `listener` whenever the result of `getFormatter` may have changed. Returns the unsubscribe function. */
+export function subscribeToFormatter(listener: () => void): () => void {
+  const unsubscribeFunctions = [useSettingsStore, useLocationStore, useClockStore].map((store) =>
+    store.subscribe(listener),
+  );
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ZodType } from 'zod';
+
+import { setKeyStatus } from './storage-status-store';
+import { parseValue } from './stored-value';
+
+/** Parsing yields to the event loop after this long, so that loading history does not delay a tap. */
+const TIME_SLICE_MS = 8;
+
+type Row = readonly [key: string, text: string | null];
+
+/** Returns the rows that could be read. One unreadable row fails a whole `multiGet`, so the rest are then read singly. */
+async function readRows(keys: readonly string[]): Promise<readonly Row[]> {
+  try {
+    return await AsyncStorage.multiGet(keys);
+  } catch {
+    if (keys.length === 1) return [];
+    return (await Promise.all(keys.map((key) => readRows([key])))).flat();
+  }
+}
+
+/** Moves `text` from `key` to a new quarantine key. Returns false, leaving `key` as it was, if that fails. */
+async function quarantineValue(key: string, text: string): Promise<boolean> {
+  try {
+    await AsyncStorage.setItem(`quarantine/${Date.now()}/${key}`, text);
+    await AsyncStorage.removeItem(key);
+  } catch {
+    return false;
+  }
+  setKeyStatus('quarantinedKeys', key, true);
+  return true;
+}
+
+/**
+ * Reads and validates `keys`. A key without a value, or whose value was quarantined, maps to undefined.
+ * A key whose read failed is absent from the result and is listed in `unreadKeys`.
+ */
+export async function readValues<T>(
+  keys: readonly string[],
+  schema: ZodType<T>,
+): Promise<Map<string, T | undefined>> {
+  const values = new Map<string, T | undefined>();
+  const rows = await readRows(keys);
+  let sliceStart = Date.now();
+  for (const [key, text] of rows) {
+    if (Date.now() - sliceStart > TIME_SLICE_MS) {
+      await new Promise((resolve) => setTimeout(resolve));
+      sliceStart = Date.now();
+    }
+    const value = text === null ? undefined : parseValue(text, schema);
+    const isCorrupt = text !== null && value === undefined;
+    if (!isCorrupt || (await quarantineValue(key, text))) values.set(key, value);
+  }
+  for (const key of keys) setKeyStatus('unreadKeys', key, !values.has(key));
+  return values;
+}
+
+/** Returns the stored keys that start with `prefix`, or null if the read failed. */
+export async function listKeys(prefix: string): Promise<string[] | null> {
+  const keys = await AsyncStorage.getAllKeys().catch(() => null);
+  setKeyStatus('unreadKeys', prefix, keys === null);
+  return keys?.filter((key) => key.startsWith(prefix)) ?? null;
+}
