@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING, type Tone } from '@/theme';
+
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Text } from './Text';
+
+type EmptyStateProps = {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+};
+
+/** An empty, finished or failed state, with what to do next. */
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <IconBadge icon={icon} tone={tone} size={72} />
+      <Text role="heading" variant="heading" align="center" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xl,
+  },
+  title: { marginTop: SPACING.lg, marginBottom: SPACING.xs },
+  action: { marginTop: SPACING.xl, paddingHorizontal: SPACING.xxl },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { TYPE_STYLES, useTheme, type ColorName, type Direction, type TextVariant } from '@/theme';
+
+export type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'start' | 'center' | 'end';
+  /** The direction of the text itself, where it differs from the interface's. Selects the typeface too. */
+  direction?: Direction;
+};
+
+const MAX_FONT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  align = 'start',
+  direction,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const theme = useTheme();
+  const writingDirection = direction ?? theme.direction;
+  // `textAlign` is resolved against the interface's direction, so text in the other direction swaps the edges.
+  const oppositeAlign = ({ start: 'end', center: 'center', end: 'start' } as const)[align];
+  const textAlign = writingDirection === theme.direction ? align : oppositeAlign;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[
+        TYPE_STYLES[writingDirection][variant],
+        { color: theme.colors[color], textAlign, writingDirection },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+export const aboutMessages = {
+  ar: {
+    title: 'عن ديمة',
+    version: 'الإصدار {{version}}',
+    name: 'الدِّيمة مطر هادئ يدوم، وبها وصفت عائشة رضي الله عنها عمل النبي ﷺ (صحيح البخاري {{hadithNumber}}).',
+    privacy: {
+      title: 'خصوصيتك',
+      body: 'لا إعلانات في ديمة ولا تتبّع ولا تحليلات. تبقى سجلاتك وموقعك على هاتفك، ولا تدخل في نسخه الاحتياطي التلقائي؛ فصدّر نسخة من الإعدادات قبل أن تغيّر هاتفك.\n\nلا يتصل التطبيق بخادم إلا إذا استخدمت حساب الرفقاء. عندها يُحفظ بريدك واسم المستخدم ولغتك ومنطقتك الزمنية ورفقاؤك ورسائلك وتحدياتك، وما تختار مشاركته من صلواتك. أما المحاسبة والختمة والموقع وأيام العذر فلا تُرسل أبدًا.',
+    },
+    content: {
+      title: 'الأذكار والأعمال',
+      body: 'طوبقت الآيات آليًا بنص المصحف، وطوبق كل نص منقول عن الكتب الستة بمصدره ورقمه ودرجته واسم من حكم عليه. وما كان من غيرها فقد نبّهنا عليه في موضعه.\n\nالترجمات والعناوين وعبارات الفضل والنصائح كتبها نموذج ذكاء اصطناعي، ثم قرأها نموذج قراءة ثانية مع التشكيل والأعداد. لم يراجعها عالم، فارجع فيما أشكل عليك إلى المصدر المذكور وإلى أهل العلم.',
+    },
+    times: {
+      title: 'المواقيت والتقويم',
+      body: 'تُحسب المواقيت فلكيًا على هاتفك، وقد تخالف تقويم مسجدك بدقائق. والتاريخ الهجري بحسب تقويم أم القرى، وقد يخالف الرؤية في بلدك.',
+    },
+    credits: {
+      title: 'المصادر والتراخيص',
+      quran: 'نص القرآن الكريم',
+      pages: 'صفحات مصحف المدينة',
+      cities: 'المدن',
+      times: 'حساب المواقيت',
+      fonts: 'الخطوط',
+      icons: 'الرموز',
+    },
+  },
+  en: {
+    title: 'About Deemah',
+    version: 'Version {{version}}',
+    name: 'Deemah is quiet rain that keeps falling. It is the word Aisha used for the constancy of the Prophet’s ﷺ deeds (Sahih al-Bukhari {{hadithNumber}}).',
+    privacy: {
+      title: 'Your privacy',
+      body: 'Deemah has no ads, tracking or analytics. Your records and location stay on this phone and are left out of its automatic backup, so export a copy from Settings before you change phones.\n\nThe app contacts a server only if you use a companions account. That holds your e-mail address, username, language, time zone, companions, messages, challenges and the prayers you choose to share. Muhasaba, khatma, location and excused days are never sent.',
+    },
+    content: {
+      title: 'Adhkar and deeds',
+      body: 'Quran verses were machine-checked against the Quran text, and each quotation from the six hadith books against its source, number, grade and grader. Anything from another book is marked where it appears.\n\nTranslations, titles, virtues and advice are model-written, and a model read them a second time along with the vowel marks and counts. No scholar has reviewed them. When in doubt, go to the cited source and to people of knowledge.',
+    },
+    times: {
+      title: 'Times and calendar',
+      body: 'Prayer times are calculated on your phone and can differ from your mosque’s by a few minutes. Hijri dates follow the Umm al-Qura calendar and can differ from the moon sighting in your country.',
+    },
+    credits: {
+      title: 'Credits and licences',
+      quran: 'Quran text',
+      pages: 'Madinah mushaf pages',
+      cities: 'Cities',
+      times: 'Prayer-time calculation',
+      fonts: 'Typefaces',
+      icons: 'Icons',
+    },
+  },
+};

@@ -1,0 +1,39 @@
+export const onboardingMessages = {
+  ar: {
+    welcome: {
+      tagline: 'رفيقك في الصلاة والذكر والمحاسبة',
+      meaning: 'الدِّيمة: مطر هادئ يدوم.',
+      privacy: 'يعمل دون اتصال، بلا إعلانات ولا تتبّع.',
+    },
+    location: {
+      title: 'أين تصلّي؟',
+      message:
+        'نحتاج إلى موقعك لحساب مواقيت الصلاة واتجاه القبلة. يجري الحساب على هاتفك، ولا نرسل موقعك إلى أحد.',
+      manual: 'أختار مدينتي بنفسي',
+    },
+    confirm: {
+      title: 'هذه مواقيتك اليوم',
+      city: 'المدينة',
+      footer: 'اخترنا الطريقة الشائعة في بلدك. قارن المواقيت بمسجدك، ولك أن تعدّلها متى شئت.',
+    },
+  },
+  en: {
+    welcome: {
+      tagline: 'Prayer, remembrance and self-accountability',
+      meaning: 'Deemah is quiet rain that keeps falling.',
+      privacy: 'Works offline. No ads, no tracking.',
+    },
+    location: {
+      title: 'Where do you pray?',
+      message:
+        'Deemah needs your location to work out prayer times and the Qibla. It calculates them on your phone and sends your location to no one.',
+      manual: 'Choose my city myself',
+    },
+    confirm: {
+      title: 'Your times today',
+      city: 'City',
+      footer:
+        'This is the usual method in your country. Compare the times with your mosque; you can adjust them later.',
+    },
+  },
+};

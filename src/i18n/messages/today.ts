@@ -1,0 +1,46 @@
+export const todayMessages = {
+  ar: {
+    nextPrayer: '{{prayer}} بعد',
+    countdownLabel: '{{prayer}} في {{time}}، والمتبقي {{duration}}',
+    sunrise: 'الشروق {{time}}',
+    days: 'اختر اليوم',
+    dayLabel: '{{day}}: صلّيت {{prayedCount}} من {{total}}',
+    statusLabel: '{{prayer}}: {{status}}',
+    lastNightIsha: 'عشاء البارحة',
+    lastNightIshaLogged: 'سُجّلت عشاء البارحة.',
+    backToToday: 'عُد إلى اليوم',
+    excused: 'عذر',
+    madeUp: 'قُضيت',
+    qibla: 'القبلة',
+    calendar: 'التقويم',
+    streak: {
+      label: 'أيام المداومة: {{days}}',
+      title: 'المداومة',
+      explanation:
+        'هي الأيام المتتالية التي صلّيت فيها الخمس، في المسجد أو في البيت. إن نسيت تسجيل يوم فلك مهلة إلى عشاء اليوم التالي، وإن سجّلته بعدها خلال أسبوع عادت المداومة. وأيام العذر لا تقطعها.',
+      startsTomorrow: 'أتممت صلوات اليوم، وتبدأ مداومتك الجديدة غدًا.',
+    },
+  },
+  en: {
+    nextPrayer: '{{prayer}} in',
+    countdownLabel: '{{prayer}} at {{time}}, in {{duration}}',
+    sunrise: 'Sunrise {{time}}',
+    days: 'Choose a day',
+    dayLabel: '{{day}}: {{prayedCount}} of {{total}} prayed',
+    statusLabel: '{{prayer}}: {{status}}',
+    lastNightIsha: 'Last night’s Isha',
+    lastNightIshaLogged: 'Last night’s Isha is logged.',
+    backToToday: 'Back to today',
+    excused: 'Excused',
+    madeUp: 'Made up',
+    qibla: 'Qibla',
+    calendar: 'Calendar',
+    streak: {
+      label: 'Streak: {{days}}',
+      title: 'Your streak',
+      explanation:
+        'These are the days in a row on which you prayed all five, at the mosque or at home. A day you forgot to log waits until the next day’s Isha, and logging it within a week repairs the streak. Excused days never break it.',
+      startsTomorrow: 'Today is complete. Your new streak starts tomorrow.',
+    },
+  },
+};

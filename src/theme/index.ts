@@ -1,0 +1,3 @@
+export * from './theme-context';
+export * from './tokens';
+export * from './typography';
