@@ -1,0 +1,5 @@
+import type { CompanionsServices } from '@/services/companions-services';
+
+export function createCompanionsStandIns(): CompanionsServices {
+  return {};
+}

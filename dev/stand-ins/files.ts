@@ -1,0 +1,5 @@
+import type { FileService } from '@/services/files';
+
+export function createFileStandIn(): FileService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HeadingService } from '@/services/heading';
+
+export function createHeadingStandIn(): HeadingService {
+  return {};
+}

@@ -1,0 +1,26 @@
+import type { LocationService, PositionResult } from '@/services/location';
+
+export type LocationStandIn = LocationService & {
+  result: PositionResult;
+  /** False until `requestPosition` is called or a test sets it. */
+  isGranted: boolean;
+  promptCount: number;
+};
+
+const RIYADH_COORDINATES = { lat: 24.7136, lng: 46.6753 };
+
+/** Creates a location service that answers with its `result` field. */
+export function createLocationStandIn(): LocationStandIn {
+  const standIn: LocationStandIn = {
+    result: { coordinates: RIYADH_COORDINATES },
+    isGranted: false,
+    promptCount: 0,
+    requestPosition: async () => {
+      standIn.promptCount += 1;
+      standIn.isGranted = true;
+      return standIn.result;
+    },
+    getPositionSilently: async () => (standIn.isGranted ? standIn.result : { failure: 'denied' }),
+  };
+  return standIn;
+}

@@ -1,0 +1,5 @@
+import type { NotificationService } from '@/services/notifications';
+
+export function createNotificationStandIn(): NotificationService {
+  return {};
+}

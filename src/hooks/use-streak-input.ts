@@ -1,0 +1,26 @@
+import { BACKFILL_DAY_COUNT, type StreakInput } from '@/lib/prayer-log';
+import { addDays, getMonth } from '@/lib/time';
+import { createStatusGetter, usePrayerLogStore } from '@/stores/prayer-log-store';
+import { useUsageStore } from '@/stores/usage-store';
+
+import { useNow, useToday } from './use-clock';
+import { useExcusedPeriods } from './use-excused-periods';
+import { usePrayerSchedule } from './use-saved-location';
+
+/** Returns the arguments of `calculateStreak` and `calculateLongestStreak`. */
+export function useStreakInput(): StreakInput {
+  const { partitions, loadStates, historyLoadState } = usePrayerLogStore();
+  const { firstUseDate, skippedDates } = useUsageStore();
+  const today = useToday();
+  const firstBackfillDate = addDays(firstUseDate ?? today, -BACKFILL_DAY_COUNT);
+  const firstMonthStart = `${Object.keys(partitions).sort()[0] ?? getMonth(today)}-01`;
+  return {
+    getStatus: createStatusGetter(partitions),
+    schedule: usePrayerSchedule(),
+    now: useNow(),
+    firstDate: firstMonthStart < firstBackfillDate ? firstMonthStart : firstBackfillDate,
+    isDateLoaded: (date) => historyLoadState === 'loaded' || loadStates[getMonth(date)] === 'loaded',
+    skippedDates,
+    excusedPeriods: useExcusedPeriods(),
+  };
+}

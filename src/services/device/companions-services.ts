@@ -1,0 +1,3 @@
+import type { CompanionsServices } from '../companions-services';
+
+export const deviceCompanionsServices: CompanionsServices = {};

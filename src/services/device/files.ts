@@ -1,0 +1,3 @@
+import type { FileService } from '../files';
+
+export const deviceFiles: FileService = {};

@@ -1,0 +1,3 @@
+import type { HeadingService } from '../heading';
+
+export const deviceHeading: HeadingService = {};

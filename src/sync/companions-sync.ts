@@ -1,0 +1,3 @@
+export function startCompanionsSync(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,6 @@
+export function registerBackgroundHandlers(): () => void {
+  return () => undefined;
+}
+export function startNotificationSync(): () => void {
+  return () => undefined;
+}

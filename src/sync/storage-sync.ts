@@ -1,0 +1,17 @@
+import { AppState } from 'react-native';
+
+import { retryStorageOperations } from '@/stores/persistence';
+import { prayerLogStore } from '@/stores/prayer-log-store';
+
+const RETRY_INTERVAL_MS = 10_000;
+
+/** Loads the older prayer months, and retries failed reads and writes periodically and on each app state change. */
+export function startStorageSync(): () => void {
+  void prayerLogStore.loadAll();
+  const timer = setInterval(retryStorageOperations, RETRY_INTERVAL_MS);
+  const subscription = AppState.addEventListener('change', retryStorageOperations);
+  return () => {
+    clearInterval(timer);
+    subscription.remove();
+  };
+}

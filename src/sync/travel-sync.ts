@@ -1,0 +1,3 @@
+export function startTravelSync(): () => void {
+  return () => undefined;
+}
