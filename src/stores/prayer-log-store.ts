@@ -84,3 +84,9 @@ export function togglePrayerStatus(ref: PrayerRef, status: PrayerStatus): boolea
   const currentStatus = selectPrayerLog(usePrayerLogStore.getState().partitions, ref)?.status;
   return logPrayer(ref, currentStatus === status ? null : status);
 }
+
+/** Marks a missed prayer as made up, or takes the mark back. Its status stays `missed`. */
+export function setPrayerMadeUp(ref: PrayerRef, isMadeUp: boolean): void {
+  const log = selectPrayerLog(usePrayerLogStore.getState().partitions, ref);
+  if (log?.status === 'missed') prayerLogStore.save({ ...log, madeUpAt: isMadeUp ? Date.now() : undefined });
+}

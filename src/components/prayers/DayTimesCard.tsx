@@ -4,11 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Notice, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { PrayerSchedule } from '@/lib/prayer-times';
+import { TIME_NAMES, type PrayerSchedule } from '@/lib/prayer-times';
 import type { LocalDate } from '@/lib/time';
 import { SPACING, useIsStackedLayout } from '@/theme';
-
-const TIME_NAMES = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 
 type DayTimesCardProps = { schedule: PrayerSchedule; date: LocalDate };
 

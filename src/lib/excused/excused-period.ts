@@ -1,16 +1,18 @@
 import { z } from 'zod';
 
 import { comparePrayerRefs, type PrayerRef, prayerRefSchema, PRAYERS } from '@/lib/prayer-times';
-import { listDates, type LocalDate } from '@/lib/time';
+import { recordIdSchema, storedRecordFields } from '@/lib/records/record-fields';
+import { listDates, localDateSchema, type LocalDate } from '@/lib/time';
 
 export const excusedPeriodSchema = z
   .object({
-    id: z.string().min(1),
+    id: recordIdSchema,
     start: prayerRefSchema,
     /** The last excused prayer, or null while the period is ongoing. */
     end: prayerRefSchema.nullable(),
-    updatedAt: z.number(),
-    isDeleted: z.literal(true).optional(),
+    /** The last date on which the user said that the period continues. */
+    confirmedDate: localDateSchema.optional(),
+    ...storedRecordFields,
   })
   .refine(({ start, end }) => end === null || comparePrayerRefs(start, end) <= 0, {
     path: ['end'],

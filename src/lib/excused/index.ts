@@ -5,3 +5,10 @@ export {
   isDayFullyExcused,
   isPrayerExcused,
 } from './excused-period';
+export {
+  findOngoingPeriod,
+  isReviewDue,
+  type PeriodError,
+  type PeriodRange,
+  validatePeriod,
+} from './period-editing';

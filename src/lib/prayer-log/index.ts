@@ -10,3 +10,4 @@ export {
   type PrayerStatus,
 } from './prayer-log';
 export { calculateLongestStreak, calculateStreak, type Streak } from './streak';
+export { listPrayersToMakeUp } from './make-up';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type Prayer, type PrayerRef, prayerRefSchema, type PrayerSchedule } from '@/lib/prayer-times';
+import { instantSchema, storedRecordFields } from '@/lib/records/record-fields';
 import { countDaysBetween, getLocalDate, type LocalDate } from '@/lib/time';
 
 export const PRAYER_STATUSES = ['mosque', 'home', 'missed'] as const;
@@ -8,12 +9,10 @@ export type PrayerStatus = (typeof PRAYER_STATUSES)[number];
 
 export const prayerLogSchema = prayerRefSchema.extend({
   status: z.enum(PRAYER_STATUSES),
-  loggedAt: z.number(),
-  updatedAt: z.number(),
+  loggedAt: instantSchema,
   /** When a missed prayer was made up (qada). */
-  madeUpAt: z.number().optional(),
-  /** A cleared log stays as a tombstone, so that merging an older backup does not restore it. */
-  isDeleted: z.literal(true).optional(),
+  madeUpAt: instantSchema.optional(),
+  ...storedRecordFields,
 });
 export type PrayerLog = z.infer<typeof prayerLogSchema>;
 

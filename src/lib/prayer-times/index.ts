@@ -9,6 +9,8 @@ export {
   PRAYERS,
   prayerSchema,
   type PrayerTimes,
+  shiftPrayerRef,
+  TIME_NAMES,
 } from './prayer';
 export {
   createPrayerSchedule,

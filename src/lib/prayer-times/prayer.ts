@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { localDateSchema } from '../time';
+import { addDays, localDateSchema } from '../time';
 
 /** The five prayers, in the order of the day. */
 export const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
@@ -24,4 +24,11 @@ export type GeoLocation = { lat: number; lng: number; tz: string };
 export function comparePrayerRefs(first: PrayerRef, second: PrayerRef): number {
   if (first.date !== second.date) return first.date < second.date ? -1 : 1;
   return PRAYERS.indexOf(first.prayer) - PRAYERS.indexOf(second.prayer);
+}
+
+/** Returns the prayer `step` positions after `ref`, or before it if `step` is negative. */
+export function shiftPrayerRef({ date, prayer }: PrayerRef, step: number): PrayerRef {
+  const index = PRAYERS.indexOf(prayer) + step;
+  const dayOffset = Math.floor(index / PRAYERS.length);
+  return { date: addDays(date, dayOffset), prayer: PRAYERS[index - dayOffset * PRAYERS.length] ?? prayer };
 }
