@@ -13,5 +13,5 @@ function PhoneApp(): ReactElement {
   return <ExpoRoot context={routeContext} />;
 }
 
-void startApp(deviceServices);
+startApp(deviceServices);
 registerRootComponent(PhoneApp);

@@ -6,8 +6,15 @@ import { EMULATOR_HOST } from './emulators/emulator-config';
 import { seedEmulators } from './emulators/seed-emulators';
 import { EMULATOR_LOG_PATH, isFirebaseCliInstalled, startEmulators } from './emulators/start-emulators';
 import { getTestEmail, MAIN_TEST_USERNAME, TEST_PASSWORD } from './emulators/test-logins';
+import type { SampleName } from './sample-data';
 
-const SAMPLE_NAMES = ['first-use', 'one-month', 'ten-years'];
+const SAMPLE_NAMES: string[] = [
+  'first-use',
+  'empty',
+  'one-month',
+  'one-year',
+  'ten-years',
+] satisfies SampleName[];
 
 /** Starts Expo for the dev entry. This process exits with it, which also stops the emulators. */
 function startExpo(port: string, emulatorHost: string | undefined): void {

@@ -1,10 +1,8 @@
 import { Dimensions, type ScaledSize } from 'react-native';
 
-/**
- * Makes `Dimensions` report the width of the phone frame (see public/index.html) and `fontScale`,
- * and scales all text by `fontScale`. Chromium scales the text only in device emulation,
- * and, unlike a phone, ignores `maxFontSizeMultiplier` and `allowFontScaling`.
- */
+import { scaleText } from './scale-text';
+
+/** Makes `Dimensions` report `fontScale` and the width of the phone frame in public/index.html. */
 export function emulatePhoneWindow(fontScale: number): void {
   if (!(fontScale > 0)) throw new Error(`fontScale must be a positive number, received ${fontScale}.`);
 
@@ -22,5 +20,5 @@ export function emulatePhoneWindow(fontScale: number): void {
     return phoneSize;
   };
 
-  document.body.style.setProperty('text-size-adjust', `${fontScale * 100}%`);
+  if (fontScale !== 1) scaleText(fontScale);
 }

@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import type { SampleName } from '@dev/sample-data';
+
 export const LANGUAGES = ['ar', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export type AppOptions = {
   path?: string;
-  sample?: 'first-use' | 'one-month' | 'ten-years';
+  sample?: SampleName;
   language?: Language;
   /** The instant at which the page's clock starts, as an ISO 8601 string with an offset. */
   now?: string;
