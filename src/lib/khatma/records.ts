@@ -28,3 +28,4 @@ export const pageEntrySchema = z.object({
 
 export type KhatmaPlan = z.infer<typeof khatmaPlanSchema>;
 export type PageEntry = z.infer<typeof pageEntrySchema>;
+export type JuzBoundaries = KhatmaPlan['juzBoundaries'];

@@ -1,0 +1,23 @@
+import type { LocalDate } from '@/lib/time';
+
+import { MUSHAF_PAGE_COUNT, type PageEntry } from './records';
+
+export function sumPages(entries: readonly PageEntry[]): number {
+  return entries.reduce((pageCount, entry) => pageCount + entry.pages, 0);
+}
+
+/** Returns the last page reached in a plan. Entries merged from a backup can sum above the page count. */
+export function countPagesRead(entries: readonly PageEntry[]): number {
+  return Math.min(MUSHAF_PAGE_COUNT, sumPages(entries));
+}
+
+/** Returns the latest of `minDate` and the dates of `entries`. */
+export function findLastEntryDate(entries: readonly PageEntry[], minDate: LocalDate): LocalDate {
+  return entries.reduce((lastDate, { date }) => (date > lastDate ? date : lastDate), minDate);
+}
+
+export function sortEntriesNewestFirst(entries: readonly PageEntry[]): PageEntry[] {
+  return [...entries].sort(
+    (first, second) => Date.parse(second.date) - Date.parse(first.date) || second.createdAt - first.createdAt,
+  );
+}
