@@ -6,7 +6,8 @@ import {
   type DeedEntry,
   type WeeklyReview,
 } from '@/lib/muhasaba/records';
-import { getMonth } from '@/lib/time';
+import { getActiveRecord, listActiveRecords } from '@/lib/records';
+import { addDays, getMonth, getWeekStart, listMonths, type LocalDate } from '@/lib/time';
 
 import { createRecordStore } from './persistence';
 
@@ -30,3 +31,22 @@ export const weeklyReviewStore = createRecordStore<WeeklyReview>({
   getKey: (review) => review.weekStart,
   getPartitionId: (review) => getMonth(review.weekStart),
 });
+
+/** Reads the entries and reviews of the week of `today` and the next week. Resolves to false if a read failed. */
+export async function loadMuhasabaRecords(today: LocalDate): Promise<boolean> {
+  const months = listMonths(getWeekStart(today), addDays(today, 7));
+  const results = await Promise.all([deedEntryStore.load(months), weeklyReviewStore.load(months)]);
+  return results.every(Boolean);
+}
+
+/** Requires the month of `date` to be loaded. */
+export function hasDeedEntries(date: LocalDate): boolean {
+  const partition = deedEntryStore.useStore.getState().partitions[getMonth(date)];
+  return listActiveRecords(partition).some((entry) => entry.date === date);
+}
+
+/** Requires the month of `weekStart` to be loaded. */
+export function hasWeeklyReview(weekStart: LocalDate): boolean {
+  const partition = weeklyReviewStore.useStore.getState().partitions[getMonth(weekStart)];
+  return getActiveRecord(partition, weekStart) !== undefined;
+}
