@@ -1,0 +1,93 @@
+import { isPrayerExcused, type ExcusedPeriod } from '@/lib/excused';
+import { getPrayerLogKey } from '@/lib/prayer-log';
+import { listUpcomingPrayers, type PrayerOccurrence, type PrayerSchedule } from '@/lib/prayer-times';
+import type { Settings } from '@/lib/settings';
+import { DAY_MS, MINUTE_MS, type LocalDate } from '@/lib/time';
+
+import {
+  getPrayerNotificationId,
+  getReminderId,
+  REMINDER_KINDS,
+  type PlannedNotification,
+  type ReminderKind,
+} from './planned-notification';
+import { getReminderInstant } from './reminder-times';
+
+/** Adhan alerts within this many days take precedence over reminders, which are planned no further ahead. */
+export const PRIORITY_DAY_COUNT = 8;
+const MAX_ADHAN_DAY_COUNT = 12;
+/** iOS keeps 64 pending notifications. One is reserved for the renewal notice and one for the test alert. */
+const MAX_ALERT_COUNT = 62;
+const RENEWAL_DELAY_MS = 5 * MINUTE_MS;
+
+export type PlannerInput = Pick<Settings, 'adhanOn' | 'reminderLeadMinutes'> & {
+  schedule: PrayerSchedule;
+  now: number;
+  excusedPeriods: readonly ExcusedPeriod[];
+  /** The `getPrayerLogKey` of each upcoming prayer that is logged, as happens when its time is moved later. */
+  loggedPrayerKeys: readonly string[];
+  /** The dates on which each reminder is due. */
+  reminderDates: Partial<Record<ReminderKind, readonly LocalDate[]>>;
+};
+
+function sortByInstant(notifications: PlannedNotification[]): PlannedNotification[] {
+  return notifications.sort((first, second) => first.instant - second.instant);
+}
+
+function listAdhanAlerts(prayers: PrayerOccurrence[], { adhanOn }: PlannerInput): PlannedNotification[] {
+  return prayers
+    .filter(({ prayer }) => adhanOn[prayer])
+    .map(({ instant, ...ref }) => ({
+      id: getPrayerNotificationId('adhan', ref),
+      kind: 'adhan',
+      instant,
+      ref,
+    }));
+}
+
+function listPrayerReminders(prayers: PrayerOccurrence[], input: PlannerInput): PlannedNotification[] {
+  return prayers.flatMap(({ instant, ...ref }) => {
+    const leadMinutes = input.reminderLeadMinutes[ref.prayer];
+    if (leadMinutes === 0) return [];
+    const id = getPrayerNotificationId('beforePrayer', ref);
+    return { id, kind: 'beforePrayer', instant: instant - leadMinutes * MINUTE_MS, ref, leadMinutes };
+  });
+}
+
+function listDailyReminders({ reminderDates, schedule }: PlannerInput): PlannedNotification[] {
+  return REMINDER_KINDS.flatMap((kind) =>
+    (reminderDates[kind] ?? []).map((date) => ({
+      id: getReminderId(kind, date),
+      kind,
+      instant: getReminderInstant(kind, date, schedule),
+    })),
+  );
+}
+
+/**
+ * Returns every local notification that should be pending at `input.now`, in chronological order. Capacity
+ * goes to the adhan alerts of `PRIORITY_DAY_COUNT` days, then to the nearest reminders, then to later adhan
+ * alerts. A renewal notice follows the last one, unless an ongoing excused period has paused the alerts.
+ */
+export function planNotifications(input: PlannerInput): PlannedNotification[] {
+  const { schedule, now, excusedPeriods, loggedPrayerKeys } = input;
+  const priorityEnd = now + PRIORITY_DAY_COUNT * DAY_MS;
+  const hasPriority = ({ instant }: PlannedNotification): boolean => instant > now && instant <= priorityEnd;
+
+  const prayers = listUpcomingPrayers(schedule, now, MAX_ADHAN_DAY_COUNT).filter(
+    (ref) => !isPrayerExcused(excusedPeriods, ref) && !loggedPrayerKeys.includes(getPrayerLogKey(ref)),
+  );
+  const adhanAlerts = listAdhanAlerts(prayers, input);
+  const reminders = sortByInstant([...listPrayerReminders(prayers, input), ...listDailyReminders(input)]);
+  const plan = sortByInstant(
+    [
+      ...adhanAlerts.filter(hasPriority),
+      ...reminders.filter(hasPriority),
+      ...adhanAlerts.filter((alert) => !hasPriority(alert)),
+    ].slice(0, MAX_ALERT_COUNT),
+  );
+
+  const lastAlert = plan.at(-1);
+  if (!lastAlert || excusedPeriods.some(({ end }) => end === null)) return plan;
+  return [...plan, { id: 'renewal', kind: 'renewal', instant: lastAlert.instant + RENEWAL_DELAY_MS }];
+}
