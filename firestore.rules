@@ -34,8 +34,13 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(keys);
     }
 
+    // Counts code points, as the schemas in contract/ do. `size()` counts an emoji twice.
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string && value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
+    }
+
+    function isPushToken(value) {
+      return value == null || (value is string && value.size() > 0 && value.size() <= 4096);
     }
 
     match /profiles/{userId} {
@@ -45,7 +50,7 @@ service cloud.firestore {
         && request.resource.data.visibility in ['all', 'prayedOnly', 'none']
         && request.resource.data.language in ['ar', 'en']
         && request.resource.data.timeZone.matches('[A-Za-z0-9_+/-]{1,64}')
-        && (request.resource.data.pushToken == null || isText(request.resource.data.pushToken, 1, 4096));
+        && isPushToken(request.resource.data.pushToken);
     }
 
     match /sharedPrayers/{rowId} {

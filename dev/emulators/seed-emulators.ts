@@ -4,6 +4,7 @@ import type { SharedPrayerName, SharedPrayerStatus, Visibility } from '@contract
 import { isStatusShared } from '@contract/visibility';
 import { inMemoryPersistence } from 'firebase/auth';
 
+import { CompanionsError } from '@/services/companions/companions-error';
 import {
   createFirebaseBackend,
   type FirebaseBackend,
@@ -85,7 +86,7 @@ async function createChallenges(
   });
 }
 
-/** Fills empty emulators with the test logins and their data, through the app's own client service. */
+/** Creates the test logins and their data through the app's own client service, unless they exist. */
 export async function seedEmulators(): Promise<void> {
   const backends: FirebaseBackend[] = [];
 
@@ -123,6 +124,9 @@ export async function seedEmulators(): Promise<void> {
     });
     await shareRecentPrayers(sharesAll);
     await shareRecentPrayers(sharesPrayed);
+  } catch (error) {
+    const isAlreadySeeded = error instanceof CompanionsError && error.code === 'emailInUse';
+    if (!isAlreadySeeded) throw error;
   } finally {
     await Promise.all(backends.map((backend) => backend.close()));
   }

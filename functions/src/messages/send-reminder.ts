@@ -19,7 +19,7 @@ export function sendReminder(
     const reference = getCollection('messages').doc(messageId);
     const existing = (await transaction.get(reference)).data();
     if (existing?.from === userId && existing.to === recipientId) {
-      return { remainingCount: await countRemainingUses(transaction, quota) };
+      return { remainingCount: await countRemainingUses(quota) };
     }
     if (existing) throw createError('invalidInput', `messageId "${messageId}" is in use`);
 

@@ -1,5 +1,6 @@
 import {
   getFirestore,
+  GrpcStatus,
   type CollectionReference,
   type Query,
   type Timestamp,
@@ -30,6 +31,8 @@ interface DocumentByCollection {
 }
 
 export const DELETE_BATCH_SIZE = 400;
+/** Each conflict on a quota means that another caller used it, so this exceeds the largest quota. */
+const MAX_TRANSACTION_ATTEMPTS = 12;
 
 export function getCollection<Name extends keyof DocumentByCollection>(
   name: Name,
@@ -42,10 +45,22 @@ export function getMembersCollection(challengeId: string): CollectionReference<C
   return members as CollectionReference<ChallengeMemberDocument>;
 }
 
-export function runTransaction<Result>(
+function isPreconditionFailure(error: unknown): boolean {
+  const code = error instanceof Error && 'code' in error ? error.code : undefined;
+  return code === GrpcStatus.ALREADY_EXISTS || code === GrpcStatus.FAILED_PRECONDITION;
+}
+
+/** The SDK retries a transaction that lost a lock. This also retries one whose write precondition failed. */
+export async function runTransaction<Result>(
   update: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return getFirestore().runTransaction(update);
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await getFirestore().runTransaction(update);
+    } catch (error) {
+      if (!isPreconditionFailure(error) || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+    }
+  }
 }
 
 export async function deleteMatchingDocuments(query: Query): Promise<void> {

@@ -11,28 +11,41 @@ export interface Quota {
   windowMs: number;
 }
 
-async function readWindow(
-  transaction: Transaction,
-  quota: Quota,
-): Promise<{ count: number; expiresAt: Timestamp }> {
-  const stored = (await transaction.get(getCollection('rateLimits').doc(quota.id))).data();
-  if (stored && stored.expiresAt.toMillis() > Date.now()) return stored;
-  return { count: 0, expiresAt: Timestamp.fromMillis(Date.now() + quota.windowMs) };
+interface Counter {
+  count: number;
+  expiresAt: Timestamp;
+  /** Undefined if the document does not exist. */
+  updateTime: Timestamp | undefined;
 }
 
-export async function countRemainingUses(transaction: Transaction, quota: Quota): Promise<number> {
-  return quota.limit - (await readWindow(transaction, quota)).count;
+async function readCounter(quota: Quota): Promise<Counter> {
+  const snapshot = await getCollection('rateLimits').doc(quota.id).get();
+  const stored = snapshot.data();
+  const { count, expiresAt } =
+    stored && stored.expiresAt.toMillis() > Date.now()
+      ? stored
+      : { count: 0, expiresAt: Timestamp.fromMillis(Date.now() + quota.windowMs) };
+  return { count, expiresAt, updateTime: snapshot.updateTime };
+}
+
+export async function countRemainingUses(quota: Quota): Promise<number> {
+  return quota.limit - (await readCounter(quota)).count;
 }
 
 /**
- * Counts one use of `quota` and returns the number of uses left, or null if none was left.
- * It reads and then writes, so it must follow every other read of `transaction`.
+ * Counts one use of `quota` and returns the number of uses left, or null if none was left. It writes, so it
+ * must follow every read of `transaction`.
+ *
+ * The counter is read without a lock and written with a precondition, which `runTransaction` retries.
+ * Concurrent callers that all held a read lock would deadlock for seconds.
  */
 export async function consumeQuota(transaction: Transaction, quota: Quota): Promise<number | null> {
-  const { count: previousCount, expiresAt } = await readWindow(transaction, quota);
-  if (previousCount >= quota.limit) return null;
+  const { count, expiresAt, updateTime } = await readCounter(quota);
+  if (count >= quota.limit) return null;
 
-  const count = previousCount + 1;
-  transaction.set(getCollection('rateLimits').doc(quota.id), { userIds: quota.userIds, count, expiresAt });
-  return quota.limit - count;
+  const reference = getCollection('rateLimits').doc(quota.id);
+  const counter = { userIds: quota.userIds, count: count + 1, expiresAt };
+  if (updateTime) transaction.update(reference, counter, { lastUpdateTime: updateTime });
+  else transaction.create(reference, counter);
+  return quota.limit - counter.count;
 }

@@ -121,7 +121,7 @@ export interface ChallengeService {
  * The server side of companions. Every promise settles within 15 s and rejects only with a
  * `CompanionsError`. Besides the codes listed on a method, any call can fail with `offline`, `timeout`,
  * `invalidInput`, `notSignedIn`, `profileRequired` or `unknown`. Text input is normalized by the schemas
- * of `@contract/fields`. Subscribe to anything but the account only after `watchAccount` reports one.
+ * of `@contract/fields`. Every `watch` method but `watchAccount` throws `notSignedIn` while signed out.
  */
 export interface CompanionsBackend
   extends

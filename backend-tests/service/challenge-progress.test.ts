@@ -1,0 +1,180 @@
+import { randomUUID } from 'node:crypto';
+
+import { INSTALLATIONS_PER_MEMBER } from '@contract/limits';
+
+import { adminFirestore } from '../support/admin';
+import { createChallenge, createCompanions, getDate, sharePrayer } from '../support/users';
+import { observe, readOnce, waitUntil } from '../support/wait';
+
+const PHONE_ID = randomUUID();
+const TABLET_ID = randomUUID();
+
+/** Returns a challenge that the creator has joined and `invitee` has not. */
+async function setUpChallenge(overrides = {}) {
+  const [creator, invitee] = await createCompanions();
+  const challengeId = await createChallenge(creator, [invitee], overrides);
+  const challenges = await observe(creator.backend.watchChallenges);
+  return {
+    creator,
+    invitee,
+    challengeId,
+    reportCount: (user, count, installationId = PHONE_ID) =>
+      user.backend.reportChallengeCount({ challengeId, installationId, count }),
+    updateStored: (changes) => adminFirestore.doc(`challenges/${challengeId}`).update(changes),
+    readStored: async () => (await adminFirestore.doc(`challenges/${challengeId}`).get()).data(),
+    waitForChallenge: (expected) => waitUntil(() => expect(challenges.value).toMatchObject([expected])),
+  };
+}
+
+describe('a tap challenge', () => {
+  it('keeps the highest count of an installation', async () => {
+    const { creator, reportCount, readStored } = await setUpChallenge();
+
+    for (const count of [10, 30, 30, 20]) await reportCount(creator, count);
+
+    expect(await readStored()).toMatchObject({ total: 30 });
+  });
+
+  it('adds concurrent counts of installations and members', async () => {
+    const { creator, invitee, challengeId, reportCount, waitForChallenge } = await setUpChallenge();
+    await invitee.backend.joinChallenge(challengeId);
+
+    await Promise.all([
+      reportCount(creator, 10),
+      reportCount(creator, 5, TABLET_ID),
+      reportCount(invitee, 33),
+    ]);
+
+    await waitForChallenge({ total: 48, state: 'open' });
+    expect(
+      await readOnce((observer) => creator.backend.watchChallengeMembers(challengeId, observer)),
+    ).toMatchObject([
+      { userId: invitee.userId, count: 33 },
+      { userId: creator.userId, count: 15, countsByInstallation: { [PHONE_ID]: 10, [TABLET_ID]: 5 } },
+    ]);
+  });
+
+  it('refuses a count from a user who has not joined', async () => {
+    const { invitee, reportCount } = await setUpChallenge();
+
+    await expect(reportCount(invitee, 1)).rejects.toMatchObject({ code: 'challengeNotFound' });
+  });
+
+  it('refuses a count from too many installations', async () => {
+    const { creator, reportCount } = await setUpChallenge();
+    for (let count = 0; count < INSTALLATIONS_PER_MEMBER; count += 1)
+      await reportCount(creator, 1, randomUUID());
+
+    await expect(reportCount(creator, 1)).rejects.toMatchObject({ code: 'invalidInput' });
+  });
+
+  it('subtracts the count of a member who leaves', async () => {
+    const { invitee, challengeId, reportCount, readStored } = await setUpChallenge();
+    await invitee.backend.joinChallenge(challengeId);
+    await reportCount(invitee, 40);
+
+    await invitee.backend.leaveChallenge(challengeId);
+
+    expect(await readStored()).toMatchObject({ total: 0 });
+  });
+
+  it('is done at the collective target and stays done when a member leaves', async () => {
+    const { creator, invitee, challengeId, reportCount, readStored } = await setUpChallenge({ target: 100 });
+    await invitee.backend.joinChallenge(challengeId);
+    await reportCount(creator, 60);
+    await reportCount(invitee, 40);
+
+    await invitee.backend.leaveChallenge(challengeId);
+
+    expect(await readStored()).toMatchObject({ state: 'done', total: 100 });
+    await expect(reportCount(creator, 61)).rejects.toMatchObject({ code: 'challengeClosed' });
+  });
+
+  it('accepts a count on its end date, and neither a count nor a member after it', async () => {
+    const { creator, invitee, challengeId, reportCount, updateStored } = await setUpChallenge({
+      endDate: getDate(),
+    });
+    await reportCount(creator, 1);
+
+    await updateStored({ endDate: getDate(-1) });
+
+    await expect(reportCount(creator, 2)).rejects.toMatchObject({ code: 'challengeClosed' });
+    await expect(invitee.backend.joinChallenge(challengeId)).rejects.toMatchObject({
+      code: 'challengeClosed',
+    });
+  });
+});
+
+describe('a Fajr challenge', () => {
+  const FAJR = { template: 'fajrJamaah', target: 40 };
+
+  it('never counts a re-logged Fajr twice', async () => {
+    const { creator, updateStored, waitForChallenge } = await setUpChallenge(FAJR);
+    await updateStored({ startDate: getDate(-1) });
+
+    for (const status of ['mosque', 'mosque', 'home', 'mosque', 'mosque'])
+      await sharePrayer(creator, 'fajr', status);
+    await waitForChallenge({ total: 1 });
+    await sharePrayer(creator, 'fajr', 'mosque', getDate(-1));
+
+    await waitForChallenge({ total: 2 });
+  });
+
+  it.each([
+    ['changed to home', (user) => sharePrayer(user, 'fajr', 'home')],
+    [
+      'cleared',
+      ({ backend, userId }) => backend.deleteSharedPrayer({ userId, date: getDate(), prayer: 'fajr' }),
+    ],
+    [
+      'hidden by visibility none',
+      ({ backend, userId }) => backend.updateProfile(userId, { visibility: 'none' }),
+    ],
+  ])('stops counting a Fajr that is %s', async (_name, changeLog) => {
+    const { creator, waitForChallenge } = await setUpChallenge(FAJR);
+    await sharePrayer(creator, 'fajr', 'mosque');
+    await waitForChallenge({ total: 1 });
+
+    await changeLog(creator);
+
+    await waitForChallenge({ total: 0 });
+  });
+
+  it('counts an invitee only once they join, and only mosque Fajrs within its dates', async () => {
+    const { invitee, challengeId, updateStored, readStored } = await setUpChallenge(FAJR);
+    await updateStored({ startDate: getDate(-1) });
+    await sharePrayer(invitee, 'fajr', 'mosque');
+    await sharePrayer(invitee, 'dhuhr', 'mosque');
+    await sharePrayer(invitee, 'fajr', 'home', getDate(-1));
+    await sharePrayer(invitee, 'fajr', 'mosque', getDate(-2));
+    await sharePrayer(invitee, 'fajr', 'mosque', getDate(8));
+    expect(await readStored()).toMatchObject({ total: 0 });
+
+    await invitee.backend.joinChallenge(challengeId);
+
+    expect(await readStored()).toMatchObject({ total: 1 });
+  });
+
+  it('stays done when a counted Fajr is changed', async () => {
+    const [creator, invitee] = await createCompanions();
+    await sharePrayer(creator, 'fajr', 'mosque');
+    await createChallenge(creator, [invitee], { ...FAJR, target: 1 });
+    await createChallenge(creator, [invitee], FAJR);
+    const challenges = await observe(creator.backend.watchChallenges);
+
+    await sharePrayer(creator, 'fajr', 'home');
+
+    await waitUntil(() =>
+      expect(challenges.value).toMatchObject([
+        { state: 'open', total: 0 },
+        { state: 'done', total: 1 },
+      ]),
+    );
+  });
+
+  it('refuses a tap count', async () => {
+    const { creator, reportCount } = await setUpChallenge(FAJR);
+
+    await expect(reportCount(creator, 40)).rejects.toMatchObject({ code: 'invalidInput' });
+  });
+});

@@ -1,0 +1,149 @@
+import { REQUEST_SCHEMAS } from '@contract/callables';
+import { getApp } from 'firebase/app';
+import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
+import { getFunctions, httpsCallable } from 'firebase/functions';
+
+import { CompanionsError } from '@/services/companions/companions-error';
+
+import {
+  buildProfileInput,
+  createAccount,
+  createBackend,
+  createCompanions,
+  createUser,
+  PASSWORD,
+  sharePrayer,
+  watchPrayers,
+} from '../support/users';
+import { observe, readOnce, waitUntil } from '../support/wait';
+
+function failNextRequest() {
+  jest.mocked(fetch).mockRejectedValueOnce(new TypeError('Network request failed'));
+}
+
+function getClientFirestore(user) {
+  return getFirestore(getApp(user.appName));
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe('without a connection', () => {
+  it('fails a sign-in with "offline" and stays signed out', async () => {
+    const { email } = await createAccount();
+    const backend = createBackend();
+    failNextRequest();
+
+    await expect(backend.signInWithPassword(email, PASSWORD)).rejects.toMatchObject({ code: 'offline' });
+    expect(await new Promise(backend.watchAccount)).toBeNull();
+  });
+
+  it('fails a callable with "offline"', async () => {
+    const { backend } = await createUser();
+    failNextRequest();
+
+    await expect(backend.requestCompanionship('anyone')).rejects.toMatchObject({ code: 'offline' });
+  });
+
+  it('fails a write with "timeout" after exactly 15 s', async () => {
+    const user = await createUser();
+    await readOnce(user.backend.watchProfile);
+    await disableNetwork(getClientFirestore(user));
+    const onError = jest.fn();
+    jest.useFakeTimers();
+
+    sharePrayer(user, 'asr', 'home').catch(onError);
+    await jest.advanceTimersByTimeAsync(14_999);
+    expect(onError).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
+  });
+
+  it('marks the last value as cached, and catches up on reconnection', async () => {
+    const [owner, viewer] = await createCompanions();
+    const prayers = await observe(watchPrayers(viewer, owner));
+    await disableNetwork(getClientFirestore(viewer));
+    await waitUntil(() => expect(prayers.isFromCache).toBe(true));
+    await sharePrayer(owner, 'asr', 'home');
+
+    await enableNetwork(getClientFirestore(viewer));
+
+    await waitUntil(() => expect(prayers).toMatchObject({ isFromCache: false, value: [{ prayer: 'asr' }] }));
+  });
+
+  it('does not report an unloaded profile as missing', async () => {
+    const user = await createUser();
+    await readOnce(user.backend.watchMessages);
+    await disableNetwork(getClientFirestore(user));
+    const observer = { onValue: jest.fn(), onError: jest.fn() };
+
+    user.backend.watchProfile(observer);
+    await enableNetwork(getClientFirestore(user));
+
+    await waitUntil(() => expect(observer.onValue).toHaveBeenCalled());
+    expect(observer.onValue.mock.calls[0][0]).toMatchObject({ username: user.username });
+  });
+
+  it('reports an accepted request only once the server has confirmed it', async () => {
+    const [requester, addressee] = [await createUser(), await createUser()];
+    await requester.backend.requestCompanionship(addressee.username);
+    const list = await observe(addressee.backend.watchCompanionships);
+    await disableNetwork(getClientFirestore(addressee));
+
+    const answer = addressee.backend.answerRequest(requester.userId, 'accepted');
+    await readOnce(requester.backend.watchCompanionships);
+    expect(list.value).toMatchObject([{ state: 'incoming' }]);
+
+    await enableNetwork(getClientFirestore(addressee));
+    await answer;
+    await waitUntil(() => expect(list.value).toMatchObject([{ state: 'accepted' }]));
+  });
+
+  it('signs out', async () => {
+    const user = await createUser();
+    await readOnce(user.backend.watchProfile);
+    await disableNetwork(getClientFirestore(user));
+
+    await user.backend.signOut();
+
+    expect(await new Promise(user.backend.watchAccount)).toBeNull();
+  });
+});
+
+it('refuses invalid input with a CompanionsError and no request', async () => {
+  const { backend } = await createAccount();
+  jest.mocked(fetch).mockClear();
+
+  const error = await backend
+    .createProfile(buildProfileInput({ username: 'no spaces' }))
+    .catch((reason) => reason);
+
+  expect(error).toBeInstanceOf(CompanionsError);
+  expect(error.code).toBe('invalidInput');
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+it('refuses a signed-out caller', async () => {
+  await expect(createBackend().createProfile(buildProfileInput())).rejects.toMatchObject({
+    code: 'notSignedIn',
+  });
+});
+
+describe('a client that skips validation', () => {
+  async function callDirectly(name: string, data: object) {
+    const { appName } = await createAccount();
+    return httpsCallable(getFunctions(getApp(appName)), name)(data);
+  }
+
+  it.each(Object.keys(REQUEST_SCHEMAS))('is refused an unknown field by %s', async (name) => {
+    await expect(callDirectly(name, { role: 'admin' })).rejects.toMatchObject({
+      details: { code: 'invalidInput' },
+    });
+  });
+
+  it('cannot add a paid flag to a valid profile', async () => {
+    await expect(callDirectly('createProfile', buildProfileInput({ isPaid: true }))).rejects.toMatchObject({
+      details: { code: 'invalidInput' },
+    });
+  });
+});

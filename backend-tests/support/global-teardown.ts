@@ -1,0 +1,3 @@
+export default async function tearDownEmulators() {
+  await globalThis.emulators.stop();
+}
