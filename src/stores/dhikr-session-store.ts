@@ -22,8 +22,14 @@ export const dhikrSessionStore = createRecordStore<DhikrSession>({
 
 const EMPTY_COUNTS: DhikrCounts = {};
 
-export function selectCounts({ partitions }: RecordStoreState<DhikrSession>, set: AdhkarSet): DhikrCounts {
-  return getActiveRecord(partitions[getMonth(set.date)], getSetKey(set))?.counts ?? EMPTY_COUNTS;
+type SessionState = RecordStoreState<DhikrSession>;
+
+export function selectSession({ partitions }: SessionState, set: AdhkarSet): DhikrSession | undefined {
+  return getActiveRecord(partitions[getMonth(set.date)], getSetKey(set));
+}
+
+export function selectCounts(state: SessionState, set: AdhkarSet): DhikrCounts {
+  return selectSession(state, set)?.counts ?? EMPTY_COUNTS;
 }
 
 /** Reads the sessions of the month of `date`. Resolves to false if the read failed. */

@@ -12,6 +12,16 @@ export {
   type AdhkarSet,
   getCurrentSet,
   getSetKey,
+  hasSetExpired,
   listAdhkar,
+  parseCategory,
   suggestCategory,
 } from './sets';
+export {
+  calculateRoundProgress,
+  DEFAULT_TASBIH,
+  getTasbihPhrase,
+  listTasbihPhrases,
+  TASBIH_TARGETS,
+  tasbihSchema,
+} from './tasbih';

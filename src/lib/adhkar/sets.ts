@@ -1,8 +1,8 @@
 import { ADHKAR, type Dhikr } from '@/content/adhkar';
 import { findCurrentPrayer, type Prayer, type PrayerSchedule } from '@/lib/prayer-times';
-import { getLocalDate } from '@/lib/time';
+import { getLocalDate, HOUR_MS } from '@/lib/time';
 
-import type { DhikrSession } from './records';
+import { ADHKAR_CATEGORIES, type DhikrSession } from './records';
 
 export type AdhkarCategory = DhikrSession['category'];
 
@@ -17,6 +17,13 @@ const CATEGORY_BY_PRAYER: Record<Prayer, AdhkarCategory> = {
   isha: 'sleep',
 };
 
+const IDLE_TIMEOUT_MS = HOUR_MS;
+
+/** Returns the category that `value` names, or undefined. */
+export function parseCategory(value: unknown): AdhkarCategory | undefined {
+  return ADHKAR_CATEGORIES.find((category) => category === value);
+}
+
 export function getSetKey({ date, category, prayer }: AdhkarSet): string {
   return `${date}_${category}_${prayer ?? ''}`;
 }
@@ -28,6 +35,11 @@ export function getCurrentSet(category: AdhkarCategory, schedule: PrayerSchedule
   // Morning adhkar recited between midnight and Fajr belong to the day that is about to begin.
   if (category === 'morning' && prayer !== 'fajr') return { date: getLocalDate(now, schedule.tz), category };
   return { date, category };
+}
+
+/** Returns whether an open counter leaves `openSet` for `currentSet`, which it does only after the idle timeout. */
+export function hasSetExpired(openSet: AdhkarSet, currentSet: AdhkarSet, idleDurationMs: number): boolean {
+  return idleDurationMs >= IDLE_TIMEOUT_MS && getSetKey(openSet) !== getSetKey(currentSet);
 }
 
 /** Returns the category that fits the time of day. */

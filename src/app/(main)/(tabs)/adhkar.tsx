@@ -1,0 +1,1 @@
+export { AdhkarOverview as default } from '@/components/adhkar/AdhkarOverview';

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import type { Dhikr } from '@/content/adhkar';
+import { useSettingsStore } from '@/stores/settings-store';
+import { SPACING } from '@/theme';
+
+/** Leaves room for Amiri's stacked vowel and pause marks. */
+const LINE_HEIGHT_RATIO = 2.1;
+/** Keeps the longest word on one line at the largest text size on a 320 pt screen. */
+const MAX_ARABIC_FONT_SCALE = 1.3;
+
+export function DhikrText({ dhikr }: { dhikr: Dhikr }): ReactNode {
+  const fontSize = useSettingsStore((settings) => settings.dhikrTextSize);
+  const hasTranslation = useSettingsStore((settings) => settings.language === 'en');
+  return (
+    <View style={styles.container}>
+      <Text
+        variant="scripture"
+        direction="rtl"
+        align="center"
+        accessibilityLanguage="ar"
+        maxFontSizeMultiplier={MAX_ARABIC_FONT_SCALE}
+        style={[styles.arabic, { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }]}
+      >
+        {dhikr.arabic}
+      </Text>
+      {hasTranslation && (
+        <Text variant="reading" color="textSecondary" align="center">
+          {dhikr.english}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs, paddingBottom: SPACING.xl },
+  arabic: { padding: SPACING.sm },
+});

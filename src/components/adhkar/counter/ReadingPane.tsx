@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { Icon } from '@/components/ui';
+import { createStyles, SPACING } from '@/theme';
+
+type ReadingPaneProps = {
+  onCount: () => void;
+  children: ReactNode;
+  /** Controls under the text, where a tap does not count. */
+  footer?: ReactNode;
+};
+
+const CUE_ICON_SIZE = 18;
+
+/** The scrolling text above the ring. A tap counts; the scroll view cancels the press when a drag begins. */
+export function ReadingPane({ onCount, children, footer }: ReadingPaneProps): ReactNode {
+  const styles = useStyles();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolledToEnd, setIsScrolledToEnd] = useState(false);
+  const isOverflowing = contentHeight > viewportHeight + SPACING.sm;
+
+  return (
+    <>
+      <ScrollView
+        style={styles.viewport}
+        contentContainerStyle={styles.content}
+        scrollEventThrottle={16}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => {
+          setContentHeight(height);
+          setIsScrolledToEnd(false);
+        }}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledToEnd(nativeEvent.contentOffset.y + viewportHeight >= contentHeight - SPACING.sm)
+        }
+      >
+        <Pressable accessible={false} tabIndex={-1} onPress={onCount} style={styles.tapArea}>
+          {children}
+        </Pressable>
+        {footer}
+      </ScrollView>
+      <View style={[styles.cue, isOverflowing && styles.overflowCue]}>
+        {isOverflowing && !isScrolledToEnd && <Icon name="chevronDown" size={CUE_ICON_SIZE} />}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  viewport: { flex: 1, marginHorizontal: -SPACING.lg },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  tapArea: { flexGrow: 1 },
+  cue: {
+    height: CUE_ICON_SIZE,
+    alignItems: 'center',
+    marginHorizontal: -SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
+  overflowCue: { borderTopColor: colors.border },
+}));
