@@ -1,5 +1,68 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/ui';
+import type { Settings } from '@/lib/settings';
+import { getServices } from '@/services';
+import type { NotificationAccess } from '@/services/notifications';
+import { useNotificationStore } from '@/stores/notification-store';
+import { useSettingsStore } from '@/stores/settings-store';
+import { requestExactScheduling, requestNotificationPermission } from '@/sync/notification-access';
+import { updateNotifications } from '@/sync/notification-sync';
+
+const OPEN_SETTINGS = {
+  labelKey: 'common.openSettings',
+  run: (): Promise<void> => getServices().system.openSettings(),
+} as const;
+
+const REMEDIES = {
+  requestable: { labelKey: 'notifications.allow', run: requestNotificationPermission },
+  denied: OPEN_SETTINGS,
+  adhanChannelOff: OPEN_SETTINGS,
+  inexact: { labelKey: 'common.openSettings', run: requestExactScheduling },
+  failed: { labelKey: 'common.retry', run: (): Promise<void> => updateNotifications({ isForced: true }) },
+} as const;
+
+type Problem = keyof typeof REMEDIES;
+
+function isAnyAdhanOn({ adhanOn }: Settings): boolean {
+  return Object.values(adhanOn).includes(true);
+}
+
+function isAnyAlertOn(settings: Settings): boolean {
+  return (
+    isAnyAdhanOn(settings) ||
+    Object.values(settings.reminderLeadMinutes).some((minutes) => minutes > 0) ||
+    Object.values(settings.reminders).includes(true)
+  );
+}
+
+function findAccessProblem(access: NotificationAccess | null, needsAdhanChannel: boolean): Problem | null {
+  if (!access) return null;
+  if (access.permission !== 'granted') return access.permission;
+  if (needsAdhanChannel && !access.isAdhanChannelOn) return 'adhanChannelOff';
+  return access.canScheduleExactly ? null : 'inexact';
+}
+
+/** Says why alerts would not arrive, with the remedy. Renders nothing if they will, or if all are turned off. */
 export function NotificationPrompt(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const isNeeded = useSettingsStore(isAnyAlertOn);
+  const needsAdhanChannel = useSettingsStore(isAnyAdhanOn);
+  const problem = useNotificationStore(
+    ({ access, hasUpdateFailed }) =>
+      findAccessProblem(access, needsAdhanChannel) ?? (hasUpdateFailed ? 'failed' : null),
+  );
+  if (!isNeeded || !problem) return null;
+
+  const { labelKey, run } = REMEDIES[problem];
+  return (
+    <Notice
+      icon={problem === 'inexact' ? 'clock' : 'alertOff'}
+      tone={problem === 'failed' ? 'negative' : 'primary'}
+      title={t(`notifications.prompts.${problem}.title`)}
+      message={t(`notifications.prompts.${problem}.message`)}
+      actions={[{ label: t(labelKey), onPress: run }]}
+    />
+  );
 }

@@ -24,14 +24,14 @@ const ADHAN_CATEGORY_ID = 'adhan';
 const idsScheduledByProcess = new Set<string>();
 
 async function getAccess(): Promise<NotificationAccess> {
-  const [{ granted, canAskAgain }, exactAlarms, adhanChannel] = await Promise.all([
+  const [{ status, canAskAgain }, exactAlarms, adhanChannel] = await Promise.all([
     Notifications.getPermissionsAsync(),
     Notifications.getExactAlarmPermissionsAsync(),
     Platform.OS === 'android' ? Notifications.getNotificationChannelAsync(ADHAN_CHANNEL_ID) : null,
   ]);
   const missingPermission = canAskAgain ? 'requestable' : 'denied';
   return {
-    permission: granted ? 'granted' : missingPermission,
+    permission: status === 'granted' ? 'granted' : missingPermission,
     canScheduleExactly: exactAlarms.granted,
     isAdhanChannelOn: adhanChannel?.importance !== Notifications.AndroidImportance.NONE,
   };

@@ -1,0 +1,90 @@
+import {
+  getReminderId,
+  PRIORITY_DAY_COUNT,
+  REMINDER_KINDS,
+  type PlannerInput,
+  type ReminderKind,
+} from '@/lib/notifications';
+import { addDays, getWeekStart, isFriday, listDates, type LocalDate } from '@/lib/time';
+import { dhikrSessionStore, isAdhkarSetComplete, loadAdhkarSessions } from '@/stores/dhikr-session-store';
+import {
+  khatmaPlanStore,
+  listKhatmaCatchUpDates,
+  loadActiveKhatma,
+  pageEntryStore,
+} from '@/stores/khatma-store';
+import {
+  deedEntryStore,
+  hasDeedEntries,
+  hasWeeklyReview,
+  loadMuhasabaRecords,
+  weeklyReviewStore,
+} from '@/stores/muhasaba-store';
+import { useSettingsStore } from '@/stores/settings-store';
+
+type ReminderSource = {
+  load: (today: LocalDate) => Promise<boolean>;
+  /** Returns those of `dates`, which start at `today`, on which the reminder is due. */
+  listDueDates: (dates: LocalDate[], today: LocalDate) => LocalDate[];
+};
+
+/** Whether each enabled reminder's records were read. A reminder that is turned off is absent. */
+type ReminderLoadResults = Map<ReminderKind, boolean>;
+
+const REMINDER_SOURCES: Record<ReminderKind, ReminderSource> = {
+  morningAdhkar: {
+    load: loadAdhkarSessions,
+    listDueDates: (dates) => dates.filter((date) => !isAdhkarSetComplete(date, 'morning')),
+  },
+  eveningAdhkar: {
+    load: loadAdhkarSessions,
+    listDueDates: (dates) => dates.filter((date) => !isAdhkarSetComplete(date, 'evening')),
+  },
+  khatmaCatchUp: {
+    load: loadActiveKhatma,
+    listDueDates: (dates, today) => listKhatmaCatchUpDates(today, dates.length),
+  },
+  eveningLog: {
+    load: loadMuhasabaRecords,
+    listDueDates: (dates) => dates.filter((date) => !hasDeedEntries(date)),
+  },
+  fridayReview: {
+    load: loadMuhasabaRecords,
+    listDueDates: (dates) => dates.filter((date) => isFriday(date) && !hasWeeklyReview(getWeekStart(date))),
+  },
+};
+
+/** The stores that `listReminderDates` reads. */
+export const REMINDER_STORES = [
+  dhikrSessionStore,
+  khatmaPlanStore,
+  pageEntryStore,
+  deedEntryStore,
+  weeklyReviewStore,
+];
+
+export async function loadReminderRecords(today: LocalDate): Promise<ReminderLoadResults> {
+  const { reminders } = useSettingsStore.getState();
+  const results: ReminderLoadResults = new Map();
+  for (const kind of REMINDER_KINDS) {
+    if (reminders[kind]) results.set(kind, await REMINDER_SOURCES[kind].load(today));
+  }
+  return results;
+}
+
+/** A reminder whose records could not be read keeps the dates that it has in `pendingIds`. */
+export function listReminderDates(
+  loadResults: ReminderLoadResults,
+  today: LocalDate,
+  pendingIds: readonly string[],
+): PlannerInput['reminderDates'] {
+  const dates = listDates(today, addDays(today, PRIORITY_DAY_COUNT));
+  return Object.fromEntries(
+    [...loadResults].map(([kind, isLoaded]) => [
+      kind,
+      isLoaded
+        ? REMINDER_SOURCES[kind].listDueDates(dates, today)
+        : dates.filter((date) => pendingIds.includes(getReminderId(kind, date))),
+    ]),
+  );
+}
