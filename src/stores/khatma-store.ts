@@ -28,7 +28,7 @@ export function getEntries(planId: string): PageEntry[] {
   return listActiveRecords(pageEntryStore.useStore.getState().partitions[planId]);
 }
 
-export function areEntriesLoaded(planId: string): boolean {
+function areEntriesLoaded(planId: string): boolean {
   return getLoadState(pageEntryStore.useStore.getState(), [planId]) === 'loaded';
 }
 

@@ -16,8 +16,24 @@ export function findLastEntryDate(entries: readonly PageEntry[], minDate: LocalD
   return entries.reduce((lastDate, { date }) => (date > lastDate ? date : lastDate), minDate);
 }
 
-export function sortEntriesNewestFirst(entries: readonly PageEntry[]): PageEntry[] {
-  return [...entries].sort(
-    (first, second) => Date.parse(second.date) - Date.parse(first.date) || second.createdAt - first.createdAt,
-  );
+/** An entry that covers the pages after `previousPage`. */
+export type PositionedEntry = { entry: PageEntry; previousPage: number };
+
+/** Returns the entries of one plan newest first, each with the sum of those before it. */
+export function listPositionedEntries(entries: readonly PageEntry[]): PositionedEntry[] {
+  let previousPage = sumPages(entries);
+  return [...entries]
+    .sort(
+      (first, second) =>
+        Date.parse(second.date) - Date.parse(first.date) || second.createdAt - first.createdAt,
+    )
+    .map((entry) => {
+      previousPage -= entry.pages;
+      return { entry, previousPage };
+    });
+}
+
+/** Returns the largest page count for a new entry, or for `editedEntry`, which may always keep its own. */
+export function getMaxEntryPageCount(entries: readonly PageEntry[], editedEntry?: PageEntry): number {
+  return MUSHAF_PAGE_COUNT - countPagesRead(entries) + (editedEntry?.pages ?? 0);
 }

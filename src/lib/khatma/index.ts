@@ -1,22 +1,37 @@
 export { listCatchUpDates } from './catch-up';
-export { countPagesRead, findLastEntryDate, sortEntriesNewestFirst, sumPages } from './entries';
 export {
-  createEndPageSchema,
-  createPageCountSchema,
+  countPagesRead,
+  findLastEntryDate,
+  getMaxEntryPageCount,
+  listPositionedEntries,
+  sumPages,
+  type PositionedEntry,
+} from './entries';
+export {
+  createPageInputSchema,
   dayCountSchema,
   MAX_PLAN_DAY_COUNT,
   type DayCountError,
+  type EntryLimits,
   type PageInputError,
   type PageInputMode,
 } from './input';
-export { calculatePace, extendSchedule, getEndDate, type Pace, type Portion } from './pace';
+export {
+  calculatePace,
+  extendSchedule,
+  getEndDate,
+  type Pace,
+  type PlanSchedule,
+  type Portion,
+} from './pace';
 export {
   findActivePlan,
+  findCurrentPlan,
   listPlanCorrections,
   overlapsDateRange,
   reconcilePlan,
   sortPlansNewestFirst,
 } from './plan-state';
-export { calculateJuzProgress, getSurahName, JUZ_COUNT, type JuzProgress } from './position';
+export { calculateJuzProgress, getSurahName, JUZ_COUNT, JUZ_START_PAGES, type JuzProgress } from './position';
 export { calculateReadingStreak } from './reading-streak';
 export { MUSHAF_PAGE_COUNT, type JuzBoundaries, type KhatmaPlan, type PageEntry } from './records';

@@ -14,7 +14,7 @@ type IntegerError = 'empty' | 'notNumber' | 'notInteger' | 'belowMinimum' | 'abo
 /** The issue messages of `dayCountSchema`. */
 export type DayCountError = IntegerError;
 
-/** The issue messages of `createPageCountSchema` and `createEndPageSchema`. */
+/** The issue messages of `createPageInputSchema`. */
 export type PageInputError = IntegerError | 'aboveRemaining' | 'alreadyRead';
 
 type IntegerSchema = z.ZodType<number, string>;
@@ -33,14 +33,12 @@ function createIntegerSchema(maxValue: number): IntegerSchema {
 
 export const dayCountSchema = createIntegerSchema(MAX_PLAN_DAY_COUNT);
 
-/** Parses a number of pages, of which the plan has room for `remainingPageCount`. */
-export function createPageCountSchema(remainingPageCount: number): IntegerSchema {
-  return createIntegerSchema(MUSHAF_PAGE_COUNT).pipe(z.number().max(remainingPageCount, 'aboveRemaining'));
-}
+/** The entry starts after `previousPage` and can hold up to `maxPageCount` pages. */
+export type EntryLimits = { previousPage: number; maxPageCount: number };
 
-/** Parses the last page read into the number of pages since `pagesRead`. */
-export function createEndPageSchema(pagesRead: number): IntegerSchema {
+/** Parses a page count or an end page, according to `mode`, into the entry's page count. */
+export function createPageInputSchema(mode: PageInputMode, limits: EntryLimits): IntegerSchema {
   return createIntegerSchema(MUSHAF_PAGE_COUNT)
-    .pipe(z.number().gt(pagesRead, 'alreadyRead'))
-    .transform((endPage) => endPage - pagesRead);
+    .transform((value) => (mode === 'count' ? value : value - limits.previousPage))
+    .pipe(z.number().min(1, 'alreadyRead').max(limits.maxPageCount, 'aboveRemaining'));
 }

@@ -3,7 +3,7 @@ import { addDays, countDaysBetween, type LocalDate } from '@/lib/time';
 import { countPagesRead } from './entries';
 import { MUSHAF_PAGE_COUNT, type KhatmaPlan, type PageEntry } from './records';
 
-type PlanSchedule = Pick<KhatmaPlan, 'startDate' | 'days'>;
+export type PlanSchedule = Pick<KhatmaPlan, 'startDate' | 'days'>;
 
 /** An inclusive page range. `unreadPageCount` is 0 once `lastPage` is reached. */
 export type Portion = { firstPage: number; lastPage: number; unreadPageCount: number };

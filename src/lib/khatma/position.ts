@@ -7,7 +7,7 @@ export const JUZ_COUNT = 30;
 
 const EVEN_JUZ_PAGE_COUNT = 20;
 
-const JUZ_START_PAGES: Record<JuzBoundaries, readonly number[]> = {
+export const JUZ_START_PAGES: Record<JuzBoundaries, readonly number[]> = {
   madinah: mushaf.juzStartPages,
   twentyPages: Array.from({ length: JUZ_COUNT }, (_, index) => index * EVEN_JUZ_PAGE_COUNT + 1),
 };

@@ -1,0 +1,62 @@
+import {
+  calculatePace,
+  extendSchedule,
+  findActivePlan,
+  findLastEntryDate,
+  type KhatmaPlan,
+  type PageEntry,
+} from '@/lib/khatma';
+import type { LocalDate } from '@/lib/time';
+import { getServices } from '@/services';
+
+import { getEntries, getPlans, khatmaPlanStore, pageEntryStore, reconcileKhatmaPlan } from './khatma-store';
+import type { RecordDraft } from './persistence';
+
+// Every action requires the plans to be loaded, and the entries of the plan that it changes.
+
+/** Does nothing while another plan is active. */
+export function startPlan(plan: Pick<KhatmaPlan, 'startDate' | 'days' | 'juzBoundaries'>): void {
+  if (findActivePlan(getPlans())) return;
+  khatmaPlanStore.save({ ...plan, id: getServices().system.createId(), state: 'active', closedDate: null });
+}
+
+export function extendPlan(plan: KhatmaPlan, dayCount: number, today: LocalDate): void {
+  khatmaPlanStore.save(extendSchedule(plan, dayCount, today));
+}
+
+export function abandonPlan(plan: KhatmaPlan, today: LocalDate): void {
+  const minDate = today > plan.startDate ? today : plan.startDate;
+  const closedDate = findLastEntryDate(getEntries(plan.id), minDate);
+  khatmaPlanStore.save({ ...plan, state: 'abandoned', closedDate });
+}
+
+/** Makes an abandoned plan active again. Does nothing while another plan is active. */
+export function resumePlan(plan: KhatmaPlan): void {
+  if (findActivePlan(getPlans())) return;
+  khatmaPlanStore.save({ ...plan, state: 'active', closedDate: null });
+}
+
+/** Inserts, replaces or deletes an entry, then completes or reopens its plan accordingly. */
+export function saveEntry(entry: RecordDraft<PageEntry>): void {
+  pageEntryStore.save(entry);
+  reconcileKhatmaPlan(entry.planId);
+}
+
+/** Adds an entry dated `today`, or the plan's start date if westward travel has made that later. */
+export function logPages(plan: KhatmaPlan, pageCount: number, today: LocalDate): RecordDraft<PageEntry> {
+  const entry = {
+    id: getServices().system.createId(),
+    planId: plan.id,
+    date: today > plan.startDate ? today : plan.startDate,
+    pages: pageCount,
+    createdAt: Date.now(),
+  };
+  saveEntry(entry);
+  return entry;
+}
+
+/** Logs the unread part of today's portion. Returns undefined if there is none, as on a repeated tap. */
+export function logPortion(plan: KhatmaPlan, today: LocalDate): RecordDraft<PageEntry> | undefined {
+  const { unreadPageCount } = calculatePace(plan, getEntries(plan.id), today).portion;
+  return unreadPageCount > 0 ? logPages(plan, unreadPageCount, today) : undefined;
+}
