@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HijriAdjustment } from '@/components/calendar/HijriAdjustment';
+import { MonthCard } from '@/components/calendar/MonthCard';
+import { OccasionList } from '@/components/calendar/OccasionList';
+import { SelectedDay } from '@/components/calendar/SelectedDay';
+import { useCalendarSelection } from '@/components/calendar/use-calendar-selection';
+import { Button, EmptyState, Screen } from '@/components/ui';
+
+export default function CalendarScreen(): ReactNode {
+  const { t } = useTranslation();
+  const selection = useCalendarSelection();
+
+  if (!selection) {
+    return (
+      <Screen title={t('calendar.title')}>
+        <EmptyState
+          icon="calendar"
+          title={t('calendar.outOfRange.title')}
+          message={t('calendar.outOfRange.message')}
+        />
+      </Screen>
+    );
+  }
+
+  const { month, selectedDay, isTodaySelected, selectDay, selectToday, moveMonth } = selection;
+  const todayButton = !isTodaySelected && (
+    <Button
+      label={t('calendar.today')}
+      accessibilityLabel={t('calendar.goToToday')}
+      variant="tonal"
+      isCompact
+      onPress={selectToday}
+    />
+  );
+  return (
+    <Screen title={t('calendar.title')} action={todayButton}>
+      <MonthCard
+        month={month}
+        selectedDate={selectedDay.date}
+        onSelectDay={selectDay}
+        onMoveMonth={moveMonth}
+      />
+      <SelectedDay day={selectedDay} />
+      <OccasionList month={month} />
+      <HijriAdjustment />
+    </Screen>
+  );
+}

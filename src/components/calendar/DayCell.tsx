@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text, Touchable } from '@/components/ui';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { CalendarDay } from '@/lib/hijri-calendar';
+import { getDateParts } from '@/lib/time';
+import { createStyles, RADIUS, TONE_COLORS, useTheme, type ColorName } from '@/theme';
+
+import { OCCASION_APPEARANCE } from './occasion-appearance';
+
+type DayCellProps = {
+  day: CalendarDay;
+  isToday: boolean;
+  isSelected: boolean;
+  onSelect: (day: CalendarDay) => void;
+};
+
+function getCellColors({ day, isToday, isSelected }: DayCellProps): {
+  foreground: ColorName;
+  background: ColorName;
+} {
+  if (isSelected) return { foreground: 'onPrimary', background: 'primary' };
+  if (isToday) return TONE_COLORS.current;
+  if (day.occasion) return TONE_COLORS[OCCASION_APPEARANCE[day.occasion].tone];
+  return { foreground: 'textPrimary', background: 'surface' };
+}
+
+/** The Hijri day above the Gregorian one. The first of a Gregorian month shows the month's name. */
+export function DayCell(props: DayCellProps): ReactNode {
+  const { day, isToday, isSelected, onSelect } = props;
+  const { t, formatDate, formatHijriDate, formatMonthName, formatNumber, formatWeekday } = useFormatter();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { foreground, background } = getCellColors(props);
+  const gregorianDate = getDateParts(day.date);
+  const labelParts = [
+    isToday && t('calendar.today'),
+    `${formatWeekday(day.date)} ${formatHijriDate(day.date)}`,
+    formatDate(day.date),
+    day.occasion && t(`calendar.occasions.${day.occasion}`),
+  ];
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onSelect(day)}
+      style={styles.target}
+    >
+      <View style={[styles.cell, { backgroundColor: colors[background] }, isToday && styles.today]}>
+        <Text variant="bodyStrong" color={foreground} align="center" maxFontSizeMultiplier={1.4}>
+          {formatNumber(day.hijriDate.day)}
+        </Text>
+        <Text
+          variant="caption"
+          color={isSelected ? foreground : 'textSecondary'}
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={gregorianDate.day === 1 ? 1 : 1.4}
+        >
+          {gregorianDate.day === 1
+            ? formatMonthName(gregorianDate.month, 'gregorianShort')
+            : formatNumber(gregorianDate.day)}
+        </Text>
+        {day.occasion && <View style={[styles.occasionDot, { backgroundColor: colors[foreground] }]} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  target: { flex: 1 },
+  cell: {
+    flexGrow: 1,
+    margin: 1.5,
+    paddingBottom: 2,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.control,
+    borderCurve: 'continuous',
+  },
+  today: { borderColor: colors.currentGraphic },
+  occasionDot: { position: 'absolute', top: 4, end: 4, width: 5, height: 5, borderRadius: RADIUS.full },
+}));

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { useToday } from '@/hooks/use-clock';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { CalendarDay, CalendarMonth } from '@/lib/hijri-calendar';
+import { addDays, getWeekStart, listDates, type LocalDate } from '@/lib/time';
+import { SPACING } from '@/theme';
+
+import { DayCell } from './DayCell';
+
+type MonthGridProps = {
+  month: CalendarMonth;
+  selectedDate: LocalDate;
+  onSelectDay: (day: CalendarDay) => void;
+};
+
+export function MonthGrid({ month, selectedDate, onSelectDay }: MonthGridProps): ReactNode {
+  const { formatWeekday } = useFormatter();
+  const today = useToday();
+  const weekStart = getWeekStart(today);
+  return (
+    <View role="radiogroup">
+      <View aria-hidden style={[styles.row, styles.weekdays]}>
+        {listDates(weekStart, addDays(weekStart, 6)).map((date) => (
+          <Text
+            key={date}
+            variant="captionStrong"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.15}
+            style={styles.column}
+          >
+            {formatWeekday(date, 'short')}
+          </Text>
+        ))}
+      </View>
+      {month.weeks.map((week, weekIndex) => (
+        <View key={weekIndex} style={styles.row}>
+          {week.map((day, columnIndex) =>
+            day ? (
+              <DayCell
+                key={columnIndex}
+                day={day}
+                isToday={day.date === today}
+                isSelected={day.date === selectedDate}
+                onSelect={onSelectDay}
+              />
+            ) : (
+              <View key={columnIndex} style={styles.column} />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  weekdays: { paddingVertical: SPACING.sm },
+  column: { flex: 1 },
+});

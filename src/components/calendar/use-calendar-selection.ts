@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import { useToday } from '@/hooks/use-clock';
+import { toHijriDate, type HijriDate } from '@/lib/hijri';
+import {
+  addHijriMonths,
+  createCalendarMonth,
+  type CalendarDay,
+  type CalendarMonth,
+} from '@/lib/hijri-calendar';
+import { useSettingsStore } from '@/stores/settings-store';
+
+type CalendarSelection = {
+  month: CalendarMonth;
+  selectedDay: CalendarDay;
+  isTodaySelected: boolean;
+  selectDay: (day: CalendarDay) => void;
+  selectToday: () => void;
+  /** Selects today if the new month contains it, and otherwise its first day. Stops at the table's ends. */
+  moveMonth: (monthCount: number) => void;
+};
+
+/** Returns the selected day and its month, or null if today is outside the Umm al-Qura table. */
+export function useCalendarSelection(): CalendarSelection | null {
+  const today = useToday();
+  const adjustmentDays = useSettingsStore((settings) => settings.hijriAdjust);
+  // Null follows today. Any other day is held as a Hijri date, so that an adjustment keeps its month in view.
+  const [chosenDate, setChosenDate] = useState<HijriDate | null>(null);
+
+  const hijriDate = chosenDate ?? toHijriDate(today, adjustmentDays);
+  const month = hijriDate && createCalendarMonth(hijriDate, adjustmentDays);
+  const selectedDay = month?.days.find((day) => day.hijriDate.day === hijriDate?.day);
+  if (!month || !selectedDay) return null;
+
+  const selectDay = (day: CalendarDay): void => setChosenDate(day.date === today ? null : day.hijriDate);
+  return {
+    month,
+    selectedDay,
+    isTodaySelected: selectedDay.date === today,
+    selectDay,
+    selectToday: () => setChosenDate(null),
+    moveMonth: (monthCount) => {
+      const newMonth = createCalendarMonth(addHijriMonths(month, monthCount), adjustmentDays);
+      if (newMonth) selectDay(newMonth.days.find((day) => day.date === today) ?? newMonth.firstDay);
+    },
+  };
+}

@@ -1,0 +1,8 @@
+export {
+  addHijriMonths,
+  type CalendarDay,
+  type CalendarMonth,
+  createCalendarMonth,
+  type DayRange,
+} from './month';
+export type { Occasion } from './occasions';

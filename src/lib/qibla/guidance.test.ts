@@ -1,0 +1,25 @@
+import { selectGuidance } from './guidance';
+
+it.each([
+  [300, 'right'],
+  [350, 'slightlyRight'],
+  [359, 'aligned'],
+  [4, 'aligned'],
+  [5, 'slightlyLeft'],
+  [90, 'left'],
+])('guides a heading of %i° to a bearing of 1° with "%s"', (heading, expected) => {
+  expect(selectGuidance(heading, 1, null)).toBe(expected);
+});
+
+it('stays aligned up to 6° from the bearing', () => {
+  expect(selectGuidance(106, 100, 'aligned')).toBe('aligned');
+  expect(selectGuidance(107, 100, 'aligned')).toBe('slightlyLeft');
+});
+
+it('becomes aligned without hysteresis', () => {
+  expect(selectGuidance(103, 100, 'slightlyLeft')).toBe('aligned');
+});
+
+it('keeps the turn direction while the bearing is directly behind', () => {
+  expect(selectGuidance(281, 100, 'left')).toBe('left');
+});

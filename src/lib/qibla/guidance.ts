@@ -1,0 +1,29 @@
+import { calculateRotation } from './angles';
+
+export type Guidance = 'left' | 'slightlyLeft' | 'aligned' | 'slightlyRight' | 'right';
+
+const ALIGNED_DEGREES = 3;
+const SLIGHT_TURN_DEGREES = 25;
+const HYSTERESIS_DEGREES = 3;
+
+function classifyRotation(rotation: number): Guidance {
+  if (Math.abs(rotation) <= ALIGNED_DEGREES) return 'aligned';
+  if (Math.abs(rotation) <= SLIGHT_TURN_DEGREES) return rotation > 0 ? 'slightlyRight' : 'slightlyLeft';
+  return rotation > 0 ? 'right' : 'left';
+}
+
+/**
+ * Returns how to turn from `heading` to `bearing`. `previous` is kept while it is correct to within
+ * `HYSTERESIS_DEGREES`, so that sensor noise at a boundary does not repeat the haptic or the announcement.
+ */
+export function selectGuidance(heading: number, bearing: number, previous: Guidance | null): Guidance {
+  const classifyHeading = (degrees: number): Guidance =>
+    classifyRotation(calculateRotation(degrees, bearing));
+  const guidance = classifyHeading(heading);
+  if (guidance === 'aligned' || previous === null) return guidance;
+
+  const isPreviousValid =
+    classifyHeading(heading - HYSTERESIS_DEGREES) === previous ||
+    classifyHeading(heading + HYSTERESIS_DEGREES) === previous;
+  return isPreviousValid ? previous : guidance;
+}
