@@ -1,3 +1,4 @@
+import type { DayCovenant, Reflections } from '@/lib/muhasaba';
 import {
   covenantSchema,
   deedEntrySchema,
@@ -8,8 +9,10 @@ import {
 } from '@/lib/muhasaba/records';
 import { getActiveRecord, listActiveRecords } from '@/lib/records';
 import { addDays, getMonth, getWeekStart, listMonths, type LocalDate } from '@/lib/time';
+import { getServices } from '@/services';
 
-import { createRecordStore } from './persistence';
+import { createRecordStore, flushWrites } from './persistence';
+import { deleteReviewDraft } from './review-draft-store';
 
 export const covenantStore = createRecordStore<Covenant>({
   name: 'covenants',
@@ -49,4 +52,29 @@ export function hasDeedEntries(date: LocalDate): boolean {
 export function hasWeeklyReview(weekStart: LocalDate): boolean {
   const partition = weeklyReviewStore.useStore.getState().partitions[getMonth(weekStart)];
   return getActiveRecord(partition, weekStart) !== undefined;
+}
+
+/** Confirms `covenant`. One that is already confirmed keeps its first confirmation time. */
+export function confirmCovenant(covenant: DayCovenant): void {
+  covenantStore.save({ ...covenant, confirmedAt: covenant.confirmedAt ?? Date.now() });
+}
+
+export function addDeedEntry(fields: Pick<DeedEntry, 'date' | 'kind' | 'catalogId' | 'text'>): DeedEntry {
+  const now = Date.now();
+  const entry = { ...fields, id: getServices().system.createId(), createdAt: now, updatedAt: now };
+  deedEntryStore.save(entry);
+  return entry;
+}
+
+/** Leaves a tombstone without the text or the catalogue id. Saving `entry` again restores it. */
+export function deleteDeedEntry(entry: DeedEntry): void {
+  deedEntryStore.save({ ...entry, catalogId: null, text: '', isDeleted: true });
+}
+
+/** Saves the review and deletes its draft. Resolves to false, with the draft kept, if the write failed. */
+export async function saveWeeklyReview(weekStart: LocalDate, reflections: Reflections): Promise<boolean> {
+  weeklyReviewStore.save({ weekStart, ...reflections, savedAt: Date.now() });
+  const isStored = await flushWrites();
+  if (isStored) deleteReviewDraft(weekStart);
+  return isStored;
 }

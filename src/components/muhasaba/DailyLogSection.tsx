@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import {
+  Button,
+  IconBadge,
+  ListGroup,
+  ListRow,
+  LoadFallback,
+  Section,
+  SegmentedControl,
+} from '@/components/ui';
+import type { DeedKind } from '@/content/deeds';
+import { useToday } from '@/hooks/use-clock';
+import { useFormatter } from '@/hooks/use-formatter';
+import { listDayEntries } from '@/lib/muhasaba';
+import { addDays, type LocalDate } from '@/lib/time';
+import { deedEntryStore } from '@/stores/muhasaba-store';
+
+import { ButtonRow } from './ButtonRow';
+import { EntryRow } from './EntryRow';
+import { EntrySheet } from './EntrySheet';
+import { useRecentRecords } from './use-records';
+
+export function DailyLogSection(): ReactNode {
+  const { t, formatRelativeDate } = useFormatter();
+  const today = useToday();
+  const yesterday = addDays(today, -1);
+  const { loadState, records } = useRecentRecords(deedEntryStore, today);
+  // Holds a date only while yesterday is selected, so that each new day starts on today.
+  const [selectedPastDate, setSelectedPastDate] = useState<LocalDate | null>(null);
+  const [selectedEntryId, setSelectedEntryId] = useState<string | null>(null);
+  const date = selectedPastDate === yesterday ? yesterday : today;
+  const entries = listDayEntries(records, date);
+  const selectedEntry = records.find(({ id }) => id === selectedEntryId);
+
+  function openCatalog(kind: DeedKind): void {
+    router.navigate({ pathname: '/muhasaba/add', params: { kind, date } });
+  }
+
+  return (
+    <Section title={t('muhasaba.log.section')}>
+      <SegmentedControl
+        label={t('muhasaba.log.day')}
+        options={[today, yesterday].map((value) => ({ value, label: formatRelativeDate(value, today) }))}
+        value={date}
+        onChange={(value) => setSelectedPastDate(value === yesterday ? value : null)}
+      />
+      {loadState === 'loaded' ? (
+        <ListGroup>
+          {entries.length === 0 && (
+            <ListRow
+              title={t('muhasaba.log.emptyTitle')}
+              subtitle={t('muhasaba.log.emptyMessage')}
+              leading={<IconBadge icon="journal" tone="neutral" size={36} />}
+            />
+          )}
+          {entries.map((entry) => (
+            <EntryRow key={entry.id} entry={entry} onPress={() => setSelectedEntryId(entry.id)} />
+          ))}
+        </ListGroup>
+      ) : (
+        <LoadFallback loadState={loadState} />
+      )}
+      <ButtonRow>
+        <Button label={t('muhasaba.good.add')} onPress={() => openCatalog('good')} />
+        <Button
+          label={t('muhasaba.shortcoming.add')}
+          variant="tonal"
+          onPress={() => openCatalog('shortcoming')}
+        />
+      </ButtonRow>
+      {selectedEntry && <EntrySheet entry={selectedEntry} onClose={() => setSelectedEntryId(null)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,164 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { deedEntryStore, hasDeedEntries } from '@/stores/muhasaba-store';
+import { useSettingsStore } from '@/stores/settings-store';
+
+const path = '/muhasaba';
+const COVENANT_LABEL = 'What you intend for today';
+
+function storeEntry(fields = {}) {
+  const entry = {
+    id: 'entry',
+    date: '2027-01-10',
+    kind: 'good',
+    catalogId: 'giving-charity',
+    text: '',
+    createdAt: 1,
+  };
+  return () => deedEntryStore.save({ ...entry, ...fields });
+}
+
+async function typeText(label, text) {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+describe('covenant', () => {
+  it('stays confirmed after an edit and a restart', async () => {
+    await renderApp({ path });
+    await press('Confirm for today');
+    await resumeApp('2027-01-10 15:00');
+    await press('Edit covenant');
+    await typeText(COVENANT_LABEL, 'Call my mother');
+    await press('Save');
+    await restartApp(path);
+    expect(screen.getByText('Call my mother')).toBeOnTheScreen();
+    expect(screen.getByText(/Confirmed at (1:38 PM|13:38)/)).toBeOnTheScreen();
+  });
+
+  it('offers yesterday’s text for confirmation in a new month', async () => {
+    await renderApp({ path, sample: 'one-month', now: '2027-01-31 20:00' });
+    await resumeApp('2027-02-01 06:00');
+    expect(screen.getByText(/call my mother/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm for today' })).toBeOnTheScreen();
+  });
+
+  it('keeps a text of 501 characters in the field and names the limit', async () => {
+    await renderApp({ path });
+    await press('Edit covenant');
+    await typeText(COVENANT_LABEL, 'a'.repeat(501));
+    await press('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(/longer than 500 characters/);
+    expect(screen.getByLabelText(COVENANT_LABEL)).toHaveDisplayValue('a'.repeat(501));
+  });
+
+  it('asks before discarding a change', async () => {
+    await renderApp({ path });
+    await press('Edit covenant');
+    await typeText(COVENANT_LABEL, 'Call my mother');
+    await press('Close');
+    await press('Keep writing');
+    expect(screen.getByLabelText(COVENANT_LABEL)).toHaveDisplayValue('Call my mother');
+  });
+});
+
+describe('adding an entry', () => {
+  it('logs a catalogue deed in two presses', async () => {
+    await renderApp({ path });
+    await press('Add good deed');
+    await press(/^Prayed on time/);
+    await restartApp(path);
+    expect(screen.getByRole('button', { name: /^Prayed on time/ })).toBeOnTheScreen();
+  });
+
+  it('logs to yesterday while yesterday is selected', async () => {
+    await renderApp({ path });
+    await press('Yesterday', 'radio');
+    await press('Add shortcoming');
+    await press(/^Wasted time/);
+    expect([hasDeedEntries('2027-01-09'), hasDeedEntries('2027-01-10')]).toEqual([true, false]);
+  });
+
+  it('lists a recent choice first', async () => {
+    await renderApp({ path: '/muhasaba/add', prepare: storeEntry({ date: '2026-12-20' }) });
+    expect(screen.getAllByRole('button', { name: /^Source/ })[0]).toHaveAccessibleName(
+      'Source: Gave charity',
+    );
+  });
+
+  it('turns a search without results into free text', async () => {
+    await renderApp({ path });
+    await press('Add good deed');
+    await typeText('Search good deeds', 'Fixed a bicycle');
+    expect(screen.getByText('Nothing in the list matches')).toBeOnTheScreen();
+    await press('Write in your own words');
+    await press('Save');
+    expect(screen.getByRole('button', { name: /Fixed a bicycle/ })).toBeOnTheScreen();
+  });
+
+  it('keeps free text that is being written when a new month begins', async () => {
+    await renderApp({ path: '/muhasaba/add?date=2027-01-30', now: '2027-01-31 23:59' });
+    await press('Write in your own words');
+    await typeText('What happened?', 'Fixed a bicycle');
+    await resumeApp('2027-02-01 00:01');
+    await press('Save');
+    expect(hasDeedEntries('2027-01-30')).toBe(true);
+  });
+
+  it('refuses a link to an older day', async () => {
+    await renderApp({ path: '/muhasaba/add?date=2027-01-08' });
+    expect(screen.getByText('This day cannot be logged')).toBeOnTheScreen();
+  });
+});
+
+describe('an entry', () => {
+  it('shows the citation and the remedy of a shortcoming', async () => {
+    await renderApp({ path, prepare: storeEntry({ kind: 'shortcoming', catalogId: 'excess' }) });
+    await press(/^Was wasteful/);
+    expect(screen.getByText(/^Quran, .* 7:31$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Take only what you need/)).toBeOnTheScreen();
+  });
+
+  it('keeps an added note', async () => {
+    await renderApp({ path, prepare: storeEntry() });
+    await press(/^Gave charity/);
+    await press('Add a note');
+    await typeText('Note', 'After Dhuhr');
+    await press('Save');
+    await restartApp(path);
+    expect(screen.getByRole('button', { name: /Gave charity.*After Dhuhr/ })).toBeOnTheScreen();
+  });
+
+  it('leaves no text in storage when it is deleted', async () => {
+    await renderApp({ path, prepare: storeEntry({ text: 'After Dhuhr' }) });
+    await press(/^Gave charity/);
+    await press('Delete');
+    expect(screen.getByText('Nothing noted yet')).toBeOnTheScreen();
+    expect(await AsyncStorage.getItem('deed-entries/2027-01')).not.toMatch(/After Dhuhr|charity/);
+  });
+
+  it('is restored with its note by undo', async () => {
+    await renderApp({ path, prepare: storeEntry({ text: 'After Dhuhr' }) });
+    await press(/^Gave charity/);
+    await press('Delete');
+    await press('Undo');
+    expect(screen.getByRole('button', { name: /Gave charity.*After Dhuhr/ })).toBeOnTheScreen();
+  });
+});
+
+it('reads an earlier month only when it is opened', async () => {
+  await renderApp({ path, prepare: storeEntry({ date: '2026-11-03' }) });
+  await press('Earlier days');
+  await press('Previous month');
+  expect(hasDeedEntries('2026-11-03')).toBe(false);
+  await press('Previous month');
+  expect(screen.getByRole('heading', { name: 'Tuesday 3 November' })).toBeOnTheScreen();
+});
+
+it('turns on one reminder without the other', async () => {
+  await renderApp({ path });
+  await press(/^Friday/, 'switch');
+  expect(useSettingsStore.getState().reminders).toMatchObject({ fridayReview: true, eveningLog: false });
+});

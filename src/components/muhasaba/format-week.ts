@@ -1,0 +1,8 @@
+import type { Formatter } from '@/i18n/formatter';
+import { getWeekEnd } from '@/lib/muhasaba';
+import type { LocalDate } from '@/lib/time';
+
+/** Returns the dates from Saturday `weekStart` to its Friday. */
+export function formatWeek(weekStart: LocalDate, { t, formatDate }: Formatter): string {
+  return t('muhasaba.review.week', { first: formatDate(weekStart), last: formatDate(getWeekEnd(weekStart)) });
+}

@@ -1,0 +1,32 @@
+import { useRef } from 'react';
+
+import type { Deed, DeedKind } from '@/content/deeds';
+import { navigateBack } from '@/hooks/navigation';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { LocalDate } from '@/lib/time';
+import { getServices } from '@/services';
+import { addDeedEntry, deleteDeedEntry } from '@/stores/muhasaba-store';
+import { showToast } from '@/stores/toast-store';
+
+type DeedLogger = { logDeed: (deed: Deed) => void; logText: (text: string) => void };
+
+/** Returns actions that add one entry, offer to undo it and leave the screen. */
+export function useDeedLogger(kind: DeedKind, date: LocalDate): DeedLogger {
+  const { t, language } = useFormatter();
+  // The screen still receives presses during its exit transition.
+  const hasLoggedRef = useRef(false);
+
+  function logEntry(catalogId: string | null, text: string, message: string): void {
+    if (hasLoggedRef.current) return;
+    hasLoggedRef.current = true;
+    const entry = addDeedEntry({ date, kind, catalogId, text });
+    getServices().haptics.play('confirm');
+    showToast({ message, action: { label: t('common.undo'), onPress: () => deleteDeedEntry(entry) } });
+    navigateBack();
+  }
+
+  return {
+    logDeed: (deed) => logEntry(deed.id, '', t('muhasaba.log.added', { title: deed.title[language] })),
+    logText: (text) => logEntry(null, text, t('muhasaba.log.addedText')),
+  };
+}
