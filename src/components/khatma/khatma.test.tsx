@@ -1,0 +1,190 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createEntry, createPlan } from '@test-support/khatma-fixtures';
+import { advanceTime, launchApp, prepareApp, press, renderApp, restartApp } from '@test-support/render-app';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { getEntries, khatmaPlanStore, pageEntryStore } from '@/stores/khatma-store';
+import { useSettingsStore } from '@/stores/settings-store';
+
+/** Opens the tab on 10 January 2027, day 10 of the default plan. */
+function renderPlan(entries, plan = createPlan(), path = '/khatma') {
+  return renderApp({
+    path,
+    prepare: () => {
+      khatmaPlanStore.merge([plan]);
+      pageEntryStore.merge(entries);
+    },
+  });
+}
+
+async function submitPages(text, label = 'Pages read') {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await press('Save');
+}
+
+async function logPages(text) {
+  await press('Log pages');
+  await submitPages(text);
+}
+
+function expectPagesRead(pageCount) {
+  expect(screen.getByLabelText(`${pageCount} of 604 pages read`)).toBeOnTheScreen();
+}
+
+describe('a new plan', () => {
+  it('acceptance check 6: 20 pages of a new 30-day plan leave 21 a day and complete juz 1', async () => {
+    await renderApp({ path: '/khatma' });
+    await press('Start a khatma');
+    await press('30 days', 'radio');
+    await press(/20 pages a juz/, 'radio');
+    await press('Start the khatma');
+    await logPages('20');
+    expect(screen.getByLabelText('21 pages a day')).toBeOnTheScreen();
+    expect(screen.getByText('Juz 1 complete')).toBeOnTheScreen();
+  });
+
+  it('uses the Madinah boundaries by default, where 20 pages leave one in juz 1', async () => {
+    await renderApp({ path: '/khatma/new' });
+    await press('Start the khatma');
+    await logPages('20');
+    expect(screen.getByText('1 page left in juz 1')).toBeOnTheScreen();
+  });
+
+  it('previews the daily pages and end date of a custom length', async () => {
+    await renderApp({ path: '/khatma/new' });
+    await fireEvent.changeText(screen.getByLabelText('Number of days'), '٣٦٥');
+    expect(screen.getByLabelText('2 pages a day')).toBeOnTheScreen();
+    expect(screen.getByLabelText('9 January 2028 end date')).toBeOnTheScreen();
+  });
+
+  it('asks before a typed length is discarded', async () => {
+    await renderApp({ path: '/khatma' });
+    await press('Start a khatma');
+    await fireEvent.changeText(screen.getByLabelText('Number of days'), '90');
+    await press('Back');
+    await press('Discard');
+    expect(screen.getByRole('button', { name: 'Start a khatma' })).toBeOnTheScreen();
+  });
+
+  it('is refused while another is active', async () => {
+    await renderPlan([], createPlan(), '/khatma/new');
+    expect(screen.getByText('A khatma is under way')).toBeOnTheScreen();
+  });
+});
+
+describe('logging', () => {
+  it('logs the unread part of the portion in one tap and keeps it after a restart', async () => {
+    await renderPlan([createEntry('2027-01-09', 184), createEntry('2027-01-10', 5)]);
+    await press(/I read it/);
+    await restartApp('/khatma');
+    expectPagesRead(204);
+    expect(screen.getByText('Today’s portion is done')).toBeOnTheScreen();
+  });
+
+  it('logs by end page', async () => {
+    await renderPlan([createEntry('2027-01-09', 100)]);
+    await press('Log pages');
+    await press('By last page', 'radio');
+    await submitPages('۱۲۰', 'Last page you read');
+    expectPagesRead(120);
+  });
+
+  it('names the cause of each invalid input and saves nothing', async () => {
+    const entries = [createEntry('2027-01-09', 100)];
+    await renderPlan(entries);
+    await press('Log pages');
+    for (const [text, expected] of [
+      ['0', 'Enter a number above zero.'],
+      ['2.5', 'Use a whole number, without a fraction.'],
+      ['−3', 'Enter a number above zero.'],
+      ['605', 'The mushaf has only 604 pages.'],
+      ['505', 'That is more than the 504 pages left in this khatma.'],
+      ['abc', 'Use digits only, such as 20.'],
+    ]) {
+      await submitPages(text);
+      expect(screen.getByRole('alert')).toHaveTextContent(expected);
+    }
+    await press('By last page', 'radio');
+    await submitPages('90', 'Last page you read');
+    expect(screen.getByRole('alert')).toHaveTextContent(/already reached page 100/);
+    expect(getEntries('plan')).toEqual(entries);
+  });
+
+  it('restores a deleted entry with Undo', async () => {
+    await renderPlan([createEntry('2027-01-09', 100)]);
+    await press(/Yesterday/);
+    await press('Delete');
+    expectPagesRead(0);
+    await press('Undo');
+    expectPagesRead(100);
+  });
+});
+
+describe('the end of a plan', () => {
+  it('shows the completion at page 604, and reopens when that entry is corrected', async () => {
+    await renderPlan([createEntry('2027-01-09', 600)]);
+    await logPages('4');
+    expect(screen.getByText('You completed the Quran')).toBeOnTheScreen();
+    await press(/Pages 601 to 604/);
+    await submitPages('3');
+    expectPagesRead(603);
+  });
+
+  it('lets an entry be corrected when merged entries sum above 604', async () => {
+    const plan = createPlan({ state: 'completed', closedDate: '2027-01-09' });
+    await renderPlan([createEntry('2027-01-08', 500), createEntry('2027-01-09', 500)], plan);
+    await press(/Yesterday/);
+    await submitPages('50');
+    expectPagesRead(550);
+  });
+
+  it('extends an overdue plan from today', async () => {
+    await renderPlan([createEntry('2027-01-02', 534)], createPlan({ days: 7 }));
+    expect(screen.getByLabelText('3 days past the end date')).toBeOnTheScreen();
+    await press('Extend the khatma');
+    await press('Extend');
+    expect(screen.getByText('End date: 16 January 2027')).toBeOnTheScreen();
+    expect(screen.getByLabelText('10 pages a day')).toBeOnTheScreen();
+  });
+
+  it('moves an abandoned plan to the past plans, where it can be resumed', async () => {
+    await renderPlan([createEntry('2027-01-09', 100)]);
+    await press('Stop the khatma');
+    await press('Yes, stop it');
+    await press('Past khatmas');
+    await press(/Stopped khatma/);
+    await press('Resume this khatma');
+    expect(screen.getByRole('button', { name: 'Log pages' })).toBeOnTheScreen();
+  });
+
+  it('explains a link to an unknown plan', async () => {
+    await renderApp({ path: '/khatma/plans/unknown' });
+    expect(screen.getByText('This khatma was not found')).toBeOnTheScreen();
+  });
+});
+
+describe('the reading streak', () => {
+  it('shows a skeleton until the older plans are loaded, then spans them', async () => {
+    await prepareApp({ sample: 'one-year' });
+    await launchApp('/khatma');
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    await advanceTime();
+    expect(screen.getByLabelText('342 days reading streak')).toBeOnTheScreen();
+  });
+
+  it('shows no number when an older plan cannot be read', async () => {
+    await prepareApp({ sample: 'one-year' });
+    await launchApp('/khatma');
+    const readKeys = AsyncStorage.multiGet.getMockImplementation();
+    AsyncStorage.multiGet.mockRejectedValue(new Error('I/O error'));
+    await advanceTime();
+    AsyncStorage.multiGet.mockImplementation(readKeys);
+    expect(screen.getByLabelText('Not available reading streak')).toBeOnTheScreen();
+  });
+});
+
+it('turns the catch-up reminder off', async () => {
+  await renderPlan([]);
+  await press(/Catch-up reminder/, 'switch');
+  expect(useSettingsStore.getState().reminders.khatmaCatchUp).toBe(false);
+});
