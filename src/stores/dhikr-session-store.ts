@@ -20,6 +20,8 @@ export const dhikrSessionStore = createRecordStore<DhikrSession>({
   getPartitionId: (session) => getMonth(session.date),
 });
 
+export const useDhikrSessionStore = dhikrSessionStore.useStore;
+
 const EMPTY_COUNTS: DhikrCounts = {};
 
 type SessionState = RecordStoreState<DhikrSession>;
@@ -43,7 +45,7 @@ export function isAdhkarSetComplete(
   category: Exclude<AdhkarCategory, 'afterPrayer'>,
 ): boolean {
   const set = { date, category };
-  return calculateSetProgress(set, selectCounts(dhikrSessionStore.useStore.getState(), set)).isComplete;
+  return calculateSetProgress(set, selectCounts(useDhikrSessionStore.getState(), set)).isComplete;
 }
 
 /**
@@ -51,7 +53,7 @@ export function isAdhkarSetComplete(
  * changed. A set whose month is not loaded is left unchanged, since a save would replace its stored counts.
  */
 export function changeDhikrCount(set: AdhkarSet, dhikr: Dhikr, delta: number): number | null {
-  const state = dhikrSessionStore.useStore.getState();
+  const state = useDhikrSessionStore.getState();
   if (getLoadState(state, [getMonth(set.date)]) !== 'loaded') return null;
   const counts = selectCounts(state, set);
   const previousCount = getDhikrCount(counts, dhikr);

@@ -1,4 +1,3 @@
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Dhikr } from '@/content/adhkar';
@@ -13,7 +12,7 @@ import {
   type DhikrCounts,
   type SetProgress,
 } from '@/lib/adhkar';
-import { dhikrSessionStore, selectCounts } from '@/stores/dhikr-session-store';
+import { selectCounts, useDhikrSessionStore } from '@/stores/dhikr-session-store';
 
 export function useCurrentSet(category: AdhkarCategory): AdhkarSet {
   return getCurrentSet(category, usePrayerSchedule(), useNow());
@@ -21,10 +20,7 @@ export function useCurrentSet(category: AdhkarCategory): AdhkarSet {
 
 /** Subscribes to a value derived from the counts of `set`, so that a tap re-renders only what it changes. */
 export function useCountsSelector<Value>(set: AdhkarSet, selectValue: (counts: DhikrCounts) => Value): Value {
-  return useStore(
-    dhikrSessionStore.useStore,
-    useShallow((state) => selectValue(selectCounts(state, set))),
-  );
+  return useDhikrSessionStore(useShallow((state) => selectValue(selectCounts(state, set))));
 }
 
 export function useSetProgress(set: AdhkarSet): SetProgress {

@@ -86,7 +86,7 @@ export const adhkarMessages = {
     reminders: {
       morning: 'Remind me each morning',
       evening: 'Remind me each evening',
-      note: 'No reminder once you have finished them.',
+      note: 'Skipped if you have finished',
     },
     counter: {
       countLabel: 'Count: {{value}} of {{total}}',
@@ -116,7 +116,7 @@ export const adhkarMessages = {
     },
     tasbih: {
       title: 'Tasbih',
-      subtitle: 'A free counter for a phrase you choose',
+      subtitle: 'Count a phrase of your choice',
       phrase: 'Phrase',
       target: 'Count per round',
       round: 'Round {{number}}',

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { Dhikr } from '@/content/adhkar';
 import { useFormatter } from '@/hooks/use-formatter';
-import { listAdhkar, type AdhkarSet } from '@/lib/adhkar';
+import { getDhikrCount, isDhikrComplete, listAdhkar, type AdhkarSet } from '@/lib/adhkar';
 import { changeDhikrCount } from '@/stores/dhikr-session-store';
 
 import { formatSetName } from '../format-set';
-import { useDhikrCount } from '../use-adhkar-set';
+import { useCountsSelector } from '../use-adhkar-set';
 import { CounterFrame } from './CounterFrame';
 import { CounterHeader } from './CounterHeader';
-import { CountRing } from './CountRing';
 import { DhikrNavigation } from './DhikrNavigation';
+import { DhikrRing } from './DhikrRing';
 import { DhikrText } from './DhikrText';
 import { ReadingPane } from './ReadingPane';
 import { SetSegments } from './SetSegments';
@@ -28,7 +28,8 @@ type DhikrCounterProps = {
 export function DhikrCounter({ set, dhikr, onSelect, onFinish }: DhikrCounterProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const count = useDhikrCount(set, dhikr);
+  const hasCount = useCountsSelector(set, (counts) => getDhikrCount(counts, dhikr) > 0);
+  const isTargetReached = useCountsSelector(set, (counts) => isDhikrComplete(counts, dhikr));
   const adhkar = listAdhkar(set);
   const currentIndex = adhkar.indexOf(dhikr);
 
@@ -42,7 +43,7 @@ export function DhikrCounter({ set, dhikr, onSelect, onFinish }: DhikrCounterPro
       <CounterHeader
         title={formatSetName(set, formatter)}
         subtitle={t('common.countOfTotal', { value: currentIndex + 1, total: adhkar.length })}
-        hasCount={count > 0}
+        hasCount={hasCount}
         onUndo={() => changeDhikrCount(set, dhikr, -1)}
         onReset={() => changeDhikrCount(set, dhikr, -dhikr.target)}
       />
@@ -51,11 +52,11 @@ export function DhikrCounter({ set, dhikr, onSelect, onFinish }: DhikrCounterPro
         <DhikrText dhikr={dhikr} />
         <VirtueCard dhikr={dhikr} />
       </ReadingPane>
-      <CountRing count={count} target={dhikr.target} onCount={incrementCount} />
+      <DhikrRing set={set} dhikr={dhikr} onCount={incrementCount} />
       <DhikrNavigation
         set={set}
         currentIndex={currentIndex}
-        isTargetReached={count === dhikr.target}
+        isTargetReached={isTargetReached}
         onSelect={onSelect}
         onFinish={onFinish}
       />

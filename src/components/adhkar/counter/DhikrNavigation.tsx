@@ -37,7 +37,8 @@ export function DhikrNavigation({
     <View style={styles.row}>
       <IconButton
         icon="back"
-        background="backgroundInset"
+        color="primary"
+        background="primaryContainer"
         label={t('adhkar.counter.previous')}
         isDisabled={!previousDhikr}
         onPress={() => previousDhikr && onSelect(previousDhikr)}
@@ -55,7 +56,8 @@ export function DhikrNavigation({
       </View>
       <IconButton
         icon="forward"
-        background="backgroundInset"
+        color="primary"
+        background="primaryContainer"
         label={t('adhkar.counter.next')}
         isDisabled={!nextDhikr}
         onPress={() => nextDhikr && onSelect(nextDhikr)}

@@ -11,6 +11,11 @@ const LINE_HEIGHT_RATIO = 2.1;
 /** Keeps the longest word on one line at the largest text size on a 320 pt screen. */
 const MAX_ARABIC_FONT_SCALE = 1.3;
 
+/** Puts a no-break space before each end-of-verse mark (U+06DD), so that no line begins with one. */
+function attachVerseMarks(text: string): string {
+  return text.replaceAll(' \u06dd', '\u00a0\u06dd');
+}
+
 export function DhikrText({ dhikr }: { dhikr: Dhikr }): ReactNode {
   const fontSize = useSettingsStore((settings) => settings.dhikrTextSize);
   const hasTranslation = useSettingsStore((settings) => settings.language === 'en');
@@ -24,7 +29,7 @@ export function DhikrText({ dhikr }: { dhikr: Dhikr }): ReactNode {
         maxFontSizeMultiplier={MAX_ARABIC_FONT_SCALE}
         style={[styles.arabic, { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }]}
       >
-        {dhikr.arabic}
+        {attachVerseMarks(dhikr.arabic)}
       </Text>
       {hasTranslation && (
         <Text variant="reading" color="textSecondary" align="center">

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { Icon } from '@/components/ui';
-import { createStyles, SPACING } from '@/theme';
+import { createStyles, RADIUS, SPACING } from '@/theme';
 
 type ReadingPaneProps = {
   onCount: () => void;
@@ -11,7 +11,7 @@ type ReadingPaneProps = {
   footer?: ReactNode;
 };
 
-const CUE_ICON_SIZE = 18;
+const CUE_BADGE_HEIGHT = 20;
 
 /** The scrolling text above the ring. A tap counts; the scroll view cancels the press when a drag begins. */
 export function ReadingPane({ onCount, children, footer }: ReadingPaneProps): ReactNode {
@@ -42,7 +42,11 @@ export function ReadingPane({ onCount, children, footer }: ReadingPaneProps): Re
         {footer}
       </ScrollView>
       <View style={[styles.cue, isOverflowing && styles.overflowCue]}>
-        {isOverflowing && !isScrolledToEnd && <Icon name="chevronDown" size={CUE_ICON_SIZE} />}
+        {isOverflowing && !isScrolledToEnd && (
+          <View style={styles.cueBadge}>
+            <Icon name="chevronDown" size={16} />
+          </View>
+        )}
       </View>
     </>
   );
@@ -53,11 +57,21 @@ const useStyles = createStyles((colors) => ({
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   tapArea: { flexGrow: 1 },
   cue: {
-    height: CUE_ICON_SIZE,
+    height: CUE_BADGE_HEIGHT,
     alignItems: 'center',
     marginHorizontal: -SPACING.lg,
     borderTopWidth: 1,
     borderTopColor: 'transparent',
+  },
+  cueBadge: {
+    height: CUE_BADGE_HEIGHT,
+    justifyContent: 'center',
+    marginTop: -CUE_BADGE_HEIGHT / 2,
+    paddingHorizontal: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.full,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
   overflowCue: { borderTopColor: colors.border },
 }));

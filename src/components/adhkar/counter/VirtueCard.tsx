@@ -36,5 +36,10 @@ export function VirtueCard({ dhikr }: { dhikr: Dhikr }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  toggle: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', marginVertical: -SPACING.sm },
+  toggle: {
+    minHeight: MIN_TARGET_SIZE,
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    marginVertical: -SPACING.sm,
+  },
 });

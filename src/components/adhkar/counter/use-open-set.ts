@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import { useNow } from '@/hooks/use-clock';
 import { hasSetExpired, type AdhkarCategory, type AdhkarSet } from '@/lib/adhkar';
-import { dhikrSessionStore, selectSession } from '@/stores/dhikr-session-store';
+import { selectSession, useDhikrSessionStore } from '@/stores/dhikr-session-store';
 
 import { useCurrentSet } from '../use-adhkar-set';
 
@@ -19,7 +18,7 @@ export function useOpenSet(category: AdhkarCategory): { set: AdhkarSet; isInitia
     openedAt: now,
     isInitialSet: true,
   });
-  const isExpired = useStore(dhikrSessionStore.useStore, (state) => {
+  const isExpired = useDhikrSessionStore((state) => {
     const lastActiveAt = Math.max(openedAt, selectSession(state, set)?.updatedAt ?? 0);
     return hasSetExpired(set, currentSet, now - lastActiveAt);
   });
