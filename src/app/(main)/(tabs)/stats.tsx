@@ -1,0 +1,1 @@
+export { StatsOverview as default } from '@/components/stats/StatsOverview';

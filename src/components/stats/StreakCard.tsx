@@ -1,0 +1,58 @@
+import { useDeferredValue, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Icon, Skeleton, Text, type IconName } from '@/components/ui';
+import { calculateLongestStreak, calculateStreak, type StreakInput } from '@/lib/prayer-log';
+import { SPACING, TYPE_STYLES, useIsStackedLayout } from '@/theme';
+
+type StreakFigureProps = { icon: IconName; label: string; dayCount: number | null };
+
+function StreakFigure({ icon, label, dayCount }: StreakFigureProps): ReactNode {
+  const { t } = useTranslation();
+  const isStacked = useIsStackedLayout();
+  const value = dayCount === null ? t('common.loading') : t('common.dayCount', { count: dayCount });
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.card, !isStacked && styles.equalWidth]}
+    >
+      <View style={styles.labelRow}>
+        <Icon name={icon} size={16} color="currentGraphic" />
+        <Text variant="secondary" color="textSecondary" style={styles.equalWidth}>
+          {label}
+        </Text>
+      </View>
+      {dayCount === null ? (
+        <Skeleton height={TYPE_STYLES.ltr.figure.lineHeight} />
+      ) : (
+        <Text variant="figure">{value}</Text>
+      )}
+    </Card>
+  );
+}
+
+export function StreakCard({ streakInput }: { streakInput: StreakInput }): ReactNode {
+  const { t } = useTranslation();
+  const isStacked = useIsStackedLayout();
+  // Both figures can scan the whole history, so they are calculated after the rest of the screen has rendered.
+  const deferredInput = useDeferredValue<StreakInput | null>(streakInput, null);
+  const currentStreak = deferredInput && calculateStreak(deferredInput);
+  const longestDayCount = deferredInput && calculateLongestStreak(deferredInput);
+  return (
+    <View style={[styles.figures, !isStacked && styles.horizontal]}>
+      <StreakFigure icon="drop" label={t('stats.currentStreak')} dayCount={currentStreak?.dayCount ?? null} />
+      <StreakFigure icon="flag" label={t('stats.longestStreak')} dayCount={longestDayCount} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { gap: SPACING.md },
+  horizontal: { flexDirection: 'row' },
+  card: { gap: 0, paddingVertical: SPACING.md },
+  equalWidth: { flex: 1 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

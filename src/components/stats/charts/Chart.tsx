@@ -1,0 +1,81 @@
+import { Canvas, Group } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import type { DaySummary } from '@/lib/stats';
+import type { LocalDate } from '@/lib/time';
+import { SPACING, useTheme } from '@/theme';
+
+import { LABEL_ROW_HEIGHT, type ChartLabel, type Point } from './geometry';
+
+/** The padding of `Screen`, and the padding and border of `Card`. */
+const SIDE_INSET = SPACING.lg + SPACING.lg + 1;
+
+/** Derived from the window instead of measured, so that a chart has its final size in its first frame. */
+export function useChartWidth(): number {
+  return useWindowDimensions().width - 2 * SIDE_INSET;
+}
+
+/** The props of a chart of consecutive `days`, from `firstDate` to today. */
+export type DayChartProps = {
+  firstDate: LocalDate;
+  days: readonly DaySummary[];
+  summary: string;
+  onSelectDate: (date: LocalDate) => void;
+};
+
+type ChartProps = {
+  height: number;
+  /** Read by screen readers in place of the drawing. */
+  summary: string;
+  labels: readonly ChartLabel[];
+  onPress: (point: Point) => void;
+  /** Skia elements. */
+  children: ReactNode;
+};
+
+/** A canvas as wide as a card's content. It mirrors its drawing, labels and touch coordinates for Arabic. */
+export function Chart({ height, summary, labels, onPress, children }: ChartProps): ReactNode {
+  const width = useChartWidth();
+  const isMirrored = useTheme().direction === 'rtl';
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
+        onPress({ x: isMirrored ? width - locationX : locationX, y: locationY })
+      }
+    >
+      <View aria-hidden style={styles.content}>
+        <Canvas style={{ width, height }}>
+          <Group transform={isMirrored ? [{ translateX: width }, { scaleX: -1 }] : []}>{children}</Group>
+        </Canvas>
+        {labels.map((label, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            color="textSecondary"
+            align={label.align}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[
+              styles.label,
+              { start: label.x, top: label.y - LABEL_ROW_HEIGHT / 2, width: label.width },
+            ]}
+          >
+            {label.text}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // `locationX` is relative to the touched view, which must therefore be the chart and not one of its labels.
+  content: { pointerEvents: 'none' },
+  label: { position: 'absolute', fontSize: 11, lineHeight: LABEL_ROW_HEIGHT },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/use-formatter';
+import { PRAYERS } from '@/lib/prayer-times';
+import { calculateDayValue } from '@/lib/stats';
+import { addDays } from '@/lib/time';
+import { useTheme } from '@/theme';
+
+import { Chart, useChartWidth, type DayChartProps } from './Chart';
+import { AXIS_WIDTH } from './geometry';
+import {
+  createHeatmapLayout,
+  createHeatmapPaths,
+  findHeatmapDayIndex,
+  listMonthLabels,
+  listWeekdayLabels,
+  MONTH_LABEL_WIDTH,
+} from './heatmap-layout';
+import { Legend } from './Legend';
+import { MarkPath } from './MarkPath';
+import { MARKS, PRAYED_MARKS } from './marks';
+
+export function Heatmap({ firstDate, days, summary, onSelectDate }: DayChartProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMonthName, formatWeekday } = useFormatter();
+  const { colors } = useTheme();
+  const layout = createHeatmapLayout(firstDate, useChartWidth());
+  const labels = [
+    ...listMonthLabels(layout).map(({ x, y, month }) => ({
+      text: formatMonthName(month, 'gregorianShort'),
+      x,
+      y,
+      width: MONTH_LABEL_WIDTH,
+    })),
+    ...listWeekdayLabels(layout).map(({ y, date }) => ({
+      text: formatWeekday(date, 'short'),
+      x: 0,
+      y,
+      width: AXIS_WIDTH,
+    })),
+  ];
+
+  return (
+    <>
+      <Chart
+        height={layout.height}
+        summary={summary}
+        labels={labels}
+        onPress={(point) => onSelectDate(addDays(firstDate, findHeatmapDayIndex(layout, point)))}
+      >
+        {createHeatmapPaths(layout, days.map(calculateDayValue)).map(([mark, path], index) => (
+          <MarkPath key={index} mark={mark} path={path} colors={colors} />
+        ))}
+      </Chart>
+      <Legend
+        items={[
+          { label: t('stats.year.prayed', { min: 1, max: PRAYERS.length }), marks: PRAYED_MARKS },
+          { label: t('stats.year.none'), marks: [MARKS.none] },
+          { label: t('stats.outcomes.excused'), marks: [MARKS.excused] },
+          { label: t('stats.year.untracked'), marks: [MARKS.untracked] },
+          { label: t('dates.today'), marks: [MARKS.today] },
+        ]}
+      />
+    </>
+  );
+}
