@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { CalendarDay } from '@/lib/hijri-calendar';
+import type { CalendarDay, Occasion } from '@/lib/hijri-calendar';
 import { getDateParts } from '@/lib/time';
 import { createStyles, RADIUS, TONE_COLORS, useTheme, type ColorName } from '@/theme';
 
@@ -16,23 +16,23 @@ type DayCellProps = {
   onSelect: (day: CalendarDay) => void;
 };
 
-function getCellColors({ day, isToday, isSelected }: DayCellProps): {
-  foreground: ColorName;
-  background: ColorName;
-} {
+function getCellColors(
+  occasion: Occasion | null,
+  isToday: boolean,
+  isSelected: boolean,
+): { foreground: ColorName; background: ColorName } {
   if (isSelected) return { foreground: 'onPrimary', background: 'primary' };
   if (isToday) return TONE_COLORS.current;
-  if (day.occasion) return TONE_COLORS[OCCASION_APPEARANCE[day.occasion].tone];
+  if (occasion) return TONE_COLORS[OCCASION_APPEARANCE[occasion].tone];
   return { foreground: 'textPrimary', background: 'surface' };
 }
 
 /** The Hijri day above the Gregorian one. The first of a Gregorian month shows the month's name. */
-export function DayCell(props: DayCellProps): ReactNode {
-  const { day, isToday, isSelected, onSelect } = props;
+export function DayCell({ day, isToday, isSelected, onSelect }: DayCellProps): ReactNode {
   const { t, formatDate, formatHijriDate, formatMonthName, formatNumber, formatWeekday } = useFormatter();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { foreground, background } = getCellColors(props);
+  const { foreground, background } = getCellColors(day.occasion, isToday, isSelected);
   const gregorianDate = getDateParts(day.date);
   const labelParts = [
     isToday && t('calendar.today'),
@@ -59,13 +59,14 @@ export function DayCell(props: DayCellProps): ReactNode {
           align="center"
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={styles.gregorianDay}
           maxFontSizeMultiplier={gregorianDate.day === 1 ? 1 : 1.4}
         >
           {gregorianDate.day === 1
             ? formatMonthName(gregorianDate.month, 'gregorianShort')
             : formatNumber(gregorianDate.day)}
         </Text>
-        {day.occasion && <View style={[styles.occasionDot, { backgroundColor: colors[foreground] }]} />}
+        {day.occasion && <View style={[styles.occasionBar, { backgroundColor: colors[foreground] }]} />}
       </View>
     </Touchable>
   );
@@ -76,12 +77,22 @@ const useStyles = createStyles((colors) => ({
   cell: {
     flexGrow: 1,
     margin: 1.5,
-    paddingBottom: 2,
+    paddingTop: 1,
+    paddingBottom: 7,
     borderWidth: 1.5,
     borderColor: 'transparent',
     borderRadius: RADIUS.control,
     borderCurve: 'continuous',
   },
   today: { borderColor: colors.currentGraphic },
-  occasionDot: { position: 'absolute', top: 4, end: 4, width: 5, height: 5, borderRadius: RADIUS.full },
+  gregorianDay: { marginTop: -4 },
+  // A dot beside Arabic-Indic digits would read as zero.
+  occasionBar: {
+    position: 'absolute',
+    bottom: 3,
+    alignSelf: 'center',
+    width: 14,
+    height: 3,
+    borderRadius: RADIUS.full,
+  },
 }));

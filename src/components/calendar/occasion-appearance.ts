@@ -9,5 +9,5 @@ export const OCCASION_APPEARANCE: Record<Occasion, { icon: IconName; tone: Tone 
   arafah: { icon: 'sun', tone: 'primary' },
   eidAlAdha: { icon: 'star', tone: 'success' },
   tashriq: { icon: 'kaaba', tone: 'success' },
-  whiteDays: { icon: 'moon', tone: 'neutral' },
+  whiteDays: { icon: 'moon', tone: 'primary' },
 };

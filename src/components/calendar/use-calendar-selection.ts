@@ -20,6 +20,14 @@ type CalendarSelection = {
   moveMonth: (monthCount: number) => void;
 };
 
+/** Takes numbers, so that the month and its days keep their identity while only the selected day changes. */
+function useCalendarMonth(year: number | undefined, month: number | undefined): CalendarMonth | null {
+  const adjustmentDays = useSettingsStore((settings) => settings.hijriAdjust);
+  return year === undefined || month === undefined
+    ? null
+    : createCalendarMonth({ year, month }, adjustmentDays);
+}
+
 /** Returns the selected day and its month, or null if today is outside the Umm al-Qura table. */
 export function useCalendarSelection(): CalendarSelection | null {
   const today = useToday();
@@ -28,7 +36,7 @@ export function useCalendarSelection(): CalendarSelection | null {
   const [chosenDate, setChosenDate] = useState<HijriDate | null>(null);
 
   const hijriDate = chosenDate ?? toHijriDate(today, adjustmentDays);
-  const month = hijriDate && createCalendarMonth(hijriDate, adjustmentDays);
+  const month = useCalendarMonth(hijriDate?.year, hijriDate?.month);
   const selectedDay = month?.days.find((day) => day.hijriDate.day === hijriDate?.day);
   if (!month || !selectedDay) return null;
 

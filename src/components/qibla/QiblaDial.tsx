@@ -3,10 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { MOTION_DURATION_MS, SKY_GRADIENTS, SPACING, useTheme } from '@/theme';
+import { Text } from '@/components/ui';
+import { useFormatter } from '@/hooks/use-formatter';
+import { MOTION_DURATION_MS, SPACING, useTheme } from '@/theme';
 
 import { DIAL_UNITS, DIAL_VIEW_BOX, FACE_RADIUS } from './dial-geometry';
 import { DialFace } from './DialFace';
+import { DialNeedle } from './DialNeedle';
+import { formatBearing } from './format-qibla';
 import { KaabaMarker } from './KaabaMarker';
 import type { Compass } from './use-compass';
 
@@ -17,9 +21,13 @@ const CENTERED_MARKER_UNITS = 96;
 
 type QiblaDialProps = { bearing: number | null; compass: Compass };
 
-/** Turns on the UI thread and is not mirrored. `CompassStatus` gives a screen reader the same information. */
+/**
+ * Turns on the UI thread and is not mirrored. Without a reading, the bearing replaces the needle.
+ * `CompassStatus` gives a screen reader the same information.
+ */
 export function QiblaDial({ bearing, compass: { heading, guidance, accuracy } }: QiblaDialProps): ReactNode {
   const { colors } = useTheme();
+  const formatter = useFormatter();
   const { width, height } = useWindowDimensions();
   const size = Math.min(width - 2 * SPACING.lg, height * MAX_WINDOW_HEIGHT_FRACTION, MAX_DIAL_SIZE);
   const scale = size / DIAL_UNITS;
@@ -58,25 +66,26 @@ export function QiblaDial({ bearing, compass: { heading, guidance, accuracy } }:
       <Animated.View style={[styles.layer, faceStyle]}>
         <DialFace size={size} />
       </Animated.View>
+      {bearing !== null && accuracy !== null && (
+        <Animated.View style={[styles.layer, needleStyle]}>
+          <DialNeedle size={size} isDimmed={accuracy === 'low'} />
+        </Animated.View>
+      )}
+      {bearing !== null && accuracy === null && (
+        <View style={styles.layer}>
+          <Text variant="figure" color="onSky" maxFontSizeMultiplier={1.2}>
+            {formatBearing(bearing, formatter)}
+          </Text>
+        </View>
+      )}
       {bearing === null ? (
         <View style={styles.layer}>
           <KaabaMarker size={CENTERED_MARKER_UNITS * scale} isHighlighted={false} />
         </View>
       ) : (
-        <>
-          <Animated.View style={[styles.layer, needleStyle]}>
-            <Svg {...svgProps} opacity={accuracy === 'low' ? 0.35 : 1}>
-              <Path d="M0 46L-10 0h20z" fill={colors.onSky} fillOpacity={0.35} />
-              <Path d="M0-94L-11 0H0z" fill={colors.onSkyAccent} />
-              <Path d="M0-94L11 0H0z" fill={colors.currentGraphic} />
-              <Circle r={12} fill={SKY_GRADIENTS.night[1]} stroke={colors.onSkyAccent} strokeWidth={2} />
-              <Circle r={3.5} fill={colors.onSkyAccent} />
-            </Svg>
-          </Animated.View>
-          <Animated.View style={[styles.layer, markerStyle]}>
-            <KaabaMarker size={MARKER_UNITS * scale} isHighlighted={isAligned} />
-          </Animated.View>
-        </>
+        <Animated.View style={[styles.layer, markerStyle]}>
+          <KaabaMarker size={MARKER_UNITS * scale} isHighlighted={isAligned} />
+        </Animated.View>
       )}
       {guidance !== null && (
         <View style={styles.layer}>

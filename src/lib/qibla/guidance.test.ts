@@ -1,12 +1,12 @@
 import { selectGuidance } from './guidance';
 
 it.each([
-  [300, 'right'],
+  [300, 'turnRight'],
   [350, 'slightlyRight'],
   [359, 'aligned'],
   [4, 'aligned'],
   [5, 'slightlyLeft'],
-  [90, 'left'],
+  [90, 'turnLeft'],
 ])('guides a heading of %i° to a bearing of 1° with "%s"', (heading, expected) => {
   expect(selectGuidance(heading, 1, null)).toBe(expected);
 });
@@ -21,5 +21,5 @@ it('becomes aligned without hysteresis', () => {
 });
 
 it('keeps the turn direction while the bearing is directly behind', () => {
-  expect(selectGuidance(281, 100, 'left')).toBe('left');
+  expect(selectGuidance(281, 100, 'turnLeft')).toBe('turnLeft');
 });

@@ -1,6 +1,6 @@
 import { calculateRotation } from './angles';
 
-export type Guidance = 'left' | 'slightlyLeft' | 'aligned' | 'slightlyRight' | 'right';
+export type Guidance = 'turnLeft' | 'slightlyLeft' | 'aligned' | 'slightlyRight' | 'turnRight';
 
 const ALIGNED_DEGREES = 3;
 const SLIGHT_TURN_DEGREES = 25;
@@ -9,7 +9,7 @@ const HYSTERESIS_DEGREES = 3;
 function classifyRotation(rotation: number): Guidance {
   if (Math.abs(rotation) <= ALIGNED_DEGREES) return 'aligned';
   if (Math.abs(rotation) <= SLIGHT_TURN_DEGREES) return rotation > 0 ? 'slightlyRight' : 'slightlyLeft';
-  return rotation > 0 ? 'right' : 'left';
+  return rotation > 0 ? 'turnRight' : 'turnLeft';
 }
 
 /**
