@@ -31,21 +31,23 @@ export default function AlertsScreen(): ReactNode {
     >
       <View style={styles.content}>
         <AlertPreview />
-        <Text role="heading" variant="heading" align="center" style={styles.title}>
-          {t('notifications.onboarding.title')}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t('notifications.onboarding.message')}
-        </Text>
-        <Text variant="secondary" color="textSecondary" align="center">
-          {t('notifications.onboarding.footer')}
-        </Text>
+        <View style={styles.text}>
+          <Text role="heading" variant="heading" align="center">
+            {t('notifications.onboarding.title')}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {t('notifications.onboarding.message')}
+          </Text>
+          <Text variant="secondary" color="textSecondary" align="center">
+            {t('notifications.onboarding.footer')}
+          </Text>
+        </View>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
-  title: { marginTop: SPACING.lg },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
+  text: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

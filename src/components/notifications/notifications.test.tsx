@@ -3,6 +3,7 @@ import { advanceTime, press, renderApp, resumeApp } from '@test-support/render-a
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { NOTIFICATION_PATHS } from '@/lib/notifications';
 import { MINUTE_MS } from '@/lib/time';
 import { excusedPeriodStore } from '@/stores/excused-period-store';
 import { getFormatter } from '@/stores/formatter';
@@ -159,6 +160,15 @@ describe('a tapped notification', () => {
 
     expect(screen).toHavePathname('/khatma');
     expect(router.canDismiss()).toBe(false);
+  });
+
+  it.each([...new Set(Object.values(NOTIFICATION_PATHS))])('finds a route for %s', async (path) => {
+    const { notifications } = await renderApp({ path: '/settings/about' });
+
+    await tapNotification(notifications, path);
+
+    expect(screen).toHavePathname(path);
+    expect(screen.queryByText('This page does not exist')).toBeNull();
   });
 
   it('stays on the current screen for an unknown path', async () => {

@@ -4,8 +4,8 @@ import type { PlannedNotification } from './planned-notification';
 export const NOTIFICATION_PATHS = {
   adhan: '/',
   beforePrayer: '/',
-  morningAdhkar: '/adhkar',
-  eveningAdhkar: '/adhkar',
+  morningAdhkar: '/adhkar/morning',
+  eveningAdhkar: '/adhkar/evening',
   khatmaCatchUp: '/khatma',
   eveningLog: '/muhasaba',
   fridayReview: '/muhasaba',
