@@ -1,4 +1,4 @@
-import { BACKFILL_DAY_COUNT, type StreakInput } from '@/lib/prayer-log';
+import type { StreakInput } from '@/lib/prayer-log';
 import { addDays, getMonth } from '@/lib/time';
 import { createStatusGetter, usePrayerLogStore } from '@/stores/prayer-log-store';
 import { useUsageStore } from '@/stores/usage-store';
@@ -10,15 +10,15 @@ import { usePrayerSchedule } from './use-saved-location';
 /** Returns the arguments of `calculateStreak` and `calculateLongestStreak`. */
 export function useStreakInput(): StreakInput {
   const { partitions, loadStates, historyLoadState } = usePrayerLogStore();
-  const { firstUseDate, skippedDates } = useUsageStore();
+  const skippedDates = useUsageStore((usage) => usage.skippedDates);
   const today = useToday();
-  const firstBackfillDate = addDays(firstUseDate ?? today, -BACKFILL_DAY_COUNT);
   const firstMonthStart = `${Object.keys(partitions).sort()[0] ?? getMonth(today)}-01`;
   return {
     getStatus: createStatusGetter(partitions),
     schedule: usePrayerSchedule(),
     now: useNow(),
-    firstDate: firstMonthStart < firstBackfillDate ? firstMonthStart : firstBackfillDate,
+    // Until the history is loaded, an earlier month may exist; a run that reaches it has no known length.
+    firstDate: historyLoadState === 'loaded' ? firstMonthStart : addDays(firstMonthStart, -1),
     isDateLoaded: (date) => historyLoadState === 'loaded' || loadStates[getMonth(date)] === 'loaded',
     skippedDates,
     excusedPeriods: useExcusedPeriods(),

@@ -46,10 +46,11 @@ function notifyPeriodEdit(ranges: readonly PeriodRange[]): void {
 /** Creates a period, or changes the range of `existingPeriod`. Returns the reason if `range` is refused. */
 export function saveExcusedPeriod(range: PeriodRange, existingPeriod?: ExcusedPeriod): PeriodError | null {
   const id = existingPeriod?.id ?? getServices().system.createId();
-  const error = validatePeriod(
-    range,
-    getExcusedPeriods().filter((period) => period.id !== id),
+  // Merging a backup can leave overlapping periods, and each of those must stay editable.
+  const separatePeriods = getExcusedPeriods().filter(
+    (period) => !existingPeriod || validatePeriod(existingPeriod, [period]) === null,
   );
+  const error = validatePeriod(range, separatePeriods);
   if (error) return error;
   excusedPeriodStore.save({ ...existingPeriod, id, start: range.start, end: range.end });
   notifyPeriodEdit(existingPeriod ? [existingPeriod, range] : [range]);

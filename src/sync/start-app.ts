@@ -6,6 +6,7 @@ import { startAppearanceSync } from './appearance-sync';
 import { startClockSync } from './clock-sync';
 import { startCompanionsSync } from './companions-sync';
 import { registerBackgroundHandlers, startNotificationSync } from './notification-sync';
+import { startOutboxSync } from './outbox-sync';
 import { startStorageSync } from './storage-sync';
 import { startTravelSync } from './travel-sync';
 import { startWidgetSync } from './widget-sync';
@@ -17,7 +18,7 @@ import { startWidgetSync } from './widget-sync';
 export function startApp(services: Services): () => void {
   registerServices(services);
   void hydrateStores();
-  return combineStopFunctions([startAppearanceSync(), registerBackgroundHandlers()]);
+  return combineStopFunctions([startAppearanceSync(), startOutboxSync(), registerBackgroundHandlers()]);
 }
 
 /** Starts the work that must not delay the first render. Requires hydrated stores. */

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatLocationName } from '@/components/location/format-location-name';
+import { CityBanner } from '@/components/onboarding/CityBanner';
 import { AsrSchoolRow } from '@/components/prayer-settings/AsrSchoolRow';
 import { MethodRow } from '@/components/prayer-settings/MethodRow';
 import { DayTimesCard } from '@/components/prayers/DayTimesCard';
@@ -32,17 +33,14 @@ export default function ConfirmScreen(): ReactNode {
       title={t('onboarding.confirm.title')}
       footer={<Button label={t('common.continue')} onPress={() => router.navigate('/onboarding/alerts')} />}
     >
+      <CityBanner name={formatLocationName(location, formatter)} />
       <DayTimesCard
         schedule={createPrayerSchedule(location, settings)}
         date={getLocalDate(now, location.tz)}
       />
       <Section footer={t('onboarding.confirm.footer')}>
         <ListGroup>
-          <ListRow
-            title={t('onboarding.confirm.city')}
-            subtitle={formatLocationName(location, formatter)}
-            onPress={openCitySearch}
-          />
+          <ListRow title={t('onboarding.confirm.city')} onPress={openCitySearch} />
           <MethodRow
             countryCode={location.countryCode}
             onChange={(methodId) => chooseInitialSettings({ methodId })}

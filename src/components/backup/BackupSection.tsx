@@ -1,5 +1,34 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconBadge, ListGroup, ListRow, Section } from '@/components/ui';
+
+import { EraseSheet } from './EraseSheet';
+import { ExportSheet } from './ExportSheet';
+import { ImportRow } from './ImportRow';
 
 export function BackupSection(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'export' | 'erase' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <Section title={t('backup.title')} footer={t('backup.footer')}>
+      <ListGroup>
+        <ListRow
+          title={t('backup.export.title')}
+          leading={<IconBadge icon="share" />}
+          onPress={() => setOpenSheet('export')}
+        />
+        <ImportRow />
+        <ListRow
+          title={t('backup.erase.title')}
+          titleColor="negative"
+          leading={<IconBadge icon="delete" tone="negative" />}
+          onPress={() => setOpenSheet('erase')}
+        />
+      </ListGroup>
+      {openSheet === 'export' && <ExportSheet onClose={closeSheet} />}
+      {openSheet === 'erase' && <EraseSheet onClose={closeSheet} />}
+    </Section>
+  );
 }

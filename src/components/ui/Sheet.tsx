@@ -8,6 +8,7 @@ import { createStyles, MOTION_DURATION_MS, RADIUS, SPACING, useTheme } from '@/t
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { ToastHost } from './ToastHost';
 
 type SheetProps = {
   title: string;
@@ -67,6 +68,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
+        <ToastHost edge="top" />
       </KeyboardAvoidingView>
     </Modal>
   );

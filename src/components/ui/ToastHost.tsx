@@ -1,8 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { hideToast, useToastStore } from '@/stores/toast-store';
+import { hideToast, registerToastHost, useToastStore } from '@/stores/toast-store';
 import { createStyles, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme';
 
 import { Text } from './Text';
@@ -13,10 +13,14 @@ const ACTION_TOAST_DURATION_MS = 8000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 76;
 
-export function ToastHost(): ReactNode {
-  const toast = useToastStore((state) => state.toast);
+/** `edge` is `top` above a sheet, whose own controls are at the bottom. */
+export function ToastHost({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): ReactNode {
+  const hostId = useId();
+  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  useEffect(() => registerToastHost(hostId), [hostId]);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -28,7 +32,12 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View
+      style={[
+        styles.toast,
+        edge === 'top' ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + BOTTOM_OFFSET },
+      ]}
+    >
       <Text variant="secondary" color="background" style={styles.message}>
         {message}
       </Text>

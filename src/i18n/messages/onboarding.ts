@@ -12,15 +12,15 @@ export const onboardingMessages = {
       manual: 'أختار مدينتي بنفسي',
     },
     confirm: {
-      title: 'هذه مواقيتك اليوم',
-      city: 'المدينة',
+      title: 'هل هذه مدينتك؟',
+      city: 'اختر مدينة أخرى',
       footer: 'اخترنا الطريقة الشائعة في بلدك. قارن المواقيت بمسجدك، ولك أن تعدّلها متى شئت.',
     },
   },
   en: {
     welcome: {
-      tagline: 'Prayer, remembrance and self-accountability',
-      meaning: 'Deemah is quiet rain that keeps falling.',
+      tagline: 'A steady companion for prayer and remembrance',
+      meaning: 'Quiet rain that keeps falling.',
       privacy: 'Works offline. No ads, no tracking.',
     },
     location: {
@@ -30,8 +30,8 @@ export const onboardingMessages = {
       manual: 'Choose my city myself',
     },
     confirm: {
-      title: 'Your times today',
-      city: 'City',
+      title: 'Is this your city?',
+      city: 'Choose another city',
       footer:
         'This is the usual method in your country. Compare the times with your mosque; you can adjust them later.',
     },

@@ -5,7 +5,8 @@ import { DAY_MS } from './durations';
 /** A calendar date in the stored location's time zone, as ASCII `YYYY-MM-DD`. String order is date order. */
 export type LocalDate = string;
 
-export const localDateSchema = z.iso.date();
+/** A real date from 1900 to 2199. The bounds keep a scan over a record's dates short. */
+export const localDateSchema = z.iso.date().regex(/^(19|20|21)/);
 
 const FRIDAY = 5;
 const SATURDAY = 6;

@@ -10,3 +10,12 @@ export const usageSchema = z.object({
 });
 
 export type Usage = z.infer<typeof usageSchema>;
+
+/** Returns the usage of two phones combined: the earlier first use and the skipped dates of both. */
+export function mergeUsage(first: Usage, second: Usage): Usage {
+  const firstUseDates = [first.firstUseDate, second.firstUseDate].filter((date) => date !== null);
+  return {
+    firstUseDate: firstUseDates.sort()[0] ?? null,
+    skippedDates: [...new Set([...first.skippedDates, ...second.skippedDates])],
+  };
+}

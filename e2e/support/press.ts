@@ -1,0 +1,13 @@
+import type { Page } from '@playwright/test';
+
+import type { Language } from './open-app';
+import { getMessage } from './translate';
+
+/** Clicks, in order, the topmost button whose name contains the message at each of `keys`. */
+export async function pressButtons(page: Page, language: Language, ...keys: string[]): Promise<void> {
+  for (const key of keys)
+    await page
+      .getByRole('button', { name: getMessage(language, key) })
+      .last()
+      .click();
+}

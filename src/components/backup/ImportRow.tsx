@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { Button, IconBadge, ListRow, Notice, Sheet } from '@/components/ui';
+import { isolateDirection } from '@/i18n/bidi';
+import { MAX_BACKUP_MEGABYTES, type BackupResult } from '@/lib/backup';
+import { pickBackup } from '@/stores/backup/import-backup';
+import { useTheme } from '@/theme';
+
+import { ImportSheet } from './ImportSheet';
+
+export function ImportRow(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isBusy, setIsBusy] = useState(false);
+  const [result, setResult] = useState<BackupResult | null>(null);
+  const closeResult = (): void => setResult(null);
+
+  async function chooseFile(): Promise<void> {
+    if (isBusy) return;
+    setIsBusy(true);
+    setResult(await pickBackup());
+    setIsBusy(false);
+  }
+
+  return (
+    <>
+      <ListRow
+        title={t('backup.import.title')}
+        leading={<IconBadge icon="download" />}
+        trailing={
+          isBusy && <ActivityIndicator aria-label={t('backup.import.checking')} color={colors.primary} />
+        }
+        hasChevron={!isBusy}
+        onPress={chooseFile}
+      />
+      {result && 'backup' in result && <ImportSheet backup={result.backup} onClose={closeResult} />}
+      {result && 'error' in result && (
+        <Sheet
+          title={t('backup.import.title')}
+          onClose={closeResult}
+          footer={<Button label={t('storage.acknowledge')} variant="tonal" onPress={closeResult} />}
+        >
+          <Notice
+            tone="negative"
+            title={t('backup.import.unchanged')}
+            message={t(`backup.import.errors.${result.error.cause}`, {
+              maxMegabytes: MAX_BACKUP_MEGABYTES,
+              path: 'path' in result.error ? isolateDirection(result.error.path) : '',
+            })}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

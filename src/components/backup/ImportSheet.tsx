@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ListGroup, ListRow, Notice, Section, Sheet } from '@/components/ui';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useSavedLocation } from '@/hooks/use-saved-location';
+import { RECORD_SECTION_NAMES, type Backup } from '@/lib/backup';
+import { getLocalDate } from '@/lib/time';
+import { importBackup, type ImportFailure } from '@/stores/backup/import-backup';
+import { getFormatter } from '@/stores/formatter';
+import { showToast } from '@/stores/toast-store';
+
+/** Shows what a valid backup holds, and merges it on confirmation. */
+export function ImportSheet({ backup, onClose }: { backup: Backup; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatNumber } = useFormatter();
+  const exportDate = getLocalDate(backup.exportedAt, useSavedLocation().tz);
+  const [isBusy, setIsBusy] = useState(false);
+  const [failure, setFailure] = useState<ImportFailure | null>(null);
+
+  async function mergeBackup(): Promise<void> {
+    setIsBusy(true);
+    const importFailure = await importBackup(backup);
+    setIsBusy(false);
+    setFailure(importFailure);
+    if (importFailure) return;
+    onClose();
+    // The imported settings may have changed the language.
+    showToast({ message: getFormatter().t('backup.import.done') });
+  }
+
+  return (
+    <Sheet
+      title={t('backup.import.exportedOn', { date: formatDate(exportDate, 'full') })}
+      onClose={onClose}
+      footer={
+        <>
+          {failure && <Notice tone="negative" message={t(`backup.import.failures.${failure}`)} />}
+          <Button label={t('backup.import.action')} isBusy={isBusy} onPress={mergeBackup} />
+        </>
+      }
+    >
+      <Section footer={t('backup.import.note')}>
+        <ListGroup>
+          {RECORD_SECTION_NAMES.map((name) => (
+            <ListRow
+              key={name}
+              title={t(`backup.import.sections.${name}`)}
+              value={formatNumber(backup[name].filter((record) => !record.isDeleted).length)}
+            />
+          ))}
+        </ListGroup>
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,100 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import backupV1 from '@test-support/fixtures/backup-v1.json';
+import { advanceTime, press, renderApp } from '@test-support/render-app';
+import { screen } from 'expo-router/testing-library';
+
+const BACKUP_TEXT = JSON.stringify(backupV1);
+const readStorage = async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
+async function pickFile(pickedText, pickedByteCount) {
+  await renderApp({
+    path: '/settings',
+    prepare: ({ files }) => Object.assign(files, { pickedText, pickedByteCount }),
+  });
+  const storageBefore = await readStorage();
+  await press('Import a backup');
+  return storageBefore;
+}
+
+describe('export', () => {
+  it('shares one dated file', async () => {
+    const { files } = await renderApp({ path: '/settings' });
+    await press('Export a backup');
+    await press('Export');
+    expect(files.sharedFiles.map(({ fileName }) => fileName)).toEqual(['deemah-backup-2027-01-10.json']);
+  });
+
+  it('includes muhasaba once the user turns it on', async () => {
+    const { files } = await renderApp({ path: '/settings', sample: 'one-month' });
+    await press('Export a backup');
+    await press(/^Include muhasaba/, 'switch');
+    await press('Export');
+    expect(JSON.parse(files.sharedFiles[0].text).covenants).toHaveLength(31);
+  });
+
+  it('reports a share sheet that fails', async () => {
+    const { files } = await renderApp({ path: '/settings' });
+    files.shareJsonFile = () => Promise.reject(new Error('disk full'));
+    await press('Export a backup');
+    await press('Export');
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be created or shared/);
+  });
+});
+
+describe('import', () => {
+  it('shows what the file holds before it changes anything', async () => {
+    const storageBefore = await pickFile(BACKUP_TEXT);
+    expect(screen.getByText('Backup of 8 January 2027')).toBeOnTheScreen();
+    expect(await readStorage()).toEqual(storageBefore);
+  });
+
+  it('shows the merged logs on Today', async () => {
+    await pickFile(BACKUP_TEXT);
+    await press('Merge records');
+    await press('Back');
+    expect(screen.getByRole('radio', { name: 'Thursday: 1 of 5 prayed' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a truncated file', BACKUP_TEXT.slice(0, 500), undefined, /cut short/],
+    ['another app’s JSON', '{"notes":[]}', undefined, /not a Deemah backup/],
+    ['a newer version', '{"app":"deemah","version":2}', undefined, /newer version/],
+    ['an impossible date', BACKUP_TEXT.replace('2026-12-31', '2027-02-30'), undefined, /impossible date/],
+    ['a file over 50 MB', BACKUP_TEXT, 50_000_001, /larger than 50 MB/],
+  ])('refuses %s, names the cause and changes nothing', async (_, text, byteCount, expectedMessage) => {
+    const storageBefore = await pickFile(text, byteCount);
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(await readStorage()).toEqual(storageBefore);
+  });
+});
+
+describe('erasing all local data', () => {
+  let standIns;
+
+  beforeEach(async () => {
+    standIns = await renderApp({ path: '/settings', sample: 'one-month' });
+    await advanceTime(2000);
+    expect(standIns.notifications.pending.size).toBeGreaterThan(0);
+    await press('Erase all local data');
+    await press('Erase everything');
+    await advanceTime(2000);
+  });
+
+  it('leaves no stored key', async () => {
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('cancels the alerts', () => {
+    expect(standIns.notifications.pending.size).toBe(0);
+  });
+
+  it('clears the widgets', () => {
+    expect(JSON.stringify(standIns.widgets.timeline)).not.toContain('Riyadh');
+  });
+
+  it('leads through onboarding to an empty Today', async () => {
+    await press('English', 'radio');
+    for (const name of ['Continue', 'Use my location', 'Continue', 'Not now']) await press(name);
+    expect(screen.getByRole('button', { name: 'Streak: 0 days' })).toBeOnTheScreen();
+  });
+});

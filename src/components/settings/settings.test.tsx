@@ -1,0 +1,121 @@
+import { RIYADH } from '@dev/sample-data/locations';
+import { advanceTime, press, renderApp, restartApp } from '@test-support/render-app';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { DEFAULT_SETTINGS } from '@/lib/settings';
+import { useSettingsStore } from '@/stores/settings-store';
+import { COLORS } from '@/theme';
+
+const TIMES = [
+  'Fajr 5:17 AM',
+  'Sunrise 6:39 AM',
+  'Dhuhr 12:01 PM',
+  'Asr 3:03 PM',
+  'Maghrib 5:23 PM',
+  'Isha 6:53 PM',
+];
+
+function listShownTimes() {
+  return screen.getAllByLabelText(/^\w+ \d+:\d\d [AP]M$/).map(({ props }) => props['aria-label']);
+}
+
+async function moveToCairo() {
+  await renderApp({ path: '/settings/prayer' });
+  await press(/^City/);
+  await fireEvent.changeText(screen.getByLabelText('Search for a city'), 'Cairo');
+  await advanceTime();
+  await fireEvent.press(screen.getAllByRole('button', { name: /^Cairo/ })[0]);
+}
+
+describe('Prayer Settings', () => {
+  it('acceptance check 2: Hanafi moves Asr later and no other time', async () => {
+    await renderApp({ path: '/settings/prayer' });
+    expect(listShownTimes()).toEqual(TIMES);
+    await press(/^Asr time/);
+    await press(/^Hanafi/, 'radio');
+    expect(listShownTimes()).toEqual(TIMES.with(3, 'Asr 3:47 PM'));
+  });
+
+  it('acceptance check 3: an offset of +3 moves Fajr 3 minutes later and no other time', async () => {
+    await renderApp({ path: '/settings/prayer' });
+    for (let index = 0; index < 3; index += 1) await press('Increase Fajr minutes');
+    expect(listShownTimes()).toEqual(TIMES.with(0, 'Fajr 5:20 AM'));
+  });
+
+  it('stops an offset at 30 minutes', async () => {
+    await renderApp({
+      path: '/settings/prayer',
+      settings: { offsets: { ...DEFAULT_SETTINGS.offsets, isha: 30 } },
+    });
+    expect(screen.getByRole('button', { name: 'Increase Isha minutes' })).toBeDisabled();
+  });
+
+  it('says when an offset is clamped', async () => {
+    await renderApp({
+      path: '/settings/prayer',
+      now: '2027-06-21 12:00',
+      location: { ...RIYADH, lat: 64.15, lng: -21.94, tz: 'Atlantic/Reykjavik' },
+      settings: {
+        methodId: 1,
+        highLatitudeRule: 'seventhOfNight',
+        offsets: { ...DEFAULT_SETTINGS.offsets, isha: -30 },
+      },
+    });
+    expect(screen.getByText(/Limited today/)).toBeOnTheScreen();
+  });
+
+  it('offers 15 methods', async () => {
+    await renderApp({ path: '/settings/prayer' });
+    await press(/^Calculation method/);
+    expect(screen.getAllByRole('radio')).toHaveLength(15);
+  });
+
+  it('states the Ramadan rule of Umm al-Qura', async () => {
+    await renderApp({ path: '/settings/prayer' });
+    expect(screen.getByText(/120 minutes after it in Ramadan/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Keep my method', 'Umm al-Qura'],
+    ['Use this method', 'Egyptian General Authority of Survey'],
+  ])('after a move to Egypt and "%s", uses %s', async (answer, expectedMethod) => {
+    await moveToCairo();
+    await press(answer);
+    expect(screen.getByText(expectedMethod)).toBeOnTheScreen();
+  });
+});
+
+describe('Settings', () => {
+  it('switches language and direction without a restart', async () => {
+    await renderApp({ path: '/settings' });
+    await press('العربية', 'radio');
+    expect(screen.getByText('الإعدادات')).toHaveStyle({ writingDirection: 'rtl' });
+  });
+
+  it('overrides the system theme', async () => {
+    await renderApp({ path: '/settings' });
+    await press('Dark', 'radio');
+    expect(screen.getByText('Settings')).toHaveStyle({ color: COLORS.dark.textPrimary });
+  });
+
+  it('applies Western digits to Today', async () => {
+    await renderApp({ language: 'ar' });
+    await press('الإعدادات');
+    await press('مغربية 123', 'radio');
+    await press('رجوع');
+    expect(screen.getByRole('radio', { name: 'اليوم: صلّيت 0 من 5' })).toBeOnTheScreen();
+  });
+
+  it('keeps a change across a restart', async () => {
+    await renderApp({ path: '/settings' });
+    await press('Dark', 'radio');
+    await restartApp();
+    expect(useSettingsStore.getState().theme).toBe('dark');
+  });
+
+  it('states in About that no scholar has reviewed the content', async () => {
+    await renderApp({ path: '/settings' });
+    await press('About Deemah');
+    expect(screen.getByText(/No scholar has reviewed them/)).toBeOnTheScreen();
+  });
+});

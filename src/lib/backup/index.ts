@@ -1,0 +1,10 @@
+export {
+  type Backup,
+  BACKUP_APP_ID,
+  BACKUP_FORMAT_VERSION,
+  MAX_BACKUP_MEGABYTES,
+  MUHASABA_SECTION_NAMES,
+  RECORD_SECTION_NAMES,
+  type RecordSectionName,
+} from './backup-schema';
+export { type BackupError, type BackupResult, parseBackup } from './parse-backup';

@@ -1,0 +1,52 @@
+import backup from '@test-support/fixtures/backup-v1.json';
+
+import { parseBackup } from '.';
+
+const text = JSON.stringify(backup);
+const reverseKeys = (_, value) =>
+  value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+
+it.each([
+  ['as exported', text],
+  ['with a byte order mark', `\uFEFF${text}`],
+  ['with CRLF line ends', `${JSON.stringify(backup, null, 2)}\n`.replaceAll('\n', '\r\n')],
+  ['with tab indentation', JSON.stringify(backup, null, '\t')],
+  ['with another key order', JSON.stringify(backup, reverseKeys)],
+])('reads a backup saved %s', (_, savedText) => {
+  expect(parseBackup(savedText)).toEqual({ backup });
+});
+
+it.each([
+  ['an empty file', '', { cause: 'notJson' }],
+  ['a truncated file', text.slice(0, -40), { cause: 'notJson' }],
+  ['another app’s JSON', '{"app":"notes","version":1}', { cause: 'otherApp' }],
+  ['JSON that is not an object', 'null', { cause: 'otherApp' }],
+  ['a newer version', '{"app":"deemah","version":2}', { cause: 'newerVersion' }],
+  [
+    'an impossible date',
+    text.replace('2026-12-31', '2027-02-30'),
+    { cause: 'invalidDate', path: 'prayerLogs[0].date' },
+  ],
+  [
+    'a date centuries ago',
+    text.replace('2026-12-31', '0026-12-31'),
+    { cause: 'invalidDate', path: 'prayerLogs[0].date' },
+  ],
+  [
+    'an unknown status',
+    text.replace('"mosque"', '"late"'),
+    { cause: 'invalidField', path: 'prayerLogs[1].status' },
+  ],
+  [
+    'an unknown time zone',
+    text.replace('Africa/Cairo', 'Africa/Nowhere'),
+    { cause: 'invalidField', path: 'location.tz' },
+  ],
+  [
+    'an id that is not a key',
+    text.replace('"planId":"plan-2"', '"planId":"../x"'),
+    { cause: 'invalidField', path: 'pageEntries[0].planId' },
+  ],
+])('refuses %s', (_, savedText, expectedError) => {
+  expect(parseBackup(savedText)).toEqual({ error: expectedError });
+});

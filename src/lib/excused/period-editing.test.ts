@@ -1,0 +1,21 @@
+import { isReviewDue, validatePeriod } from '.';
+
+const createRef = (day, prayer) => ({ date: `2027-01-${day}`, prayer });
+const EXISTING = { start: createRef('10', 'asr'), end: createRef('15', 'dhuhr') };
+
+it.each([
+  ['ends before it starts', createRef('20', 'asr'), createRef('20', 'dhuhr'), 'endBeforeStart'],
+  ['shares one prayer with another', createRef('15', 'dhuhr'), createRef('16', 'isha'), 'overlap'],
+  ['is ongoing and starts before another', createRef('01', 'fajr'), null, 'overlap'],
+  ['starts at the prayer after another', createRef('15', 'asr'), null, null],
+  ['covers one prayer', createRef('20', 'asr'), createRef('20', 'asr'), null],
+])('validates a period that %s', (_, start, end, expectedError) => {
+  expect(validatePeriod({ start, end }, [EXISTING])).toBe(expectedError);
+});
+
+it.each([
+  ['2027-01-15', false],
+  ['2027-01-16', true],
+])('on %s, a review of a period begun on 2027-01-01 is due: %s', (today, isDue) => {
+  expect(isReviewDue({ start: createRef('01', 'fajr'), end: null }, today)).toBe(isDue);
+});

@@ -1,0 +1,78 @@
+import {
+  MAX_BACKUP_MEGABYTES,
+  parseBackup,
+  RECORD_SECTION_NAMES,
+  type Backup,
+  type BackupResult,
+  type RecordSectionName,
+} from '@/lib/backup';
+import { isNewerRecord } from '@/lib/records';
+import { getMonth } from '@/lib/time';
+import { mergeUsage } from '@/lib/usage';
+import { getServices } from '@/services';
+
+import { reconcileKhatmaPlans } from '../khatma-store';
+import { locationStore, useLocationStore } from '../location-store';
+import { weeklyReviewStore } from '../muhasaba-store';
+import { flushWrites } from '../persistence';
+import { saveReviewDraft, useReviewDraftStore } from '../review-draft-store';
+import { settingsStore, useSettingsStore } from '../settings-store';
+import { tasbihStore, useTasbihStore } from '../tasbih-store';
+import { usageStore, useUsageStore } from '../usage-store';
+import { loadBackupStores, RECORD_STORES, type SectionRecords } from './backup-stores';
+
+export type ImportFailure = 'unread' | 'unsaved';
+
+/** Lets the user pick a file and validates it, changing nothing. Resolves to null if the user cancels. */
+export async function pickBackup(): Promise<BackupResult | null> {
+  const file = await getServices().files.pickFile();
+  if (!file) return null;
+  try {
+    if (file.byteCount > MAX_BACKUP_MEGABYTES * 1_000_000) return { error: { cause: 'tooLarge' } };
+    return parseBackup(await file.readText());
+  } catch {
+    return { error: { cause: 'unreadable' } };
+  } finally {
+    file.release();
+  }
+}
+
+function mergeRecords<Name extends RecordSectionName>(name: Name, records: SectionRecords[Name][]): void {
+  RECORD_STORES[name].merge(records);
+}
+
+/** Keeps the higher total of each phrase. A phone that has counted nothing also takes the phrase and target. */
+function mergeTasbih({ tasbih }: Backup): void {
+  const totals: Record<string, number> = { ...useTasbihStore.getState().totals };
+  const isUnused = Object.keys(totals).length === 0;
+  for (const [id, total] of Object.entries(tasbih.totals)) totals[id] = Math.max(total, totals[id] ?? 0);
+  tasbihStore.save(isUnused ? tasbih : { totals });
+}
+
+/** Adds each draft unless this phone has its own, or saved that week's review after the export. */
+function mergeReviewDrafts({ reviewDrafts, exportedAt }: Backup): void {
+  const { partitions } = weeklyReviewStore.useStore.getState();
+  for (const [weekStart, draft] of Object.entries(reviewDrafts)) {
+    const savedAt = partitions[getMonth(weekStart)]?.[weekStart]?.savedAt ?? 0;
+    if (savedAt <= exportedAt && !useReviewDraftStore.getState().drafts[weekStart])
+      saveReviewDraft(weekStart, draft);
+  }
+}
+
+/**
+ * Merges `backup` into the local data; the newer of two records wins. Each key is written whole and the merge
+ * is idempotent, so an interrupted import loses nothing and can be repeated.
+ */
+export async function importBackup(backup: Backup): Promise<ImportFailure | null> {
+  if (!(await loadBackupStores())) return 'unread';
+  for (const name of RECORD_SECTION_NAMES) mergeRecords(name, backup[name]);
+  mergeTasbih(backup);
+  mergeReviewDrafts(backup);
+  usageStore.save(mergeUsage(useUsageStore.getState(), backup.usage));
+  if (isNewerRecord(backup.settings, useSettingsStore.getState())) settingsStore.save(backup.settings);
+  if (backup.location && isNewerRecord(backup.location, useLocationStore.getState().location ?? undefined)) {
+    locationStore.save({ location: backup.location });
+  }
+  await reconcileKhatmaPlans();
+  return (await flushWrites()) ? null : 'unsaved';
+}
