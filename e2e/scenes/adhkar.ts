@@ -61,6 +61,12 @@ export const scenes = [
   },
   { name: 'adhkar-counter-shortest', path: SHORTEST_PATH, sample: 'empty', prepare: selectLargestText },
   { name: 'adhkar-counter-longest', path: LONGEST_PATH, sample: 'empty', prepare: selectLargestText },
+  {
+    name: 'adhkar-counter-pause-marks',
+    path: '/adhkar/morning/counter',
+    sample: 'empty',
+    prepare: selectLargestText,
+  },
   { name: 'adhkar-completion', path: '/adhkar/morning/counter', sample: 'one-month' },
   { name: 'adhkar-not-found', path: '/adhkar/unknown', sample: 'empty' },
   { name: 'adhkar-tasbih', path: '/adhkar/tasbih', sample: 'empty', prepare: (page) => tapRing(page, 45) },

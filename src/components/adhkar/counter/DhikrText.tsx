@@ -6,8 +6,10 @@ import type { Dhikr } from '@/content/adhkar';
 import { useSettingsStore } from '@/stores/settings-store';
 import { SPACING } from '@/theme';
 
-/** Leaves room for Amiri's stacked vowel and pause marks. */
-const LINE_HEIGHT_RATIO = 2.1;
+/** Multiples of the font size. Amiri draws Quranic pause marks far above the vowel marks and the line box. */
+const PLAIN_SPACING = { lineHeight: 2.1, paddingTop: 0.3 };
+const PAUSE_MARK_SPACING = { lineHeight: 2.5, paddingTop: 0.6 };
+const PAUSE_MARK_PATTERN = /[\u06d6-\u06db]/;
 /** Keeps the longest word on one line at the largest text size on a 320 pt screen. */
 const MAX_ARABIC_FONT_SCALE = 1.3;
 
@@ -19,6 +21,7 @@ function attachVerseMarks(text: string): string {
 export function DhikrText({ dhikr }: { dhikr: Dhikr }): ReactNode {
   const fontSize = useSettingsStore((settings) => settings.dhikrTextSize);
   const hasTranslation = useSettingsStore((settings) => settings.language === 'en');
+  const spacing = PAUSE_MARK_PATTERN.test(dhikr.arabic) ? PAUSE_MARK_SPACING : PLAIN_SPACING;
   return (
     <View style={styles.container}>
       <Text
@@ -27,7 +30,10 @@ export function DhikrText({ dhikr }: { dhikr: Dhikr }): ReactNode {
         align="center"
         accessibilityLanguage="ar"
         maxFontSizeMultiplier={MAX_ARABIC_FONT_SCALE}
-        style={[styles.arabic, { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }]}
+        style={[
+          styles.arabic,
+          { fontSize, lineHeight: fontSize * spacing.lineHeight, paddingTop: fontSize * spacing.paddingTop },
+        ]}
       >
         {attachVerseMarks(dhikr.arabic)}
       </Text>

@@ -7,14 +7,14 @@ import { createStyles, RADIUS, SPACING } from '@/theme';
 type ReadingPaneProps = {
   onCount: () => void;
   children: ReactNode;
-  /** Controls under the text, where a tap does not count. */
-  footer?: ReactNode;
+  /** Controls above the text, where a tap does not count. */
+  header?: ReactNode;
 };
 
 const CUE_BADGE_HEIGHT = 20;
 
 /** The scrolling text above the ring. A tap counts; the scroll view cancels the press when a drag begins. */
-export function ReadingPane({ onCount, children, footer }: ReadingPaneProps): ReactNode {
+export function ReadingPane({ onCount, children, header }: ReadingPaneProps): ReactNode {
   const styles = useStyles();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
@@ -36,10 +36,10 @@ export function ReadingPane({ onCount, children, footer }: ReadingPaneProps): Re
           setIsScrolledToEnd(nativeEvent.contentOffset.y + viewportHeight >= contentHeight - SPACING.sm)
         }
       >
+        {header}
         <Pressable accessible={false} tabIndex={-1} onPress={onCount} style={styles.tapArea}>
           {children}
         </Pressable>
-        {footer}
       </ScrollView>
       <View style={[styles.cue, isOverflowing && styles.overflowCue]}>
         {isOverflowing && !isScrolledToEnd && (

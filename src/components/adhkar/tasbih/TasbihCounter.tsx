@@ -38,7 +38,7 @@ export function TasbihCounter(): ReactNode {
         onUndo={() => changeTasbihTotal(-1)}
         onReset={() => changeTasbihTotal(-total)}
       />
-      <ReadingPane onCount={incrementCount} footer={<TasbihOptions />}>
+      <ReadingPane onCount={incrementCount} header={<TasbihOptions />}>
         <DhikrText dhikr={getTasbihPhrase(phraseId)} />
       </ReadingPane>
       <CountRing count={count} target={target} onCount={incrementCount} />
