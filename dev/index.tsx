@@ -4,14 +4,28 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import type { Services } from '@/services';
 import { deviceServices } from '@/services/device';
+import { createBackendLoader } from '@/services/device/companions-services';
 import { startApp } from '@/sync/start-app';
 
+import { EMULATOR_OPTIONS } from './emulators/emulator-config';
 import { routeContext } from './route-context';
+import { createPushStandIn } from './stand-ins/push';
+
+/** With an emulator host, companions use the emulators and a fake push token. */
+function createServices(emulatorHost: string | undefined): Services {
+  if (!emulatorHost) return deviceServices;
+  return {
+    ...deviceServices,
+    loadCompanionsBackend: createBackendLoader({ options: EMULATOR_OPTIONS, emulatorHost }),
+    push: createPushStandIn(),
+  };
+}
 
 function PhoneApp(): ReactElement {
   return <ExpoRoot context={routeContext} />;
 }
 
-startApp(deviceServices);
+startApp(createServices(process.env.EXPO_PUBLIC_EMULATOR_HOST));
 registerRootComponent(PhoneApp);

@@ -1,5 +1,6 @@
 import { startApp } from '@/sync/start-app';
 
+import { connectEmulators } from './browser/connect-emulators';
 import { SAMPLE_DAY_COUNTS, seedSampleData, type SampleName } from './sample-data';
 import { createStandIns, type StandIns } from './stand-ins';
 
@@ -31,5 +32,6 @@ export async function prepareBrowserApp(): Promise<void> {
   }
   globalThis.standIns = createStandIns();
   standIns.system.timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  connectEmulators(standIns);
   startApp(standIns);
 }

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackendGate } from '@/components/account/BackendGate';
+import { CredentialsForm } from '@/components/account/CredentialsForm';
+
+export default function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BackendGate title={t('account.signIn.title')}>
+      <CredentialsForm mode="signIn" />
+    </BackendGate>
+  );
+}

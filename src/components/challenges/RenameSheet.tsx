@@ -1,0 +1,56 @@
+import { challengeTitleSchema } from '@contract/fields';
+import { CHALLENGE_TITLE_MAX_LENGTH } from '@contract/limits';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { RequestError } from '@/components/account/RequestError';
+import { Button, DiscardSheet, FormTextField, Sheet } from '@/components/ui';
+import { useFieldErrorTranslator } from '@/hooks/use-field-error';
+import { useRequest } from '@/hooks/use-request';
+import type { Challenge } from '@/services/companions/companions-types';
+import { callBackend } from '@/stores/companions-status-store';
+
+const formSchema = z.object({ title: challengeTitleSchema });
+
+export function RenameSheet({
+  challenge,
+  onClose,
+}: {
+  challenge: Challenge;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const translateError = useFieldErrorTranslator();
+  const request = useRequest();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const { control, handleSubmit, getValues } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { title: challenge.title },
+  });
+  const submit = handleSubmit(({ title }) =>
+    request.run(() => callBackend((backend) => backend.renameChallenge(challenge.id, title)).then(onClose)),
+  );
+
+  return (
+    <Sheet
+      title={t('challenges.detail.rename')}
+      onClose={() => (getValues('title') === challenge.title ? onClose() : setIsDiscarding(true))}
+      footer={<Button label={t('common.save')} isBusy={request.isBusy} onPress={submit} />}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('challenges.form.title')}
+        lengthLimit={CHALLENGE_TITLE_MAX_LENGTH}
+        translateError={translateError}
+        autoFocus
+        onSubmitEditing={() => submit()}
+      />
+      <RequestError error={request.error} />
+      {isDiscarding && <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
+    </Sheet>
+  );
+}

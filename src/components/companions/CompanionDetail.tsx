@@ -1,0 +1,85 @@
+import type { MessageType } from '@contract/enums';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RequestSheet } from '@/components/account/RequestSheet';
+import { Button, EmptyState, Icon, ListGroup, ListRow, Screen } from '@/components/ui';
+import { isolateDirection } from '@/i18n/bidi';
+import { selectCompanion, useSnapshotStore } from '@/stores/companions-snapshot-store';
+import { callBackend } from '@/stores/companions-status-store';
+
+import { ButtonRow } from './ButtonRow';
+import { ConnectionNotices } from './ConnectionNotices';
+import { MessageList } from './MessageList';
+import { MessageSheet } from './MessageSheet';
+import { WeekGrid } from './WeekGrid';
+
+function returnToCompanions(): void {
+  router.dismissTo('/companions');
+}
+
+export function CompanionDetail({ userId, companionId }: { userId: string; companionId: string }): ReactNode {
+  const { t } = useTranslation();
+  const companion = useSnapshotStore((snapshot) => selectCompanion(snapshot, companionId));
+  const [openSheet, setOpenSheet] = useState<MessageType | 'remove' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  if (!companion) {
+    return (
+      <Screen title={t('companions.title')}>
+        <EmptyState
+          icon="personRemove"
+          tone="neutral"
+          title={t('companions.detail.missingTitle')}
+          message={t('companions.detail.missingMessage')}
+          action={{ label: t('companions.detail.missingAction'), onPress: returnToCompanions }}
+        />
+      </Screen>
+    );
+  }
+
+  const username = isolateDirection(companion.username);
+  return (
+    <Screen
+      title={username}
+      footer={
+        <ButtonRow>
+          <Button label={t('companions.send.dua')} onPress={() => setOpenSheet('dua')} />
+          <Button
+            label={t('companions.send.reminder')}
+            variant="tonal"
+            onPress={() => setOpenSheet('reminder')}
+          />
+        </ButtonRow>
+      }
+    >
+      <ConnectionNotices userId={userId} />
+      <WeekGrid companion={companion} />
+      <MessageList senderId={companionId} />
+      <ListGroup>
+        <ListRow
+          title={t('companions.detail.remove')}
+          titleColor="negative"
+          leading={<Icon name="personRemove" color="negative" />}
+          hasChevron={false}
+          onPress={() => setOpenSheet('remove')}
+        />
+      </ListGroup>
+      {(openSheet === 'dua' || openSheet === 'reminder') && (
+        <MessageSheet type={openSheet} recipientId={companionId} onClose={closeSheet} />
+      )}
+      {openSheet === 'remove' && (
+        <RequestSheet
+          title={t('companions.detail.removeTitle')}
+          message={t('companions.detail.removeMessage', { username })}
+          confirmLabel={t('companions.detail.removeConfirm')}
+          action={() =>
+            callBackend((backend) => backend.removeCompanionship(companionId)).then(returnToCompanions)
+          }
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

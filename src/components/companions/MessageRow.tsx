@@ -1,0 +1,55 @@
+import { formatMessageTitle, PRESET_TEXTS } from '@contract/presets';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconBadge, Tag, Text } from '@/components/ui';
+import { useToday } from '@/hooks/use-clock';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useSavedLocation } from '@/hooks/use-saved-location';
+import { isolateDirection } from '@/i18n/bidi';
+import { getLocalDate } from '@/lib/time';
+import type { Message } from '@/services/companions/companions-types';
+import { selectCompanion, useSnapshotStore } from '@/stores/companions-snapshot-store';
+import { SPACING } from '@/theme';
+
+export function MessageRow({ message, isNew }: { message: Message; isNew: boolean }): ReactNode {
+  const { senderId, type, presetId, note, sentAt } = message;
+  const { t } = useTranslation();
+  const { language, formatTime, formatRelativeDate } = useFormatter();
+  const date = formatRelativeDate(getLocalDate(sentAt, useSavedLocation().tz), useToday());
+  const username = useSnapshotStore((snapshot) => selectCompanion(snapshot, senderId)?.username);
+  const isDua = type === 'dua';
+
+  return (
+    <View accessible style={styles.row}>
+      <IconBadge icon={isDua ? 'heart' : 'alert'} tone={isDua ? 'success' : 'primary'} />
+      <View style={styles.body}>
+        <View style={styles.header}>
+          <Text variant="label" style={styles.title}>
+            {username ? formatMessageTitle(type, username, language) : t(`companions.messages.types.${type}`)}
+          </Text>
+          {isNew && <Tag label={t('companions.messages.new')} tone="current" />}
+        </View>
+        <Text variant="reading">{PRESET_TEXTS[presetId][language]}</Text>
+        {note !== '' && <Text>{isolateDirection(note)}</Text>}
+        <Text variant="caption" color="textSecondary">
+          {t('common.joined', { first: date, second: formatTime(sentAt) })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  body: { flex: 1, gap: 2 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,4 @@
+export * from './challenges';
+export * from './pair-link';
+export * from './sharing';
+export * from './stored-state';

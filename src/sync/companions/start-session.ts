@@ -1,0 +1,73 @@
+import { getServices } from '@/services';
+import type { CompanionsBackend } from '@/services/companions/companions-backend';
+import type { Profile } from '@/services/companions/companions-types';
+import { accountStore, clearAccount, signOut, useAccountStore } from '@/stores/account-store';
+import {
+  INITIAL_CONNECTION_STATUS,
+  loadBackend,
+  useCompanionsStatusStore,
+} from '@/stores/companions-status-store';
+
+import { combineStopFunctions } from '../app-state';
+import { startSenders } from './senders';
+import type { Session } from './session';
+import { observeConfirmed, startSnapshotListeners } from './snapshot-listeners';
+
+function handleMissingProfile(): void {
+  // A profile that existed is gone only if the account was deleted, possibly on another phone.
+  if (useAccountStore.getState().profile) signOut().catch(clearAccount);
+  else accountStore.save({ needsProfile: true });
+}
+
+/** Connects the stored account `userId` to the backend. Returns the function that disconnects it. */
+export function startSession(userId: string): () => void {
+  const stopFunctions: (() => void)[] = [];
+  let isActive = true;
+
+  /** A backend may report synchronously, and so end the session before its unsubscribe function exists. */
+  function track(stop: () => void): void {
+    if (isActive) stopFunctions.push(stop);
+    else stop();
+  }
+
+  function watchUserData(session: Session): void {
+    let isSending = false;
+    // With a stored profile the listeners start at once, so that they also report being offline.
+    const hadProfile = useAccountStore.getState().profile !== null;
+    if (hadProfile) track(startSnapshotListeners(session));
+
+    function handleProfile(profile: Profile): void {
+      const { username, pairCode, visibility } = profile;
+      accountStore.save({ profile: { username, pairCode, visibility }, needsProfile: false });
+      if (isSending) return;
+      isSending = true;
+      if (!hadProfile) track(startSnapshotListeners(session));
+      track(startSenders(session, profile));
+    }
+
+    track(
+      session.backend.watchProfile(
+        observeConfirmed((profile) => (profile ? handleProfile(profile) : handleMissingProfile())),
+      ),
+    );
+  }
+
+  function watchAccount(backend: CompanionsBackend): void {
+    if (!isActive) return;
+    track(
+      backend.watchAccount((account) => {
+        if (account?.userId === userId) watchUserData({ backend, userId, isActive: () => isActive });
+        else clearAccount();
+      }),
+    );
+  }
+
+  track(getServices().connectivity.watch((isOnline) => useCompanionsStatusStore.setState({ isOnline })));
+  loadBackend().then(watchAccount, () => useCompanionsStatusStore.setState({ listenerState: 'failed' }));
+
+  return () => {
+    isActive = false;
+    combineStopFunctions(stopFunctions)();
+    useCompanionsStatusStore.setState(INITIAL_CONNECTION_STATUS);
+  };
+}
