@@ -5,7 +5,6 @@ import { useKhatmaPlans } from '@/hooks/use-khatma-plans';
 import { findActivePlan, getMaxEntryPageCount, type PageEntry, type PositionedEntry } from '@/lib/khatma';
 import { getServices } from '@/services';
 import { saveEntry } from '@/stores/khatma-actions';
-import { hideToast } from '@/stores/toast-store';
 
 import { deleteEntryWithUndo } from './entry-feedback';
 import { EntrySheet } from './EntrySheet';
@@ -30,8 +29,6 @@ export function EditEntrySheet({
       savedPageCount={entry.pages}
       notice={isPlanCompleted ? completedPlanNotice : undefined}
       onSave={(pages) => {
-        // A pending undo was created for the entries as they were before this edit.
-        hideToast();
         saveEntry({ ...entry, pages });
         getServices().haptics.play('confirm');
       }}

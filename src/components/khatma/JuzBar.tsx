@@ -4,12 +4,13 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { JUZ_COUNT, type JuzProgress } from '@/lib/khatma';
-import { createStyles, SPACING } from '@/theme';
+import { createStyles, SPACING, useIsStackedLayout } from '@/theme';
 
 /** One segment per juz. The current one is taller, so that it does not differ by color alone. */
 export function JuzBar({ progress }: { progress: JuzProgress }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const { juzNumber, completedJuzCount, unreadPageCount, isAtJuzEnd } = progress;
   return (
     <View style={styles.container}>
@@ -39,9 +40,11 @@ export function JuzBar({ progress }: { progress: JuzProgress }): ReactNode {
                 pages: t('khatma.pageCount', { count: unreadPageCount }),
               })}
         </Text>
-        <Text aria-hidden variant="caption" color="textSecondary">
-          {t('common.countOfTotal', { value: completedJuzCount, total: JUZ_COUNT })}
-        </Text>
+        {!isStacked && (
+          <Text aria-hidden variant="caption" color="textSecondary">
+            {t('common.countOfTotal', { value: completedJuzCount, total: JUZ_COUNT })}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, LoadFallback } from '@/components/ui';
-import { useKhatmaPlans } from '@/hooks/use-khatma-plans';
-import { findCurrentPlan, type KhatmaPlan } from '@/lib/khatma';
+import type { KhatmaPlan } from '@/lib/khatma';
 
 import { ActivePlan } from './ActivePlan';
 import { CompletionSummary } from './CompletionSummary';
@@ -30,12 +29,9 @@ function CurrentPlan({ plan }: { plan: KhatmaPlan }): ReactNode {
 }
 
 /** The tab's content: the active plan, the one just completed, or the empty state. */
-export function KhatmaOverview(): ReactNode {
+export function KhatmaOverview({ plan }: { plan: KhatmaPlan | undefined }): ReactNode {
   const { t } = useTranslation();
-  const { loadState, plans } = useKhatmaPlans();
-  if (loadState !== 'loaded') return <LoadFallback loadState={loadState} />;
-  const plan = findCurrentPlan(plans);
-  if (plan) return <CurrentPlan key={plan.id} plan={plan} />;
+  if (plan) return <CurrentPlan plan={plan} />;
   return (
     <EmptyState
       icon="book"
