@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { commonMessages } from '@/i18n/messages/common';
 import { muhasabaMessages as messages } from '@/i18n/messages/muhasaba';
 
 import type { Scene } from '../support/scenes';
@@ -27,7 +28,7 @@ export const scenes: Scene[] = [
     prepare: async (page, language) => {
       await pressButton(page, messages[language].covenant.edit);
       await page.getByRole('textbox').clear();
-      await pressButton(page, language === 'ar' ? 'حفظ' : 'Save');
+      await page.getByRole('button', { name: commonMessages[language].save, exact: true }).click();
     },
   },
   {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, ListGroup, ListRow, Section } from '@/components/ui';
+import { IconBadge, IconButton, ListGroup, ListRow, Section } from '@/components/ui';
 import type { Deed } from '@/content/deeds';
 import { useFormatter } from '@/hooks/use-formatter';
 import { SPACING } from '@/theme';
@@ -32,13 +32,16 @@ export function CatalogSection({
               <ListRow
                 title={deed.title[language]}
                 subtitle={isCompact ? undefined : deed.virtue[language]}
+                leading={
+                  <IconBadge icon="add" tone={deed.kind === 'good' ? 'success' : 'neutral'} size={28} />
+                }
                 hasChevron={false}
                 onPress={() => onLog(deed)}
               />
             </View>
             <IconButton
               icon="info"
-              color="primary"
+              color="textSecondary"
               label={t('muhasaba.catalog.showDetails', { title: deed.title[language] })}
               onPress={() => onShowDetails(deed)}
             />

@@ -76,7 +76,7 @@ export function CovenantSection(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  card: { paddingBottom: SPACING.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   confirmButton: { flexShrink: 1 },
   editButton: { marginEnd: -SPACING.md },

@@ -4,9 +4,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, EmptyState, SearchField, Sheet, Skeleton } from '@/components/ui';
 import { DEED_GROUPS, DEEDS, type Deed, type DeedGroup, type DeedKind } from '@/content/deeds';
 import { useFormatter } from '@/hooks/use-formatter';
-import { listRecentDeeds, MAX_DEED_TEXT_LENGTH, searchDeeds } from '@/lib/muhasaba';
+import { MAX_DEED_TEXT_LENGTH, searchDeeds } from '@/lib/muhasaba';
 import type { LocalDate } from '@/lib/time';
-import { deedEntryStore } from '@/stores/muhasaba-store';
 import { SPACING } from '@/theme';
 
 import { CatalogSection } from './CatalogSection';
@@ -14,14 +13,14 @@ import { DeedDetails } from './DeedDetails';
 import { GroupFilter } from './GroupFilter';
 import { TextEditorSheet } from './TextEditorSheet';
 import { useDeedLogger } from './use-deed-logger';
-import { useRecentRecords } from './use-records';
+import { useRecentDeeds } from './use-recent-deeds';
 
 type DeedSection = { key: string; title?: string; deeds: Deed[] };
 
 /** Adds one entry of `kind` to `date`, from the catalogue or as free text. */
 export function DeedCatalog({ kind, date }: { kind: DeedKind; date: LocalDate }): ReactNode {
   const { t, language } = useFormatter();
-  const { loadState, records } = useRecentRecords(deedEntryStore, date);
+  const recentDeeds = useRecentDeeds(kind, date);
   const { logDeed, logText } = useDeedLogger(kind, date);
   const [query, setQuery] = useState('');
   const [selectedGroup, setSelectedGroup] = useState<DeedGroup | null>(null);
@@ -38,7 +37,7 @@ export function DeedCatalog({ kind, date }: { kind: DeedKind; date: LocalDate })
     }));
     if (selectedGroup) return groupSections.filter(({ key }) => key === selectedGroup);
     return [
-      { key: 'recent', title: t('muhasaba.catalog.recent'), deeds: listRecentDeeds(records, kind) },
+      { key: 'recent', title: t('muhasaba.catalog.recent'), deeds: recentDeeds ?? [] },
       ...groupSections,
     ];
   }
@@ -48,12 +47,13 @@ export function DeedCatalog({ kind, date }: { kind: DeedKind; date: LocalDate })
     logDeed(deed);
   }
 
-  // Recent deeds that arrived later would move the rows under the user's finger.
-  if (loadState === 'loading') return <Skeleton height={180} />;
+  if (recentDeeds === null) return <Skeleton height={180} />;
   return (
     <>
       <SearchField label={t(`muhasaba.${kind}.search`)} value={query} onChangeText={setQuery} />
       <FlatList
+        // Search results start at the top of the list.
+        key={isSearching ? 'results' : 'groups'}
         data={listSections().filter(({ deeds }) => deeds.length > 0)}
         initialNumToRender={2}
         keyboardShouldPersistTaps="handled"

@@ -4,5 +4,8 @@ import type { LocalDate } from '@/lib/time';
 
 /** Returns the dates from Saturday `weekStart` to its Friday. */
 export function formatWeek(weekStart: LocalDate, { t, formatDate }: Formatter): string {
-  return t('muhasaba.review.week', { first: formatDate(weekStart), last: formatDate(getWeekEnd(weekStart)) });
+  return t('muhasaba.review.week', {
+    first: formatDate(weekStart, 'short'),
+    last: formatDate(getWeekEnd(weekStart), 'short'),
+  });
 }

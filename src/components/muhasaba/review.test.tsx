@@ -43,7 +43,7 @@ it('does not offer a week that ended before the first use', async () => {
 it('shows an older review without fields', async () => {
   await renderApp({ path: '/muhasaba/reviews', sample: 'one-month' });
   await press('Previous month');
-  await press(/^26 December – 1 January/);
+  await press(/^26 Dec – 1 Jan/);
   expect(screen.getByText('I kept Fajr on most days.')).toBeOnTheScreen();
   expect(screen.queryByLabelText(FIRST_QUESTION)).toBeNull();
 });
