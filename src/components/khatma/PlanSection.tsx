@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
-import { ConfirmSheet, Icon, ListGroup, ListRow, Section, SwitchRow } from '@/components/ui';
+import { ConfirmSheet, ListGroup, ListRow, Section, SwitchRow } from '@/components/ui';
 import { useToday } from '@/hooks/use-clock';
 import { useFormatter } from '@/hooks/use-formatter';
 import { getEndDate, type KhatmaPlan } from '@/lib/khatma';
@@ -32,7 +32,6 @@ export function PlanSection({ plan, onExtend }: { plan: KhatmaPlan; onExtend: ()
         <ListRow
           title={t('khatma.plan.abandon')}
           titleColor="negative"
-          trailing={<Icon name="pause" color="negative" />}
           hasChevron={false}
           onPress={() => setIsConfirmingAbandon(true)}
         />
