@@ -12,12 +12,21 @@ for (const language of LANGUAGES) {
     await openApp(page, { path: '/stats', language });
     const trend = page.getByRole('img', { name: /Chart|رسم/ }).first();
     const { width } = await trend.boundingBox();
-    await trend.click({ position: { x: language === 'ar' ? width - 38 : 38, y: 50 } });
+    await trend.tap({ position: { x: language === 'ar' ? width - 38 : 38, y: 50 } });
     await expect(page.getByRole('heading', { name: EXPECTED_TITLES[language].firstDay })).toBeVisible();
     await pressButtons(page, language, 'stats.day.next');
     await expect(page.getByRole('heading', { name: EXPECTED_TITLES[language].secondDay })).toBeVisible();
   });
 }
+
+test('opens a day of the heatmap at the top of the screen', async ({ page }) => {
+  await openApp(page, { path: '/stats', language: 'en' });
+  const heatmap = page.getByRole('img', { name: /Your year/ });
+  await heatmap.evaluate((element) => element.scrollIntoView());
+  await heatmap.tap({ position: { x: 54, y: 27 } });
+  await pressButtons(page, 'en', 'stats.day.next');
+  await expect(page.getByRole('heading', { name: '18 January 2026' })).toBeVisible();
+});
 
 test('raises the grade when home prayers count in full', async ({ page }) => {
   await openApp(page, { path: '/stats', language: 'en' });

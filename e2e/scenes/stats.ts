@@ -16,6 +16,12 @@ async function openStatsTab(page: Page, language: Language) {
   await page.getByRole('tab', { name: getMessage(language, 'common.tabs.stats') }).click();
 }
 
+/** The app reads the clock once a minute. */
+async function advanceClockTo(page: Page, now: string) {
+  await page.clock.setSystemTime(now);
+  await page.clock.fastForward('01:00');
+}
+
 export const scenes: Scene[] = [
   { name: 'stats-overview', path: '/stats', sample: 'one-year', now: '2027-01-14T20:00:00+03:00' },
   {
@@ -51,10 +57,10 @@ export const scenes: Scene[] = [
   {
     name: 'stats-excused',
     path: '/',
-    now: '2027-01-16T05:30:00+03:00',
-    sample: 'empty',
     prepare: async (page, language) => {
+      await advanceClockTo(page, '2027-01-17T05:30:00+03:00');
       await pressButtons(page, language, 'excused.title', 'excused.start', 'common.save', 'common.back');
+      await advanceClockTo(page, '2027-01-21T13:00:00+03:00');
       await openStatsTab(page, language);
     },
   },

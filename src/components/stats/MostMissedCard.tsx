@@ -33,7 +33,8 @@ function MissedPrayerCard({ prayer, missedCount }: { prayer: Prayer; missedCount
         {leadMinutes === 0 ? (
           <ListRow
             leading={<IconBadge icon="alert" />}
-            title={t('stats.mostMissed.setReminder', { prayer: name, minutes: SUGGESTED_LEAD_MINUTES })}
+            title={t('stats.mostMissed.setReminder', { prayer: name })}
+            subtitle={t('notifications.lead.minutes', { count: SUGGESTED_LEAD_MINUTES })}
             titleColor="primary"
             trailing={<Icon name="add" color="primary" />}
             hasChevron={false}

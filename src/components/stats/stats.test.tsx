@@ -41,6 +41,7 @@ function renderFullWeek({ prepare, ...options } = {}) {
 
 function tapChart(name, locationX, locationY) {
   return fireEvent(screen.getByRole('img', { name }), 'responderRelease', {
+    preventDefault: jest.fn(),
     nativeEvent: { locationX, locationY },
   });
 }
@@ -153,7 +154,7 @@ describe('the most-missed prayer', () => {
 
   it('sets a reminder 15 minutes before it', async () => {
     await renderFullWeek({ prepare: () => saveMissedPrayer('2027-01-13') });
-    await press(/Remind me 15 minutes before Fajr/);
+    await press(/Remind me before Fajr/);
     await restartApp('/stats');
     expect(screen.getByRole('button', { name: /Reminder set before Fajr/ })).toHaveTextContent(/15 minutes/);
   });
@@ -165,7 +166,7 @@ describe('the most-missed prayer', () => {
         saveMissedPrayer('2027-01-13');
       },
     });
-    await press(/Remind me 15 minutes before Fajr/);
+    await press(/Remind me before Fajr/);
     expect(screen.getByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
   });
 });
@@ -210,7 +211,7 @@ describe('loading and updating', () => {
   });
 
   it('offers a retry when a month cannot be read', async () => {
-    await prepareApp({ prepare: () => saveCompleteDays('2026-11-01') });
+    await prepareApp({ sample: 'one-year', maxAdhkarDayCount: 1 });
     failReads('prayer-logs/2026-11');
     await launchApp('/stats');
     await advanceTime();

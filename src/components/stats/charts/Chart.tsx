@@ -1,6 +1,6 @@
 import { Canvas, Group } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 
 import { Text } from '@/components/ui';
 import type { DaySummary } from '@/lib/stats';
@@ -39,15 +39,21 @@ type ChartProps = {
 export function Chart({ height, summary, labels, onPress, children }: ChartProps): ReactNode {
   const width = useChartWidth();
   const isMirrored = useTheme().direction === 'rtl';
+
+  function handleRelease(event: GestureResponderEvent): void {
+    // Consumes the touch, which could otherwise also press the scrim of the sheet that it opens.
+    event.preventDefault();
+    const { locationX, locationY } = event.nativeEvent;
+    onPress({ x: isMirrored ? width - locationX : locationX, y: locationY });
+  }
+
   return (
     <View
       accessible
       role="img"
       aria-label={summary}
       onStartShouldSetResponder={() => true}
-      onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
-        onPress({ x: isMirrored ? width - locationX : locationX, y: locationY })
-      }
+      onResponderRelease={handleRelease}
     >
       <View aria-hidden style={styles.content}>
         <Canvas style={{ width, height }}>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/use-formatter';
-import { PRAYERS } from '@/lib/prayer-times';
 import { calculateDayValue } from '@/lib/stats';
 import { addDays } from '@/lib/time';
 import { useTheme } from '@/theme';
@@ -15,19 +14,22 @@ import {
   findHeatmapDayIndex,
   listMonthLabels,
   listWeekdayLabels,
-  MONTH_LABEL_WIDTH,
 } from './heatmap-layout';
 import { Legend } from './Legend';
 import { MarkPath } from './MarkPath';
 import { MARKS, PRAYED_MARKS } from './marks';
 
+/** The width of the longest short month name. */
+const MONTH_TEXT_WIDTHS = { ar: 38, en: 26 };
+const MONTH_LABEL_WIDTH = 44;
+
 export function Heatmap({ firstDate, days, summary, onSelectDate }: DayChartProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMonthName, formatWeekday } = useFormatter();
+  const { language, formatMonthName, formatWeekday } = useFormatter();
   const { colors } = useTheme();
   const layout = createHeatmapLayout(firstDate, useChartWidth());
   const labels = [
-    ...listMonthLabels(layout).map(({ x, y, month }) => ({
+    ...listMonthLabels(layout, MONTH_TEXT_WIDTHS[language]).map(({ x, y, month }) => ({
       text: formatMonthName(month, 'gregorianShort'),
       x,
       y,
@@ -55,7 +57,7 @@ export function Heatmap({ firstDate, days, summary, onSelectDate }: DayChartProp
       </Chart>
       <Legend
         items={[
-          { label: t('stats.year.prayed', { min: 1, max: PRAYERS.length }), marks: PRAYED_MARKS },
+          { label: t('stats.year.prayed'), marks: PRAYED_MARKS },
           { label: t('stats.year.none'), marks: [MARKS.none] },
           { label: t('stats.outcomes.excused'), marks: [MARKS.excused] },
           { label: t('stats.year.untracked'), marks: [MARKS.untracked] },

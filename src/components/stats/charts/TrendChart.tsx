@@ -23,13 +23,23 @@ import {
 
 const DATE_LABEL_WIDTH = 70;
 const MIDDLE_DAY_INDEX = TREND_DAY_COUNT / 2;
+/** In the first week these leading days are empty, and a hint takes their space. */
+const HINT_DAY_COUNT = 23;
 
 export function TrendChart({ firstDate, days, summary, onSelectDate }: DayChartProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatPercent } = useFormatter();
   const { colors } = useTheme();
   const width = useChartWidth();
-  const paths = createTrendPaths(days.map(calculateDayValue), width);
+  const values = days.map(calculateDayValue);
+  const paths = createTrendPaths(values, width);
+  const hasRoomForHint = values.slice(0, HINT_DAY_COUNT).every((value) => value === 'untracked');
+  const hint = {
+    text: t('stats.trendHint'),
+    x: AXIS_WIDTH,
+    y: getTrendY(0.75),
+    width: getTrendX(HINT_DAY_COUNT, width) - AXIS_WIDTH,
+  };
   const dateRow = { y: TREND_HEIGHT - LABEL_ROW_HEIGHT / 2, width: DATE_LABEL_WIDTH };
   const labels: ChartLabel[] = [
     ...GRID_FRACTIONS.map((fraction) => ({
@@ -46,6 +56,7 @@ export function TrendChart({ firstDate, days, summary, onSelectDate }: DayChartP
       align: 'center',
     },
     { ...dateRow, text: t('dates.today'), x: width - DATE_LABEL_WIDTH, align: 'end' },
+    ...(hasRoomForHint ? [hint] : []),
   ];
 
   return (
@@ -56,10 +67,10 @@ export function TrendChart({ firstDate, days, summary, onSelectDate }: DayChartP
         labels={labels}
         onPress={(point) => onSelectDate(addDays(firstDate, findTrendDayIndex(point, width)))}
       >
-        <Path path={paths.grid} color={colors.border} style="stroke" strokeWidth={1} />
+        {paths.area !== '' && <Path path={paths.area} color={colors.primaryContainer} />}
+        <Path path={paths.grid} color={colors.outline} opacity={0.25} style="stroke" strokeWidth={1} />
         {paths.line !== '' && (
           <>
-            <Path path={paths.area} color={colors.primary} opacity={0.12} />
             <Path
               path={paths.line}
               color={colors.primary}
@@ -71,7 +82,13 @@ export function TrendChart({ firstDate, days, summary, onSelectDate }: DayChartP
           </>
         )}
         {paths.todayDot !== '' && <Path path={paths.todayDot} color={colors.currentGraphic} />}
-        {paths.excused !== '' && <MarkPath mark={MARKS.excused} path={paths.excused} colors={colors} />}
+        {paths.excused !== '' && (
+          <MarkPath
+            mark={{ ...MARKS.excused, opacity: 0.55, strokeWidth: 1 }}
+            path={paths.excused}
+            colors={colors}
+          />
+        )}
       </Chart>
       {paths.excused !== '' && (
         <Legend items={[{ label: t('stats.outcomes.excused'), marks: [MARKS.excused] }]} />

@@ -11,8 +11,8 @@ const BAND_GAP = 6;
 const EDGE_INSET = 2;
 const CELL_TO_PITCH_RATIO = 0.8;
 const LABELED_ROW_INDEXES = [0, 2, 4, 6];
-
-export const MONTH_LABEL_WIDTH = 42;
+/** How far the last month label of a band may extend into the card's padding. */
+const LABEL_OVERHANG = 14;
 
 export type HeatmapLayout = {
   firstDate: LocalDate;
@@ -70,16 +70,16 @@ export function createHeatmapPaths(layout: HeatmapLayout, values: readonly DayVa
   return [...pathsByMark];
 }
 
-/** Lists the position of each month's label, above its first Saturday. A label without room is omitted. */
-export function listMonthLabels(layout: HeatmapLayout): (Point & { month: number })[] {
+/** Lists each month's label position, above its first Saturday. One within `textWidth` of the previous is omitted. */
+export function listMonthLabels(layout: HeatmapLayout, textWidth: number): (Point & { month: number })[] {
   const labels: (Point & { month: number })[] = [];
   for (let dayIndex = -layout.leadingCellCount; dayIndex < YEAR_DAY_COUNT; dayIndex += WEEK_DAY_COUNT) {
     const { month, day } = getDateParts(addDays(layout.firstDate, dayIndex));
     const center = getCellCenter(layout, dayIndex);
-    const x = Math.min(center.x - layout.pitch / 2, layout.width - MONTH_LABEL_WIDTH);
+    const x = Math.min(center.x - layout.pitch / 2, layout.width + LABEL_OVERHANG - textWidth);
     const y = center.y - layout.pitch / 2 - LABEL_ROW_HEIGHT / 2;
     const previousLabel = labels.at(-1);
-    const hasRoom = previousLabel?.y !== y || x - previousLabel.x >= MONTH_LABEL_WIDTH;
+    const hasRoom = previousLabel?.y !== y || x - previousLabel.x >= textWidth;
     if (day <= WEEK_DAY_COUNT && hasRoom) labels.push({ x, y, month });
   }
   return labels;

@@ -43,7 +43,7 @@ describe('the heatmap', () => {
   });
 
   it('labels the months in order', () => {
-    const labels = listMonthLabels(createHeatmapLayout('2026-01-24', 400));
+    const labels = listMonthLabels(createHeatmapLayout('2026-01-11', WIDTH), 38);
     expect(labels.map(({ month }) => month)).toEqual([2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 1]);
   });
 });

@@ -15,7 +15,7 @@ export type Mark = {
 
 const SQUARE = { opacity: 1, scale: 1, rounding: 0.26 };
 
-/** The marks of one to five prayers prayed. */
+/** The marks of one fifth to all of a day's due prayers prayed. */
 export const PRAYED_MARKS = [0.16, 0.3, 0.46, 0.66, 1].map((opacity): Mark => ({
   ...SQUARE,
   color: 'success',

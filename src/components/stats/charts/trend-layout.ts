@@ -8,7 +8,8 @@ const PLOT_HEIGHT = 96;
 const END_INSET = 6;
 const DOT_SIZE = 4;
 const TODAY_DOT_SIZE = 9;
-const MARK_CELL_SIZE = 10;
+const MARK_CELL_SIZE = 7;
+const EXCUSED_MARK_FRACTIONS = [0.125, 0.375, 0.625, 0.875];
 
 export const TREND_HEIGHT = PLOT_TOP + PLOT_HEIGHT + LABEL_ROW_HEIGHT + 4;
 export const GRID_FRACTIONS = [0, 0.5, 1];
@@ -32,6 +33,13 @@ export function findTrendDayIndex({ x }: Point, width: number): number {
   return clampIndex(Math.round((x - AXIS_WIDTH) / getDayPitch(width)), TREND_DAY_COUNT);
 }
 
+/** Fills the day's height with marks, since a single mark would read as a value. */
+function createExcusedColumnPath(x: number): string {
+  return EXCUSED_MARK_FRACTIONS.map((fraction) =>
+    createMarkPath(MARKS.excused, { x, y: getTrendY(fraction) }, MARK_CELL_SIZE),
+  ).join('');
+}
+
 /** The line and its area break at each day without a share, instead of falling to zero there. */
 export function createTrendPaths(values: readonly DayValue[], width: number): TrendPaths {
   const grid = GRID_FRACTIONS.map(
@@ -40,8 +48,7 @@ export function createTrendPaths(values: readonly DayValue[], width: number): Tr
   const paths = { grid, area: '', line: '', dots: '', todayDot: '', excused: '' };
   values.forEach((value, index) => {
     const x = getTrendX(index, width);
-    if (value === 'excused')
-      paths.excused += createMarkPath(MARKS.excused, { x, y: getTrendY(0.5) }, MARK_CELL_SIZE);
+    if (value === 'excused') paths.excused += createExcusedColumnPath(x);
     if (typeof value !== 'number') return;
 
     const y = getTrendY(value);

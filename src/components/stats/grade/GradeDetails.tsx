@@ -27,9 +27,6 @@ export function GradeDetails(): ReactNode {
   return (
     <>
       <WeekCalculation week={week} />
-      <Section title={t('stats.calculation.title')} footer={t('stats.calculation.explanation')}>
-        <GradeScale result={week.result} />
-      </Section>
       <ListGroup>
         <SwitchRow
           title={t('stats.homeInFull.title')}
@@ -38,6 +35,9 @@ export function GradeDetails(): ReactNode {
           onChange={(isOn) => updateSettings({ countsHomeInFull: isOn })}
         />
       </ListGroup>
+      <Section title={t('stats.calculation.title')} footer={t('stats.calculation.explanation')}>
+        <GradeScale result={week.result} />
+      </Section>
       <Section title={t('stats.earlierWeeks.title')}>
         {earlierStartDates.length === 0 ? (
           <Notice tone="neutral" icon="calendar" message={t('stats.earlierWeeks.empty')} />

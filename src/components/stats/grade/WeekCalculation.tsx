@@ -24,8 +24,9 @@ export function WeekCalculation({ week }: { week: WeekSummary }): ReactNode {
   return (
     <ListGroup>
       <WeekOverview week={week} />
-      {result &&
-        terms.map(({ outcome, score }) => (
+      {terms
+        .filter(({ outcome }) => counts[outcome] > 0)
+        .map(({ outcome, score }) => (
           <ListRow
             key={outcome}
             leading={<IconBadge {...OUTCOME_APPEARANCES[outcome]} size={32} />}
