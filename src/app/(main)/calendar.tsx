@@ -5,8 +5,9 @@ import { HijriAdjustment } from '@/components/calendar/HijriAdjustment';
 import { MonthCard } from '@/components/calendar/MonthCard';
 import { OccasionList } from '@/components/calendar/OccasionList';
 import { SelectedDay } from '@/components/calendar/SelectedDay';
+import { TodayButton } from '@/components/calendar/TodayButton';
 import { useCalendarSelection } from '@/components/calendar/use-calendar-selection';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { EmptyState, Screen } from '@/components/ui';
 
 export default function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
@@ -25,17 +26,8 @@ export default function CalendarScreen(): ReactNode {
   }
 
   const { month, selectedDay, isTodaySelected, selectDay, selectToday, moveMonth } = selection;
-  const todayButton = !isTodaySelected && (
-    <Button
-      label={t('calendar.today')}
-      accessibilityLabel={t('calendar.goToToday')}
-      variant="tonal"
-      isCompact
-      onPress={selectToday}
-    />
-  );
   return (
-    <Screen title={t('calendar.title')} action={todayButton}>
+    <Screen title={t('calendar.title')} action={!isTodaySelected && <TodayButton onPress={selectToday} />}>
       <MonthCard
         month={month}
         selectedDate={selectedDay.date}

@@ -45,6 +45,7 @@ export function CompassStatus(props: CompassStatusProps): ReactNode {
       <Text
         aria-live="polite"
         variant="heading"
+        maxFontSizeMultiplier={1.4}
         align="center"
         color={props.compass.guidance === 'aligned' ? 'current' : 'textPrimary'}
       >

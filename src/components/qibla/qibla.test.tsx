@@ -92,6 +92,13 @@ describe('without a heading', () => {
     expect(system.openSettingsCount).toBe(1);
   });
 
+  it('shows that it is searching after a retry', async () => {
+    const { heading } = await renderQibla(({ heading }) => heading.setFailure('unavailable'));
+    jest.spyOn(heading, 'watchHeading').mockReturnValue(() => undefined);
+    await press('Try again');
+    expect(screen.getByText('Finding your direction')).toBeOnTheScreen();
+  });
+
   it('restarts the sensor on returning to the foreground', async () => {
     const { heading } = await renderQibla(({ heading }) => heading.setFailure('permissionBlocked'));
     const watchSpy = jest.spyOn(heading, 'watchHeading');

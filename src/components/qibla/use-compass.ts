@@ -29,7 +29,9 @@ export function useCompass(bearing: number | null, refreshCount: number): Compas
   const guidanceRef = useRef<Guidance | null>(null);
   const [guidance, setGuidance] = useState<Guidance | null>(null);
   const [accuracy, setAccuracy] = useState<HeadingAccuracy | null>(null);
-  const [failure, setFailure] = useState<HeadingFailure | null>(null);
+  const [failedWatch, setFailedWatch] = useState<{ failure: HeadingFailure; refreshCount: number } | null>(
+    null,
+  );
 
   useEffect(() => {
     if (!isFocused) return;
@@ -52,18 +54,20 @@ export function useCompass(bearing: number | null, refreshCount: number): Compas
       animateHeading(reading.degrees);
       updateGuidance(canGuide ? selectGuidance(reading.degrees, bearing, guidanceRef.current) : null);
       setAccuracy(reading.accuracy);
-      setFailure(null);
+      setFailedWatch(null);
     }
 
-    function handleFailure(newFailure: HeadingFailure): void {
+    function handleFailure(failure: HeadingFailure): void {
       animateHeading(0);
       updateGuidance(null);
       setAccuracy(null);
-      setFailure(newFailure);
+      setFailedWatch({ failure, refreshCount });
     }
 
     return getServices().heading.watchHeading({ onReading: handleReading, onFailure: handleFailure });
   }, [bearing, heading, isFocused, refreshCount]);
 
+  // A retry hides the previous failure while the sensor restarts.
+  const failure = failedWatch?.refreshCount === refreshCount ? failedWatch.failure : null;
   return { heading, guidance, accuracy, failure };
 }

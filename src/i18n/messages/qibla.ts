@@ -5,9 +5,9 @@ export const qiblaMessages = {
     status: {
       starting: 'جارٍ تحديد الاتجاه',
       turnLeft: 'استدر يسارًا',
-      slightlyLeft: 'قليلًا إلى اليسار',
+      turnSlightlyLeft: 'قليلًا إلى اليسار',
       aligned: 'أنت باتجاه القبلة',
-      slightlyRight: 'قليلًا إلى اليمين',
+      turnSlightlyRight: 'قليلًا إلى اليمين',
       turnRight: 'استدر يمينًا',
       uncalibrated: 'البوصلة تحتاج إلى معايرة',
       unavailable: 'البوصلة غير متاحة',
@@ -17,7 +17,7 @@ export const qiblaMessages = {
       holdFlat: 'أمسك الهاتف أفقيًا، بعيدًا عن المعادن والمغناطيس.',
       calibrate: 'حرّك الهاتف في الهواء على شكل 8، بعيدًا عن المعادن والمغناطيس.',
       improveAccuracy: 'دقة البوصلة متوسطة. حرّك الهاتف على شكل 8 لتحسينها.',
-      useBearing: 'القبلة على زاوية قدرها {{bearing}} من الشمال، مع اتجاه عقارب الساعة.',
+      useBearing: 'زاوية القبلة {{bearing}} من الشمال مع عقارب الساعة.',
       atKaaba: 'لا تفيد البوصلة على هذا القرب. استقبل الكعبة إن كانت على مرأى منك، أو اتبع محراب أقرب مسجد.',
     },
     failures: {
@@ -47,9 +47,9 @@ export const qiblaMessages = {
     status: {
       starting: 'Finding your direction',
       turnLeft: 'Turn left',
-      slightlyLeft: 'Turn slightly left',
+      turnSlightlyLeft: 'Turn slightly left',
       aligned: 'You are facing the Qibla',
-      slightlyRight: 'Turn slightly right',
+      turnSlightlyRight: 'Turn slightly right',
       turnRight: 'Turn right',
       uncalibrated: 'Calibrate the compass',
       unavailable: 'Compass unavailable',

@@ -1,6 +1,6 @@
 import { calculateRotation } from './angles';
 
-export type Guidance = 'turnLeft' | 'slightlyLeft' | 'aligned' | 'slightlyRight' | 'turnRight';
+export type Guidance = 'turnLeft' | 'turnSlightlyLeft' | 'aligned' | 'turnSlightlyRight' | 'turnRight';
 
 const ALIGNED_DEGREES = 3;
 const SLIGHT_TURN_DEGREES = 25;
@@ -8,7 +8,8 @@ const HYSTERESIS_DEGREES = 3;
 
 function classifyRotation(rotation: number): Guidance {
   if (Math.abs(rotation) <= ALIGNED_DEGREES) return 'aligned';
-  if (Math.abs(rotation) <= SLIGHT_TURN_DEGREES) return rotation > 0 ? 'slightlyRight' : 'slightlyLeft';
+  if (Math.abs(rotation) <= SLIGHT_TURN_DEGREES)
+    return rotation > 0 ? 'turnSlightlyRight' : 'turnSlightlyLeft';
   return rotation > 0 ? 'turnRight' : 'turnLeft';
 }
 
