@@ -10,7 +10,7 @@ const TEXTS = {
 
 for (const language of LANGUAGES) {
   test(`confirms the covenant, logs a deed and saves the Friday review (${language})`, async ({ page }) => {
-    const { covenant, good, review } = muhasabaMessages[language];
+    const { catalog, covenant, good, review } = muhasabaMessages[language];
     const { deedTitle, query, save, answer } = TEXTS[language];
     const getButton = (name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) });
     await openApp(page, { path: '/muhasaba', sample: 'empty', language, now: '2027-01-15T14:00:00+03:00' });
@@ -19,7 +19,7 @@ for (const language of LANGUAGES) {
     await expect(getButton(covenant.confirm)).toBeHidden();
 
     await getButton(good.add).click();
-    await page.getByRole('textbox', { name: good.search }).fill(query);
+    await page.getByRole('textbox', { name: catalog.search }).fill(query);
     await getButton(deedTitle).click();
     await expect(getButton(deedTitle)).toContainText(good.details);
 

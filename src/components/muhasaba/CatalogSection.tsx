@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconBadge, IconButton, ListGroup, ListRow, Section } from '@/components/ui';
 import type { Deed } from '@/content/deeds';
 import { useFormatter } from '@/hooks/use-formatter';
-import { SPACING } from '@/theme';
+import { SPACING, useIsStackedLayout } from '@/theme';
 
 type CatalogSectionProps = {
   title?: string;
@@ -23,6 +23,7 @@ export function CatalogSection({
   onShowDetails,
 }: CatalogSectionProps): ReactNode {
   const { t, language } = useFormatter();
+  const isStacked = useIsStackedLayout();
   return (
     <Section title={title}>
       <ListGroup>
@@ -33,7 +34,9 @@ export function CatalogSection({
                 title={deed.title[language]}
                 subtitle={isCompact ? undefined : deed.virtue[language]}
                 leading={
-                  <IconBadge icon="add" tone={deed.kind === 'good' ? 'success' : 'neutral'} size={28} />
+                  !isStacked && (
+                    <IconBadge icon="add" tone={deed.kind === 'good' ? 'success' : 'neutral'} size={28} />
+                  )
                 }
                 hasChevron={false}
                 onPress={() => onLog(deed)}

@@ -50,7 +50,7 @@ export function DeedCatalog({ kind, date }: { kind: DeedKind; date: LocalDate })
   if (recentDeeds === null) return <Skeleton height={180} />;
   return (
     <>
-      <SearchField label={t(`muhasaba.${kind}.search`)} value={query} onChangeText={setQuery} />
+      <SearchField label={t('muhasaba.catalog.search')} value={query} onChangeText={setQuery} />
       <FlatList
         // Search results start at the top of the list.
         key={isSearching ? 'results' : 'groups'}

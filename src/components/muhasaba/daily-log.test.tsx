@@ -5,6 +5,9 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { deedEntryStore, hasDeedEntries } from '@/stores/muhasaba-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
+// Testing Library counts the hidden glyph of an Android icon as part of its row's accessible name.
+jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
+
 const path = '/muhasaba';
 const COVENANT_LABEL = 'What you intend for today';
 
@@ -91,7 +94,7 @@ describe('adding an entry', () => {
   it('turns a search without results into free text', async () => {
     await renderApp({ path });
     await press('Add good deed');
-    await typeText('Search good deeds', 'Fixed a bicycle');
+    await typeText('Search deeds', 'Fixed a bicycle');
     expect(screen.getByText('Nothing in the list matches')).toBeOnTheScreen();
     await press('Write in your own words');
     await press('Save');

@@ -28,18 +28,17 @@ export const muhasabaMessages = {
     good: {
       name: 'عمل صالح',
       add: 'سجّل خيرًا',
-      search: 'ابحث في الأعمال الصالحة',
       details: 'فضله ودليله',
       virtue: 'فضله',
     },
     shortcoming: {
       name: 'تقصير',
       add: 'سجّل تقصيرًا',
-      search: 'ابحث في أوجه التقصير',
       details: 'ما ورد فيه وسبيل إصلاحه',
       virtue: 'ما ورد فيه',
     },
     catalog: {
+      search: 'ابحث بكلمة',
       recent: 'اخترتها مؤخرًا',
       filter: 'الأبواب',
       allGroups: 'الكل',
@@ -134,18 +133,17 @@ export const muhasabaMessages = {
     good: {
       name: 'Good deed',
       add: 'Add good deed',
-      search: 'Search good deeds',
       details: 'Virtue and citation',
       virtue: 'Its virtue',
     },
     shortcoming: {
       name: 'Shortcoming',
       add: 'Add shortcoming',
-      search: 'Search shortcomings',
       details: 'Guidance and a way to mend it',
       virtue: 'What is said of it',
     },
     catalog: {
+      search: 'Search deeds',
       recent: 'Recent',
       filter: 'Groups',
       allGroups: 'All',
