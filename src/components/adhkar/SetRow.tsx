@@ -17,10 +17,13 @@ export function SetRow({ set }: { set: AdhkarSet }): ReactNode {
   const formatter = useFormatter();
   const isStacked = useIsStackedLayout();
   const progress = useSetProgress(set);
+  const title = t(`adhkar.categories.${set.category}`);
+  const status = formatSetStatus(set, progress, formatter);
   return (
     <ListRow
-      title={t(`adhkar.categories.${set.category}`)}
-      subtitle={formatSetStatus(set, progress, formatter)}
+      title={title}
+      subtitle={status}
+      aria-label={t('common.joined', { first: title, second: status })}
       leading={!isStacked && <IconBadge icon={CATEGORY_APPEARANCE[set.category].icon} size={46} />}
       trailing={<ProgressMark progress={progress.completedCount / progress.totalCount} />}
       onPress={() => openList(set.category)}
