@@ -11,6 +11,8 @@ module.exports = {
     '^@contract/(.*)$': '<rootDir>/contract/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
   },
+  // firebase-admin requires jose, an ES module, which Jest cannot load on Node 20.
+  transformIgnorePatterns: ['/node_modules/(?!jose/)'],
   globalSetup: '<rootDir>/backend-tests/support/global-setup.ts',
   globalTeardown: '<rootDir>/backend-tests/support/global-teardown.ts',
   setupFilesAfterEnv: ['<rootDir>/backend-tests/support/setup-test-file.ts'],

@@ -19,7 +19,7 @@ import { connectFunctionsEmulator, getFunctions, type Functions } from 'firebase
 import { CompanionsError } from '../companions-error';
 
 /** The Firebase Emulator Suite's default ports. */
-export const EMULATOR_PORTS = { auth: 9099, firestore: 8080, functions: 5001 };
+const EMULATOR_PORTS = { auth: 9099, firestore: 8080, functions: 5001 };
 
 export interface FirebaseBackendConfig {
   options: FirebaseOptions;
