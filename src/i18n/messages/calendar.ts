@@ -29,7 +29,7 @@ export const calendarMessages = {
     },
   },
   en: {
-    title: 'Hijri calendar',
+    title: 'Calendar',
     today: 'Today',
     goToToday: 'Go to today',
     previousMonth: 'Previous month',
