@@ -17,14 +17,23 @@ import { RIYADH } from './locations';
 
 const STATUS_CYCLE = ['mosque', 'mosque', 'home', 'mosque', 'home', 'mosque', 'missed', 'mosque'] as const;
 
-// A sample user's id is their username.
+/** A user id has no underscore, so `shares_all` has the id `sharesAll`. */
+export function getSampleUserId(username: string): string {
+  return username.replace(/_(\w)/g, (_, character: string) => character.toUpperCase());
+}
 
 export function createCompanionship(username: string, state: Companionship['state']): Companionship {
-  return { companionId: username, username, state, timeZone: RIYADH.tz, createdAt: Date.now() };
+  return {
+    companionId: getSampleUserId(username),
+    username,
+    state,
+    timeZone: RIYADH.tz,
+    createdAt: Date.now(),
+  };
 }
 
 export function createMember(username: string, count: number): ChallengeMember {
-  return { userId: username, username, count, countsByInstallation: {} };
+  return { userId: getSampleUserId(username), username, count, countsByInstallation: {} };
 }
 
 function createSharedPrayers(userId: string, visibility: Visibility, cycleOffset: number): SharedPrayer[] {
@@ -48,7 +57,7 @@ export function createChallenge(fields: Partial<Challenge> & Pick<Challenge, 'id
     startDate: addDays(today, -12),
     endDate: addDays(today, 8),
     timeZone: RIYADH.tz,
-    createdBy: 'shares_all',
+    createdBy: 'sharesAll',
     creatorUsername: 'shares_all',
     state: 'open',
     membership: 'joined',
@@ -60,19 +69,18 @@ export function createChallenge(fields: Partial<Challenge> & Pick<Challenge, 'id
 
 /** Returns the main test login with a companion of each visibility, requests, messages and each kind of challenge. */
 export function createSampleBackendState(language: Language): BackendState & { account: Account } {
-  const userId = MAIN_TEST_USERNAME;
+  const username = MAIN_TEST_USERNAME;
+  const userId = getSampleUserId(username);
   const now = Date.now();
   const pickText = (ar: string, en: string): string => (language === 'ar' ? ar : en);
   const createMembers = (...counts: number[]): ChallengeMember[] =>
-    ['shares_all', userId, 'prayed_only'].map((username, index) =>
-      createMember(username, counts[index] ?? 0),
-    );
+    ['shares_all', username, 'prayed_only'].map((name, index) => createMember(name, counts[index] ?? 0));
   const yesterday = addDays(getLocalDate(now, RIYADH.tz), -1);
   return {
-    account: { userId, email: getTestEmail(userId) },
+    account: { userId, email: getTestEmail(username) },
     profile: {
       userId,
-      username: userId,
+      username,
       pairCode: 'K7QM4XPA',
       visibility: 'prayedOnly',
       language,
@@ -87,13 +95,13 @@ export function createSampleBackendState(language: Language): BackendState & { a
       createCompanionship('addressee', 'outgoing'),
     ],
     sharedPrayers: [
-      ...createSharedPrayers('shares_all', 'all', 7),
-      ...createSharedPrayers('prayed_only', 'prayedOnly', 3),
+      ...createSharedPrayers('sharesAll', 'all', 7),
+      ...createSharedPrayers('prayedOnly', 'prayedOnly', 3),
     ],
     messages: [
       {
         id: 'reminder',
-        senderId: 'shares_all',
+        senderId: 'sharesAll',
         type: 'reminder',
         presetId: 'mosque',
         note: pickText('سأمرّ عليك قبل العصر', 'I’ll come by before Asr'),
@@ -101,7 +109,7 @@ export function createSampleBackendState(language: Language): BackendState & { a
       },
       {
         id: 'dua',
-        senderId: 'prayed_only',
+        senderId: 'prayedOnly',
         type: 'dua',
         presetId: 'steadfastness',
         note: '',
@@ -116,7 +124,7 @@ export function createSampleBackendState(language: Language): BackendState & { a
         target: 40,
         total: 26,
         createdBy: userId,
-        creatorUsername: userId,
+        creatorUsername: username,
       }),
       createChallenge({
         id: 'istighfar',

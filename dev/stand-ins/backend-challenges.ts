@@ -2,7 +2,7 @@ import { getLocalDate } from '@/lib/time';
 import type { ChallengeService } from '@/services/companions/companions-backend';
 import type { Challenge, ChallengeMember } from '@/services/companions/companions-types';
 
-import { createChallenge, createMember } from '../sample-data/companions';
+import { createChallenge, createMember, getSampleUserId } from '../sample-data/companions';
 import { RIYADH } from '../sample-data/locations';
 import type { BackendStore } from './backend-state';
 
@@ -37,7 +37,7 @@ export function createChallengeRequests({ getState, setState }: BackendStore): C
   return {
     joinChallenge,
     createChallenge: ({ challengeId: id, template, title, target, endDate }) => {
-      const creator = { createdBy: getUsername(), creatorUsername: getUsername() };
+      const creator = { createdBy: getSampleUserId(getUsername()), creatorUsername: getUsername() };
       const startDate = getLocalDate(Date.now(), RIYADH.tz);
       const challenge = createChallenge({ id, template, title, target, startDate, endDate, ...creator });
       setState(({ challenges }) => ({ challenges: [challenge, ...challenges] }));

@@ -7,7 +7,7 @@ import type { Account, SharedPrayer, SharedPrayerKey } from '@/services/companio
 import { useSettingsStore } from '@/stores/settings-store';
 
 import { TEST_PASSWORD } from '../emulators/test-logins';
-import { createCompanionship, createSampleBackendState } from '../sample-data/companions';
+import { createCompanionship, createSampleBackendState, getSampleUserId } from '../sample-data/companions';
 import { createChallengeRequests } from './backend-challenges';
 import { SIGNED_OUT_STATE, type BackendStore } from './backend-state';
 
@@ -41,7 +41,7 @@ export function createBackendRequests(store: BackendStore): BackendRequests {
     ...createChallengeRequests(store),
     getCapabilities: async () => ({ isCodeSignInAvailable: true, isPushAvailable: true }),
     signUp: async (email) => {
-      const account = { userId: email.replace(/@.*/, ''), email };
+      const account = { userId: getSampleUserId(email.replace(/@.*/, '')), email };
       setState({ ...SIGNED_OUT_STATE, account });
       return account;
     },

@@ -84,10 +84,10 @@ export const scenes = [
     await page.evaluate(() => standIns.connectivity.setOnline(false));
     await press(page, visibility.options.none, 'radio');
   }),
-  createSignedInScene('companions-detail', '/companions/shares_all'),
+  createSignedInScene('companions-detail', '/companions/sharesAll'),
   createSignedInScene('companions-missing', '/companions/nobody'),
-  createSignedInScene('companions-dua', '/companions/shares_all', (page, { send }) => press(page, send.dua)),
-  createSignedInScene('companions-reminder-limit', '/companions/shares_all', async (page, { send }) => {
+  createSignedInScene('companions-dua', '/companions/sharesAll', (page, { send }) => press(page, send.dua)),
+  createSignedInScene('companions-reminder-limit', '/companions/sharesAll', async (page, { send }) => {
     await page.evaluate(() => (standIns.companionsBackend.overrides.sendReminder = 'reminderLimitReached'));
     await press(page, send.reminder);
     await press(page, send.action);

@@ -44,6 +44,7 @@ export function ChallengeFields({ control, onSelectTemplate }: ChallengeFieldsPr
           ))}
         </ListGroup>
       </Section>
+      <InviteePicker inviteeIds={inviteesField.value} onChange={inviteesField.onChange} />
       <FormTextField
         {...fieldProps}
         name="title"
@@ -67,7 +68,6 @@ export function ChallengeFields({ control, onSelectTemplate }: ChallengeFieldsPr
         }
         inputMode="numeric"
       />
-      <InviteePicker inviteeIds={inviteesField.value} onChange={inviteesField.onChange} />
     </>
   );
 }

@@ -43,8 +43,8 @@ export function ChallengeForm(): ReactNode {
     resolver: zodResolver(challengeFormSchema),
     defaultValues: getDefaultValues('fajrJamaah', formatter),
   });
-  const { errors, dirtyFields } = useFormState({ control });
-  const allowRemoval = usePreventRemove(Object.keys(dirtyFields).length > 0, setBlockedNavigation);
+  const { errors, isDirty } = useFormState({ control });
+  const allowRemoval = usePreventRemove(isDirty, setBlockedNavigation);
   const inviteesError = errors.inviteeIds?.message;
 
   const submit = handleSubmit(({ dayCount, ...details }) =>

@@ -43,6 +43,13 @@ export function MessageSheet({ type, recipientId, onClose }: MessageSheetProps):
       onClose={() => (getValues('note').trim() === '' ? onClose() : setIsDiscarding(true))}
       footer={
         <>
+          <FormTextField
+            control={control}
+            name="note"
+            label={t('companions.send.note')}
+            lengthLimit={NOTE_MAX_LENGTH}
+            translateError={translateError}
+          />
           <RequestError error={request.error} />
           <Button label={t('companions.send.action')} isBusy={request.isBusy} onPress={submit} />
         </>
@@ -60,13 +67,6 @@ export function MessageSheet({ type, recipientId, onClose }: MessageSheetProps):
           ))}
         </ListGroup>
       </Section>
-      <FormTextField
-        control={control}
-        name="note"
-        label={t('companions.send.note')}
-        lengthLimit={NOTE_MAX_LENGTH}
-        translateError={translateError}
-      />
       {isDiscarding && <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
     </Sheet>
   );

@@ -1,0 +1,66 @@
+import { randomBytes } from 'node:crypto';
+
+import type { BrowserContext, Page } from '@playwright/test';
+
+import { EMULATOR_HOST } from '@dev/emulators/emulator-config';
+import { getTestEmail, TEST_PASSWORD } from '@dev/emulators/test-logins';
+
+import { PHONE_OPTIONS } from './browser-options';
+import { openApp, type AppOptions } from './open-app';
+
+export type User = { page: Page; username: string };
+
+export function press(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Opens the app on the emulators. Its date is the server's, at an hour when every prayer can be logged. */
+export async function openEmulatorApp(context: BrowserContext, options: AppOptions = {}) {
+  await context.addInitScript((host) => (globalThis.emulatorHost = host), EMULATOR_HOST);
+  const page = await context.newPage();
+  const today = new Date().toLocaleDateString('sv-SE', { timeZone: PHONE_OPTIONS.timezoneId });
+  await openApp(page, { sample: 'empty', language: 'en', now: `${today}T21:30:00+03:00`, ...options });
+  return page;
+}
+
+/** Signs up through the forms and ends on Companions. */
+export async function signUpUser(
+  context: BrowserContext,
+  visibilityLabel = 'Everything',
+  options: AppOptions = {},
+): Promise<User> {
+  const page = await openEmulatorApp(context, { path: '/account/sign-up', ...options });
+  const username = `user_${randomBytes(4).toString('hex')}`;
+  await page.getByLabel('E-mail address').fill(getTestEmail(username));
+  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await press(page, 'Create account');
+  await page.getByLabel('Username').fill(username);
+  await page.getByRole('radio', { name: visibilityLabel }).click();
+  await press(page, 'Save and start');
+  await page.getByText('No companions yet').waitFor();
+  return { page, username };
+}
+
+/** Returns the row of `companion` on the Companions screen of `viewer`. */
+export function getCompanionRow(viewer: User, companion: User) {
+  return viewer.page.getByRole('button', { name: new RegExp(`^${companion.username}\\. `) });
+}
+
+/** `requester` enters the code of `addressee`, who accepts. Both start and end on Companions. */
+export async function connectUsers(requester: User, addressee: User) {
+  await press(addressee.page, 'Add');
+  const pairCode = await addressee.page.getByText(/^\w{4}-\w{4}$/).innerText();
+  await press(addressee.page, 'Back');
+  await press(requester.page, 'Add');
+  await requester.page.getByLabel('Their code or username').fill(pairCode);
+  await press(requester.page, 'Send request');
+  await press(addressee.page, `Accept: ${requester.username}`);
+  await Promise.all([
+    getCompanionRow(requester, addressee).waitFor(),
+    getCompanionRow(addressee, requester).waitFor(),
+  ]);
+}
+
+export function getStatusButton({ page }: User, name: string) {
+  return page.getByRole('checkbox', { name, exact: true });
+}
