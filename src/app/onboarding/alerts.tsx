@@ -6,10 +6,11 @@ import { AlertPreview } from '@/components/notifications/AlertPreview';
 import { Button, Screen, Text } from '@/components/ui';
 import { completeOnboarding } from '@/stores/onboarding';
 import { requestNotificationPermission } from '@/sync/notification-access';
-import { SPACING } from '@/theme';
+import { SPACING, useIsStackedLayout } from '@/theme';
 
 export default function AlertsScreen(): ReactNode {
   const { t } = useTranslation();
+  const isStacked = useIsStackedLayout();
   const [isRequesting, setIsRequesting] = useState(false);
 
   async function allowAlerts(): Promise<void> {
@@ -30,7 +31,8 @@ export default function AlertsScreen(): ReactNode {
       }
     >
       <View style={styles.content}>
-        <AlertPreview />
+        {/* With large text the illustration would push the reason off the screen. */}
+        {!isStacked && <AlertPreview />}
         <View style={styles.text}>
           <Text role="heading" variant="heading" align="center">
             {t('notifications.onboarding.title')}
