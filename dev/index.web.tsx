@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// Precedes expo-router, which reads the address when it is imported.
+import './browser/sample-parameters';
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
