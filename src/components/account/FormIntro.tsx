@@ -9,9 +9,11 @@ type FormIntroProps = { icon: IconName; title?: string; message?: string };
 export function FormIntro({ icon, title, message }: FormIntroProps): ReactNode {
   return (
     <View style={styles.intro}>
-      <IconBadge icon={icon} size={64} />
+      <View style={styles.badge}>
+        <IconBadge icon={icon} size={64} />
+      </View>
       {title !== undefined && (
-        <Text role="heading" variant="heading" align="center">
+        <Text role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
       )}
@@ -24,4 +26,7 @@ export function FormIntro({ icon, title, message }: FormIntroProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ intro: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm } });
+const styles = StyleSheet.create({
+  badge: { alignSelf: 'center' },
+  intro: { gap: SPACING.sm, padding: SPACING.sm },
+});

@@ -32,9 +32,7 @@ export function ChallengeList({ userId }: { userId: string }): ReactNode {
   return (
     <Screen
       title={t('challenges.title')}
-      footer={
-        <Button label={t('challenges.new')} icon="add" onPress={() => router.navigate('/challenges/new')} />
-      }
+      footer={<Button label={t('challenges.new')} onPress={() => router.navigate('/challenges/new')} />}
     >
       <ConnectionNotices userId={userId} />
       {isEmpty && (

@@ -19,8 +19,8 @@ export function ChallengeSummary({ challenge, status, total }: ChallengeSummaryP
   const remainingDayCount = countRemainingDays(challenge, useNow());
   return (
     <Card style={styles.card}>
-      <View>
-        <Text role="heading" variant="heading" align="center">
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.4}>
           {isolateDirection(title)}
         </Text>
         <Text variant="secondary" color="textSecondary" align="center">
@@ -61,5 +61,6 @@ export function ChallengeSummary({ challenge, status, total }: ChallengeSummaryP
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingHorizontal: SPACING.xl },
+  titles: { alignSelf: 'stretch' },
   total: { fontSize: 30, lineHeight: 42 },
 });

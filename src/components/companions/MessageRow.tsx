@@ -11,7 +11,7 @@ import { isolateDirection } from '@/i18n/bidi';
 import { getLocalDate } from '@/lib/time';
 import type { Message } from '@/services/companions/companions-types';
 import { selectCompanion, useSnapshotStore } from '@/stores/companions-snapshot-store';
-import { SPACING } from '@/theme';
+import { SPACING, useIsStackedLayout } from '@/theme';
 
 export function MessageRow({ message, isNew }: { message: Message; isNew: boolean }): ReactNode {
   const { senderId, type, presetId, note, sentAt } = message;
@@ -19,11 +19,12 @@ export function MessageRow({ message, isNew }: { message: Message; isNew: boolea
   const { language, formatTime, formatRelativeDate } = useFormatter();
   const date = formatRelativeDate(getLocalDate(sentAt, useSavedLocation().tz), useToday());
   const username = useSnapshotStore((snapshot) => selectCompanion(snapshot, senderId)?.username);
+  const isStacked = useIsStackedLayout();
   const isDua = type === 'dua';
 
   return (
     <View accessible style={styles.row}>
-      <IconBadge icon={isDua ? 'heart' : 'alert'} tone={isDua ? 'success' : 'primary'} />
+      {!isStacked && <IconBadge icon={isDua ? 'heart' : 'alert'} tone={isDua ? 'success' : 'primary'} />}
       <View style={styles.body}>
         <View style={styles.header}>
           <Text variant="label" style={styles.title}>
