@@ -5,9 +5,6 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { deedEntryStore, hasDeedEntries } from '@/stores/muhasaba-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
-// Testing Library counts the hidden glyph of an Android icon as part of its row's accessible name.
-jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
-
 const path = '/muhasaba';
 const COVENANT_LABEL = 'What you intend for today';
 

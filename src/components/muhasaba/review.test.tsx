@@ -4,9 +4,6 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { hasWeeklyReview } from '@/stores/muhasaba-store';
 
-// Testing Library counts the hidden glyph of an Android icon as part of its row's accessible name.
-jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
-
 const TAB_PATH = '/muhasaba';
 const REVIEW_PATH = '/muhasaba/review';
 const THURSDAY = '2027-01-14 20:00';
