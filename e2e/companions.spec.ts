@@ -1,4 +1,7 @@
-import { startEmulators } from '@dev/emulators/start-emulators';
+import { readFileSync } from 'node:fs';
+
+import { EMULATOR_LOG_PATH, startEmulators } from '@dev/emulators/start-emulators';
+import { getTestEmail } from '@dev/emulators/test-logins';
 import { RIYADH } from '@dev/sample-data/locations';
 
 import { PHONE_OPTIONS } from './support/browser-options';
@@ -14,6 +17,8 @@ import {
 import { expect, test as baseTest } from './support/fixtures';
 
 const EMULATOR_URL = /:(9099|8080|5001)\//;
+/** Firestore's transport requests this image after a failed connection, to tell a network fault from a server's. */
+const FIRESTORE_PROBE_URL = /\/images\/cleardot\.gif/;
 const EMULATOR_STARTUP_TIMEOUT_MS = 300_000;
 
 const test = baseTest.extend({
@@ -55,6 +60,12 @@ function collectRequests(context) {
     requests.push([decodeURIComponent(request.url()), ...[...fields].flat()].join(' '));
   });
   return requests;
+}
+
+/** The fake mail sender writes each mail to the emulators' log. */
+function readSignInCode(email) {
+  const lines = readFileSync(EMULATOR_LOG_PATH, 'utf8').split('\n');
+  return lines.find((line) => line.includes('devOutbox') && line.includes(email))?.match(/\b\d{6}\b/)?.[0];
 }
 
 function expectRow(viewer, companion, statusText) {
@@ -119,6 +130,7 @@ test('acceptance check 12: a deleted account leaves its companions’ lists and 
 test('a log made offline survives a restart and is written once', async ({ context, otherContext }) => {
   const [first, second] = await createCompanions(context, otherContext);
   await press(first.page, 'Back');
+  await context.route(FIRESTORE_PROBE_URL, (route) => route.abort());
   await context.setOffline(true);
   await getStatusButton(first, 'Fajr: Home').click();
   await getStatusButton(first, 'Fajr: Mosque').click();
@@ -155,6 +167,31 @@ test('two members count toward one challenge until it is done', async ({ context
   await expect(second.page.getByLabel('1 of 2')).toBeVisible();
   await press(second.page, /Astaghfirullah/);
   await expect(first.page.getByText('You reached the target together.')).toBeVisible();
+});
+
+test('an e-mailed code signs in on a second phone and sets a new password', async ({
+  context,
+  otherContext,
+}) => {
+  const { username } = await signUpUser(context);
+  const email = getTestEmail(username);
+  const page = await openEmulatorApp(otherContext, { path: `/account/code?email=${email}` });
+  await press(page, 'Send code');
+  await page.getByText('we have sent it a code').waitFor();
+  await expect.poll(() => readSignInCode(email)).toBeDefined();
+  await page.getByLabel('Code', { exact: true }).fill(readSignInCode(email));
+  await press(page, 'Sign in');
+  await page.getByRole('textbox', { name: 'New password' }).fill('another-password');
+  await press(page, 'Save password');
+
+  await press(page, 'Sign out');
+  await press(page, 'Sign out on this phone');
+  await press(page, 'I have an account');
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill('another-password');
+  await press(page, 'Sign in');
+  await press(page, 'Companions');
+  await expect(page.getByText('No companions yet')).toBeVisible();
 });
 
 test('no request holds a private record or the location', async ({ context, otherContext }) => {

@@ -108,7 +108,8 @@ export async function changeVisibility(visibility: Visibility): Promise<void> {
 }
 
 export async function createProfile(userId: string, username: string, visibility: Visibility): Promise<void> {
+  // Queued first, because a request that times out may still create the profile.
+  await enqueueRecentPrayers(userId, visibility);
   await callBackend((backend) => backend.createProfile({ username, visibility, ...getProfileSettings() }));
   accountStore.save({ needsProfile: false });
-  await enqueueRecentPrayers(userId, visibility);
 }

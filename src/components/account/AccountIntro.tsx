@@ -13,17 +13,15 @@ export function AccountIntro(): ReactNode {
     <Screen
       title={t('account.title')}
       footer={
-        <>
-          <Button label={t('account.signUp.action')} onPress={() => router.navigate('/account/sign-up')} />
-          <Button
-            label={t('account.signIn.action')}
-            variant="tonal"
-            onPress={() => router.navigate('/account/sign-in')}
-          />
-        </>
+        <Button label={t('account.signUp.action')} onPress={() => router.navigate('/account/sign-up')} />
       }
     >
       <FormIntro icon="people" title={t('account.intro.title')} message={t('account.intro.message')} />
+      <Button
+        label={t('account.signIn.existing')}
+        variant="tonal"
+        onPress={() => router.navigate('/account/sign-in')}
+      />
       <SharingSummary />
     </Screen>
   );

@@ -51,7 +51,7 @@ export function ProfileForm({ userId }: { userId: string }): ReactNode {
         label={t('account.profile.username')}
         hint={t('account.profile.usernameHint', { min: USERNAME_MIN_LENGTH, max: USERNAME_MAX_LENGTH })}
         keyboardType="ascii-capable"
-        autoComplete="username-new"
+        autoComplete="username"
       />
       <Section title={t('companions.visibility.title')}>
         <ListGroup role="radiogroup" aria-label={t('companions.visibility.title')}>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EqualColumns } from '@/components/companions/EqualColumns';
 import { FormTextField, IconBadge, ListGroup, OptionRow, Section } from '@/components/ui';
 import { useToday } from '@/hooks/use-clock';
 import { useFieldErrorTranslator } from '@/hooks/use-field-error';
@@ -20,7 +21,7 @@ type ChallengeFieldsProps = {
 
 export function ChallengeFields({ control, onSelectTemplate }: ChallengeFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatWeekday } = useFormatter();
+  const { formatDate } = useFormatter();
   const today = useToday();
   const fieldProps = { control, translateError: useFieldErrorTranslator() };
   const [selectedTemplate, dayCountText] = useWatch({ control, name: ['template', 'dayCount'] });
@@ -44,30 +45,29 @@ export function ChallengeFields({ control, onSelectTemplate }: ChallengeFieldsPr
           ))}
         </ListGroup>
       </Section>
-      <InviteePicker inviteeIds={inviteesField.value} onChange={inviteesField.onChange} />
       <FormTextField
         {...fieldProps}
         name="title"
         label={t('challenges.form.title')}
         lengthLimit={CHALLENGE_TITLE_MAX_LENGTH}
       />
-      <FormTextField
-        {...fieldProps}
-        name="target"
-        label={t('challenges.form.target')}
-        hint={t('challenges.form.targetHint')}
-        inputMode="numeric"
-      />
-      <FormTextField
-        {...fieldProps}
-        name="dayCount"
-        label={t('challenges.form.dayCount')}
-        hint={
-          endDate &&
-          t('challenges.endsOn', { date: `${formatWeekday(endDate)} ${formatDate(endDate, 'full')}` })
-        }
-        inputMode="numeric"
-      />
+      <EqualColumns>
+        <FormTextField
+          {...fieldProps}
+          name="target"
+          label={t('challenges.form.target')}
+          hint={t('challenges.form.targetHint')}
+          inputMode="numeric"
+        />
+        <FormTextField
+          {...fieldProps}
+          name="dayCount"
+          label={t('challenges.form.dayCount')}
+          hint={endDate && t('challenges.endsOn', { date: formatDate(endDate, 'full') })}
+          inputMode="numeric"
+        />
+      </EqualColumns>
+      <InviteePicker inviteeIds={inviteesField.value} onChange={inviteesField.onChange} />
     </>
   );
 }

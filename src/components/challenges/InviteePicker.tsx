@@ -1,13 +1,24 @@
 import { CHALLENGE_MAX_INVITEES } from '@contract/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Avatar } from '@/components/companions/Avatar';
-import { ListGroup, OptionRow, Section } from '@/components/ui';
+import { Icon, ListGroup, ListRow, Section } from '@/components/ui';
 import { useCompanionships } from '@/hooks/use-companionships';
 import { isolateDirection } from '@/i18n/bidi';
+import { createStyles, RADIUS } from '@/theme';
 
 type InviteePickerProps = { inviteeIds: string[]; onChange: (inviteeIds: string[]) => void };
+
+function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, isChecked && styles.checked]}>
+      {isChecked && <Icon name="check" size={18} color="onPrimary" />}
+    </View>
+  );
+}
 
 export function InviteePicker({ inviteeIds, onChange }: InviteePickerProps): ReactNode {
   const { t } = useTranslation();
@@ -26,12 +37,14 @@ export function InviteePicker({ inviteeIds, onChange }: InviteePickerProps): Rea
     >
       <ListGroup>
         {companions.map(({ companionId, username }) => (
-          <OptionRow
+          <ListRow
             key={companionId}
             role="checkbox"
             leading={<Avatar username={username} />}
             title={isolateDirection(username)}
-            isSelected={inviteeIds.includes(companionId)}
+            aria-checked={inviteeIds.includes(companionId)}
+            trailing={<CheckMark isChecked={inviteeIds.includes(companionId)} />}
+            hasChevron={false}
             onPress={() => toggleInvitee(companionId)}
           />
         ))}
@@ -39,3 +52,16 @@ export function InviteePicker({ inviteeIds, onChange }: InviteePickerProps): Rea
     </Section>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  mark: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: RADIUS.full,
+    borderColor: colors.outline,
+  },
+  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

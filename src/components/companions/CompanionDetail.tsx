@@ -9,7 +9,7 @@ import { isolateDirection } from '@/i18n/bidi';
 import { selectCompanion, useSnapshotStore } from '@/stores/companions-snapshot-store';
 import { callBackend } from '@/stores/companions-status-store';
 
-import { ButtonRow } from './ButtonRow';
+import { EqualColumns } from './EqualColumns';
 import { ConnectionNotices } from './ConnectionNotices';
 import { MessageList } from './MessageList';
 import { MessageSheet } from './MessageSheet';
@@ -44,14 +44,14 @@ export function CompanionDetail({ userId, companionId }: { userId: string; compa
     <Screen
       title={username}
       footer={
-        <ButtonRow>
+        <EqualColumns>
           <Button label={t('companions.send.dua')} onPress={() => setOpenSheet('dua')} />
           <Button
             label={t('companions.send.reminder')}
             variant="tonal"
             onPress={() => setOpenSheet('reminder')}
           />
-        </ButtonRow>
+        </EqualColumns>
       }
     >
       <ConnectionNotices userId={userId} />

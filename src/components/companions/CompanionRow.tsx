@@ -23,14 +23,10 @@ export function CompanionRow({ companion }: { companion: Companionship }): React
   const { fontScale } = useWindowDimensions();
   const companionToday = useCompanionToday(companion);
   const otherWeekday = companionToday === useToday() ? undefined : formatWeekday(companionToday);
-  const { prayers, summary } = useSharedDay(companionId, companionToday);
+  const prayers = useSharedDay(companionId, companionToday);
 
   return (
-    <Touchable
-      aria-label={[username, otherWeekday, summary].filter(Boolean).join('. ')}
-      onPress={() => router.navigate(`/companions/${companionId}`)}
-      style={styles.row}
-    >
+    <Touchable onPress={() => router.navigate(`/companions/${companionId}`)} style={styles.row}>
       <View style={styles.header}>
         <Avatar username={username} />
         <View style={styles.names}>
@@ -44,11 +40,12 @@ export function CompanionRow({ companion }: { companion: Companionship }): React
         <Icon name="forward" size={20} />
       </View>
       <View style={styles.cells}>
-        {prayers.map(({ prayer, name, status }) => (
+        {prayers.map(({ prayer, name, status, description }) => (
           <StatusCell
             key={prayer}
             status={status}
             label={name}
+            description={description}
             style={{ flexGrow: 1, flexBasis: CELL_WIDTH * fontScale }}
           />
         ))}

@@ -10,7 +10,7 @@ import { getServices } from '@/services';
 import { showToast } from '@/stores/toast-store';
 import { COLORS, RADIUS, SPACING } from '@/theme';
 
-import { ButtonRow } from './ButtonRow';
+import { EqualColumns } from './EqualColumns';
 
 const QR_SIZE = 168;
 
@@ -58,7 +58,7 @@ export function OwnCodeCard({ username, pairCode }: { username: string; pairCode
             {isolateDirection(username)}
           </Text>
         </View>
-        <ButtonRow>
+        <EqualColumns>
           <Button
             label={t('companions.addCompanion.copy')}
             icon="copy"
@@ -73,7 +73,7 @@ export function OwnCodeCard({ username, pairCode }: { username: string; pairCode
             isCompact
             onPress={shareCode}
           />
-        </ButtonRow>
+        </EqualColumns>
       </Card>
     </Section>
   );

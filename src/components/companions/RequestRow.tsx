@@ -12,7 +12,7 @@ import { callBackend } from '@/stores/companions-status-store';
 import { SPACING } from '@/theme';
 
 import { Avatar } from './Avatar';
-import { ButtonRow } from './ButtonRow';
+import { EqualColumns } from './EqualColumns';
 
 type Action = 'accept' | 'decline' | 'withdraw';
 
@@ -60,10 +60,10 @@ export function RequestRow({ companionship }: { companionship: Companionship }):
         <View style={styles.footer}>
           <RequestError error={error} />
           {isIncoming && (
-            <ButtonRow>
+            <EqualColumns>
               {renderButton('accept', 'filled')}
               {renderButton('decline', 'tonal')}
-            </ButtonRow>
+            </EqualColumns>
           )}
         </View>
       )}

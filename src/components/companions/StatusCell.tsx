@@ -6,16 +6,25 @@ import { Icon, Text } from '@/components/ui';
 import type { PrayerStatus } from '@/lib/prayer-log';
 import { RADIUS, TONE_COLORS, useTheme } from '@/theme';
 
-type StatusCellProps = { status: PrayerStatus | undefined; label?: string; style?: StyleProp<ViewStyle> };
+type StatusCellProps = {
+  status: PrayerStatus | undefined;
+  description: string;
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+};
 
 const NOT_SHARED_COLORS = { foreground: 'textSecondary', background: 'background' } as const;
 
 /** One prayer of a companion. A missing `status` is drawn as a dash. */
-export function StatusCell({ status, label, style }: StatusCellProps): ReactNode {
+export function StatusCell({ status, description, label, style }: StatusCellProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = status ? TONE_COLORS[STATUS_TONES[status]] : NOT_SHARED_COLORS;
   return (
-    <View style={[styles.cell, { backgroundColor: colors[background] }, style]}>
+    <View
+      role="img"
+      aria-label={description}
+      style={[styles.cell, { backgroundColor: colors[background] }, style]}
+    >
       <View style={styles.icon}>
         <Icon name={status ? STATUS_ICONS[status] : 'remove'} size={status ? 20 : 14} color={foreground} />
       </View>

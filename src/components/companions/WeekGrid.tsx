@@ -21,14 +21,14 @@ type DayRowProps = { companionId: string; date: LocalDate; today: LocalDate };
 function DayRow({ companionId, date, today }: DayRowProps): ReactNode {
   const { formatRelativeDate, formatWeekday } = useFormatter();
   const isStacked = useIsStackedLayout();
-  const { prayers, summary } = useSharedDay(companionId, date);
+  const prayers = useSharedDay(companionId, date);
   const isToday = date === today;
   const dayName = formatRelativeDate(date, today);
   return (
     <View
       accessible
       role="img"
-      aria-label={`${dayName}. ${summary}`}
+      aria-label={[dayName, ...prayers.map(({ description }) => description)].join('. ')}
       style={[styles.row, isStacked && styles.wrapped]}
     >
       <Text
@@ -38,8 +38,8 @@ function DayRow({ companionId, date, today }: DayRowProps): ReactNode {
       >
         {isToday ? dayName : formatWeekday(date, 'short')}
       </Text>
-      {prayers.map(({ prayer, status }) => (
-        <StatusCell key={prayer} status={status} style={styles.column} />
+      {prayers.map(({ prayer, status, description }) => (
+        <StatusCell key={prayer} status={status} description={description} style={styles.column} />
       ))}
     </View>
   );

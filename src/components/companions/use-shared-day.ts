@@ -6,26 +6,27 @@ import { PRAYERS, type Prayer } from '@/lib/prayer-times';
 import type { LocalDate } from '@/lib/time';
 import { useSnapshotStore } from '@/stores/companions-snapshot-store';
 
-type SharedDay = {
-  prayers: { prayer: Prayer; name: string; status: PrayerStatus | undefined }[];
-  /** The five statuses as text, for screen readers. */
-  summary: string;
+type SharedDayPrayer = {
+  prayer: Prayer;
+  name: string;
+  status: PrayerStatus | undefined;
+  /** The name and the status, for screen readers. */
+  description: string;
 };
 
-export function useSharedDay(companionId: string, date: LocalDate): SharedDay {
+export function useSharedDay(companionId: string, date: LocalDate): SharedDayPrayer[] {
   const { t } = useTranslation();
   const { formatPrayerName } = useFormatter();
   const statuses = useSnapshotStore((snapshot) => snapshot.statusesByCompanion[companionId]);
-  const prayers = PRAYERS.map((prayer) => ({
-    prayer,
-    name: formatPrayerName({ date, prayer }),
-    status: statuses?.[getPrayerLogKey({ date, prayer })],
-  }));
-  const descriptions = prayers.map(({ name, status }) =>
-    t('companions.prayerStatus', {
-      prayer: name,
-      status: t(status ? `prayers.statuses.${status}` : 'companions.notShared'),
-    }),
-  );
-  return { prayers, summary: descriptions.join('. ') };
+  return PRAYERS.map((prayer) => {
+    const name = formatPrayerName({ date, prayer });
+    const status = statuses?.[getPrayerLogKey({ date, prayer })];
+    const statusText = t(status ? `prayers.statuses.${status}` : 'companions.notShared');
+    return {
+      prayer,
+      name,
+      status,
+      description: t('companions.prayerStatus', { prayer: name, status: statusText }),
+    };
+  });
 }

@@ -38,7 +38,12 @@ export const accountMessages = {
       action: 'أنشئ حسابًا',
       message: 'تبدأ ببريدك وكلمة مرور، ثم تختار اسمك وما يراه رفقاؤك.',
     },
-    signIn: { title: 'تسجيل الدخول', action: 'سجّل الدخول', useCode: 'نسيت كلمة المرور؟ ادخل برمز' },
+    signIn: {
+      title: 'تسجيل الدخول',
+      action: 'سجّل الدخول',
+      existing: 'لديّ حساب',
+      useCode: 'نسيت كلمة المرور؟ ادخل برمز',
+    },
     code: {
       title: 'الدخول برمز',
       message: 'نرسل إلى بريدك رمزًا تدخل به دون كلمة المرور.',
@@ -171,7 +176,12 @@ export const accountMessages = {
       message:
         'Start with your e-mail address and a password. Next you choose a username and what companions see.',
     },
-    signIn: { title: 'Sign in', action: 'Sign in', useCode: 'Forgot your password? Use a code' },
+    signIn: {
+      title: 'Sign in',
+      action: 'Sign in',
+      existing: 'I have an account',
+      useCode: 'Forgot your password? Use a code',
+    },
     code: {
       title: 'Sign in with a code',
       message: 'We e-mail you a code that signs you in without your password.',

@@ -7,16 +7,21 @@ import {
   loadBackend,
   useCompanionsStatusStore,
 } from '@/stores/companions-status-store';
+import { deleteOutbox } from '@/stores/outbox-store';
 
 import { combineStopFunctions } from '../app-state';
 import { startSenders } from './senders';
 import type { Session } from './session';
 import { observeConfirmed, startSnapshotListeners } from './snapshot-listeners';
 
-function handleMissingProfile(): void {
+function handleMissingProfile(userId: string): void {
+  if (!useAccountStore.getState().profile) {
+    accountStore.save({ needsProfile: true });
+    return;
+  }
   // A profile that existed is gone only if the account was deleted, possibly on another phone.
-  if (useAccountStore.getState().profile) signOut().catch(clearAccount);
-  else accountStore.save({ needsProfile: true });
+  deleteOutbox(userId);
+  signOut().catch(clearAccount);
 }
 
 /** Connects the stored account `userId` to the backend. Returns the function that disconnects it. */
@@ -47,7 +52,7 @@ export function startSession(userId: string): () => void {
 
     track(
       session.backend.watchProfile(
-        observeConfirmed((profile) => (profile ? handleProfile(profile) : handleMissingProfile())),
+        observeConfirmed((profile) => (profile ? handleProfile(profile) : handleMissingProfile(userId))),
       ),
     );
   }
