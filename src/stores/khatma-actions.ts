@@ -14,6 +14,11 @@ import type { RecordDraft } from './persistence';
 
 // Every action requires the plans to be loaded, and the entries of the plan that it changes.
 
+/** Returns `today`, or the plan's start date if westward travel has made that later. */
+function clampToStartDate(plan: KhatmaPlan, today: LocalDate): LocalDate {
+  return today > plan.startDate ? today : plan.startDate;
+}
+
 /** Does nothing while another plan is active. */
 export function startPlan(plan: Pick<KhatmaPlan, 'startDate' | 'days' | 'juzBoundaries'>): void {
   if (findActivePlan(getPlans())) return;
@@ -25,8 +30,7 @@ export function extendPlan(plan: KhatmaPlan, dayCount: number, today: LocalDate)
 }
 
 export function abandonPlan(plan: KhatmaPlan, today: LocalDate): void {
-  const minDate = today > plan.startDate ? today : plan.startDate;
-  const closedDate = findLastEntryDate(getEntries(plan.id), minDate);
+  const closedDate = findLastEntryDate(getEntries(plan.id), clampToStartDate(plan, today));
   khatmaPlanStore.save({ ...plan, state: 'abandoned', closedDate });
 }
 
@@ -42,12 +46,11 @@ export function saveEntry(entry: RecordDraft<PageEntry>): void {
   reconcileKhatmaPlan(entry.planId);
 }
 
-/** Adds an entry dated `today`, or the plan's start date if westward travel has made that later. */
 export function logPages(plan: KhatmaPlan, pageCount: number, today: LocalDate): RecordDraft<PageEntry> {
   const entry = {
     id: getServices().system.createId(),
     planId: plan.id,
-    date: today > plan.startDate ? today : plan.startDate,
+    date: clampToStartDate(plan, today),
     pages: pageCount,
     createdAt: Date.now(),
   };

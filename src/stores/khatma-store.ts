@@ -20,6 +20,8 @@ export const pageEntryStore = createRecordStore<PageEntry>({
   getPartitionId: (entry) => entry.planId,
 });
 
+export const usePageEntryStore = pageEntryStore.useStore;
+
 export function getPlans(): KhatmaPlan[] {
   return listActiveRecords(khatmaPlanStore.useStore.getState().partitions[SINGLE_PARTITION_ID]);
 }

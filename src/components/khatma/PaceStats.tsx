@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '@/hooks/use-formatter';
 import type { Pace } from '@/lib/khatma';
 
 import { Stat, StatGroup } from './StatGroup';
 import { useReadingStreak } from './use-reading-streak';
 
 export function PagesPerDayStat({ pageCount }: { pageCount: number }): ReactNode {
-  const { t, formatNumber } = useFormatter();
-  return <Stat value={formatNumber(pageCount)} label={t('khatma.stats.pagesPerDay', { count: pageCount })} />;
+  const { t } = useTranslation();
+  return <Stat value={t('khatma.pageCount', { count: pageCount })} label={t('khatma.stats.perDay')} />;
 }
 
 function DelayStat({ pace: { daysBehind, overdueDayCount } }: { pace: Pace }): ReactNode {

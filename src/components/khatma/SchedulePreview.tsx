@@ -24,7 +24,7 @@ export function SchedulePreview({ schedule, entries }: SchedulePreviewProps): Re
       {schedule ? (
         <PagesPerDayStat pageCount={calculatePace(schedule, entries, today).pagesPerDay} />
       ) : (
-        <Stat value={NO_VALUE} label={t('khatma.stats.pagesPerDay', { count: 0 })} />
+        <Stat value={NO_VALUE} label={t('khatma.stats.perDay')} />
       )}
       <Stat
         value={schedule ? formatRelativeDate(getEndDate(schedule), today) : NO_VALUE}

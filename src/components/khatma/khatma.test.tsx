@@ -3,8 +3,14 @@ import { createEntry, createPlan } from '@test-support/khatma-fixtures';
 import { advanceTime, launchApp, prepareApp, press, renderApp, restartApp } from '@test-support/render-app';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { getEntries, khatmaPlanStore, pageEntryStore } from '@/stores/khatma-store';
+import { findActivePlan } from '@/lib/khatma';
+import { calculateReadingStreak } from '@/lib/khatma/reading-streak';
+import { getEntries, getPlans, khatmaPlanStore, pageEntryStore } from '@/stores/khatma-store';
 import { useSettingsStore } from '@/stores/settings-store';
+
+jest.mock('@/lib/khatma/reading-streak', () => ({
+  calculateReadingStreak: jest.fn(jest.requireActual('@/lib/khatma/reading-streak').calculateReadingStreak),
+}));
 
 /** Opens the tab on 10 January 2027, day 10 of the default plan. */
 function renderPlan(entries, plan = createPlan(), path = '/khatma') {
@@ -57,6 +63,12 @@ describe('a new plan', () => {
     expect(screen.getByLabelText('9 January 2028 end date')).toBeOnTheScreen();
   });
 
+  it('writes two pages a day as an Arabic dual, without a digit', async () => {
+    await renderApp({ path: '/khatma/new', language: 'ar' });
+    await fireEvent.changeText(screen.getByLabelText('عدد الأيام'), '٣٦٥');
+    expect(screen.getByLabelText('صفحتان كل يوم')).toBeOnTheScreen();
+  });
+
   it('asks before a typed length is discarded', async () => {
     await renderApp({ path: '/khatma' });
     await press('Start a khatma');
@@ -73,12 +85,18 @@ describe('a new plan', () => {
 });
 
 describe('logging', () => {
-  it('logs the unread part of the portion in one tap and keeps it after a restart', async () => {
+  it('logs the unread part of the portion in one tap', async () => {
     await renderPlan([createEntry('2027-01-09', 184), createEntry('2027-01-10', 5)]);
     await press(/I read it/);
-    await restartApp('/khatma');
     expectPagesRead(204);
     expect(screen.getByText('Today’s portion is done')).toBeOnTheScreen();
+  });
+
+  it('keeps an entry across a restart', async () => {
+    await renderPlan([]);
+    await logPages('20');
+    await restartApp('/khatma');
+    expectPagesRead(20);
   });
 
   it('logs by end page', async () => {
@@ -89,21 +107,25 @@ describe('logging', () => {
     expectPagesRead(120);
   });
 
-  it('names the cause of each invalid input and saves nothing', async () => {
+  it.each([
+    ['0', 'Enter a number above zero.'],
+    ['2.5', 'Use a whole number, without a fraction.'],
+    ['−3', 'Enter a number above zero.'],
+    ['605', 'The mushaf has only 604 pages.'],
+    ['505', 'That is more than the 504 pages left in this khatma.'],
+    ['abc', 'Use digits only, such as 20.'],
+  ])('refuses %s with "%s"', async (text, expected) => {
+    const entries = [createEntry('2027-01-09', 100)];
+    await renderPlan(entries);
+    await logPages(text);
+    expect(screen.getByRole('alert')).toHaveTextContent(expected);
+    expect(getEntries('plan')).toEqual(entries);
+  });
+
+  it('refuses an end page behind the current one', async () => {
     const entries = [createEntry('2027-01-09', 100)];
     await renderPlan(entries);
     await press('Log pages');
-    for (const [text, expected] of [
-      ['0', 'Enter a number above zero.'],
-      ['2.5', 'Use a whole number, without a fraction.'],
-      ['−3', 'Enter a number above zero.'],
-      ['605', 'The mushaf has only 604 pages.'],
-      ['505', 'That is more than the 504 pages left in this khatma.'],
-      ['abc', 'Use digits only, such as 20.'],
-    ]) {
-      await submitPages(text);
-      expect(screen.getByRole('alert')).toHaveTextContent(expected);
-    }
     await press('By last page', 'radio');
     await submitPages('90', 'Last page you read');
     expect(screen.getByRole('alert')).toHaveTextContent(/already reached page 100/);
@@ -121,10 +143,15 @@ describe('logging', () => {
 });
 
 describe('the end of a plan', () => {
-  it('shows the completion at page 604, and reopens when that entry is corrected', async () => {
+  it('shows the completion at page 604', async () => {
     await renderPlan([createEntry('2027-01-09', 600)]);
     await logPages('4');
     expect(screen.getByText('You completed the Quran')).toBeOnTheScreen();
+  });
+
+  it('reopens a plan when the entry that completed it is corrected', async () => {
+    const plan = createPlan({ state: 'completed', closedDate: '2027-01-10' });
+    await renderPlan([createEntry('2027-01-09', 600), createEntry('2027-01-10', 4)], plan);
     await press(/Pages 601 to 604/);
     await submitPages('3');
     expectPagesRead(603);
@@ -147,10 +174,16 @@ describe('the end of a plan', () => {
     expect(screen.getByLabelText('10 pages a day')).toBeOnTheScreen();
   });
 
-  it('moves an abandoned plan to the past plans, where it can be resumed', async () => {
+  it('moves an abandoned plan to the past plans', async () => {
     await renderPlan([createEntry('2027-01-09', 100)]);
     await press('Stop the khatma');
     await press('Yes, stop it');
+    await press('Past khatmas');
+    expect(screen.getByRole('button', { name: /Stopped khatma/ })).toBeOnTheScreen();
+  });
+
+  it('resumes an abandoned plan', async () => {
+    await renderPlan([], createPlan({ state: 'abandoned', closedDate: '2027-01-09' }));
     await press('Past khatmas');
     await press(/Stopped khatma/);
     await press('Resume this khatma');
@@ -170,6 +203,35 @@ describe('the reading streak', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
     await advanceTime();
     expect(screen.getByLabelText('342 days reading streak')).toBeOnTheScreen();
+  });
+
+  it('recalculates only the dates of the active plan after a new entry', async () => {
+    await renderApp({ path: '/khatma', sample: 'one-year' });
+    calculateReadingStreak.mockClear();
+    await press(/I read it/);
+    const firstDates = calculateReadingStreak.mock.calls.map(([{ firstDate }]) => firstDate);
+    expect(firstDates).toEqual([findActivePlan(getPlans()).startDate]);
+  });
+
+  it('includes a plan that was read while the active one was abandoned', async () => {
+    const otherPlan = createPlan({
+      id: 'other',
+      startDate: '2027-01-08',
+      state: 'abandoned',
+      closedDate: '2027-01-08',
+    });
+    await renderApp({
+      path: '/khatma',
+      prepare: () => {
+        khatmaPlanStore.merge([createPlan(), otherPlan]);
+        pageEntryStore.merge([
+          createEntry('2027-01-07', 5),
+          createEntry('2027-01-08', 5, 'other'),
+          createEntry('2027-01-09', 5),
+        ]);
+      },
+    });
+    expect(screen.getByLabelText('3 days reading streak')).toBeOnTheScreen();
   });
 
   it('shows no number when an older plan cannot be read', async () => {

@@ -12,7 +12,7 @@ export const khatmaMessages = {
     backToKhatma: 'إلى الختمة',
     empty: {
       title: 'اجعل لك وردًا من القرآن',
-      message: 'اختر مدة تناسبك، ونقسم لك المصحف على أيامها، فتعرف كل يوم من أين تبدأ وأين تقف.',
+      message: 'اختر مدة تناسبك لنقسم لك المصحف على أيامها، فتعرف كل يوم من أين تبدأ وأين تقف.',
       action: 'ابدأ ختمة',
     },
     progress: {
@@ -28,15 +28,10 @@ export const khatmaMessages = {
       juzRemaining: 'بقيت {{pages}} من الجزء {{number}}',
     },
     stats: {
-      pagesPerDay_zero: 'صفحة يوميًا',
-      pagesPerDay_one: 'صفحة يوميًا',
-      pagesPerDay_two: 'صفحتان يوميًا',
-      pagesPerDay_few: 'صفحات يوميًا',
-      pagesPerDay_many: 'صفحة يوميًا',
-      pagesPerDay_other: 'صفحة يوميًا',
-      onTrack: 'لا تأخّر',
-      pace: 'عن الخطة',
-      behind: 'تأخّر',
+      perDay: 'كل يوم',
+      onTrack: 'في الموعد',
+      pace: 'وفق الخطة',
+      behind: 'مدة التأخّر',
       overdue: 'بعد الموعد',
       streak: 'قراءة متتالية',
       streakFailed: 'تعذّر حسابها',
@@ -103,7 +98,7 @@ export const khatmaMessages = {
     plan: {
       title: 'الخطة',
       reminder: 'تذكير عند التأخّر',
-      reminderDescription: 'في الثامنة مساءً، إن تأخرت ولم تسجّل قراءة يومها',
+      reminderDescription: 'في الثامنة مساءً، إن تأخرت ولم تسجّل قراءة في ذلك اليوم',
       extend: 'مدّد الختمة',
       endsOn: 'موعد الختم: {{date}}',
       extension: 'كم يومًا تضيف؟',
@@ -120,7 +115,7 @@ export const khatmaMessages = {
     },
     completion: {
       title: 'أتممت ختم القرآن',
-      message: 'تقبّل الله منك، وجعله ربيع قلبك.',
+      message: 'تقبّل الله منك، وجعل القرآن ربيع قلبك.',
       action: 'ابدأ ختمة جديدة',
     },
     history: {
@@ -155,8 +150,7 @@ export const khatmaMessages = {
       juzRemaining: '{{pages}} left in juz {{number}}',
     },
     stats: {
-      pagesPerDay_one: 'page a day',
-      pagesPerDay_other: 'pages a day',
+      perDay: 'a day',
       onTrack: 'On track',
       pace: 'with the plan',
       behind: 'behind',
@@ -244,7 +238,7 @@ export const khatmaMessages = {
     },
     completion: {
       title: 'You completed the Quran',
-      message: 'May Allah accept it from you and make it the spring of your heart.',
+      message: 'May Allah accept it from you and make the Quran the spring of your heart.',
       action: 'Start a new khatma',
     },
     history: {

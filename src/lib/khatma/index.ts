@@ -24,14 +24,8 @@ export {
   type PlanSchedule,
   type Portion,
 } from './pace';
-export {
-  findActivePlan,
-  findCurrentPlan,
-  listPlanCorrections,
-  overlapsDateRange,
-  reconcilePlan,
-  sortPlansNewestFirst,
-} from './plan-state';
+export { findActivePlan, findCurrentPlan, overlapsDateRange, sortPlansNewestFirst } from './plan-queries';
+export { listPlanCorrections, reconcilePlan } from './plan-state';
 export { calculateJuzProgress, getSurahName, JUZ_COUNT, JUZ_START_PAGES, type JuzProgress } from './position';
 export { calculateReadingStreak } from './reading-streak';
 export { MUSHAF_PAGE_COUNT, type JuzBoundaries, type KhatmaPlan, type PageEntry } from './records';

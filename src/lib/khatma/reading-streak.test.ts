@@ -7,6 +7,8 @@ function calculateStreak(readDays, overrides = {}) {
   return calculateReadingStreak({
     readDates: new Set(readDays.map((day) => `2027-01-${String(day).padStart(2, '0')}`)),
     firstDate: '2027-01-01',
+    lastDate: '2027-01-10',
+    earlierDayCount: 0,
     today: '2027-01-10',
     lastUnloadedDate: null,
     excusedPeriods: [],
@@ -42,4 +44,17 @@ it('is null when the run reaches a plan that is not loaded', () => {
 
 it('needs no older plan when the run breaks before reaching it', () => {
   expect(calculateStreak([8, 9], { lastUnloadedDate: '2027-01-06' })).toBe(2);
+});
+
+it.each([
+  [[8, 9, 10], 40, 43],
+  [[9, 10], 40, 2],
+  [[8, 9, 10], null, null],
+  [[9, 10], null, 2],
+])('from the 8th, with days %j and earlierDayCount=%s, is %s', (readDays, earlierDayCount, expected) => {
+  expect(calculateStreak(readDays, { firstDate: '2027-01-08', earlierDayCount })).toBe(expected);
+});
+
+it('is broken by a lastDate before today that has no entry', () => {
+  expect(calculateStreak([5, 6], { lastDate: '2027-01-07' })).toBe(0);
 });
