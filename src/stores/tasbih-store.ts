@@ -21,3 +21,7 @@ export function changeTasbihTotal(delta: number): number {
   tasbihStore.save({ totals: { ...state.totals, [state.phraseId]: total } });
   return total;
 }
+
+export function resetTasbihTotal(): void {
+  changeTasbihTotal(-selectTasbihTotal(useTasbihStore.getState()));
+}

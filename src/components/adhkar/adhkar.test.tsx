@@ -1,17 +1,26 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import { useKeepAwake } from 'expo-keep-awake';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { ADHKAR } from '@/content/adhkar';
+import { MINUTE_MS } from '@/lib/time';
 import { dhikrSessionStore } from '@/stores/dhikr-session-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
+import { CounterHeader } from './counter/CounterHeader';
+import { DhikrRow } from './DhikrRow';
+
 jest.mock('expo-keep-awake');
+jest.mock('./counter/CounterHeader', () => ({
+  CounterHeader: jest.fn(jest.requireActual('./counter/CounterHeader').CounterHeader),
+}));
+jest.mock('./DhikrRow', () => ({ DhikrRow: jest.fn(jest.requireActual('./DhikrRow').DhikrRow) }));
 
 const AFTER_PRAYER_PATH = '/adhkar/afterPrayer/counter?dhikrId=after-prayer-subhan-allah';
 const SLEEP_PATH = '/adhkar/sleep/counter?dhikrId=sleep-subhan-allah';
+const TASBIH_PATH = '/adhkar/tasbih';
 const subhanAllah = ADHKAR.afterPrayer.find(({ id }) => id === 'after-prayer-subhan-allah');
 
 async function tapRing(tapCount) {
@@ -45,6 +54,19 @@ describe('the tab and lists', () => {
     await tapRing(5);
     await press('Close');
     expect(getButton(/^Subhan Allah.*5 of 33/)).toBeOnTheScreen();
+  });
+
+  it('renders no row when a minute passes', async () => {
+    await renderApp({ path: '/adhkar/morning' });
+    DhikrRow.mockClear();
+    await advanceTime(MINUTE_MS);
+    expect(DhikrRow).not.toHaveBeenCalled();
+  });
+
+  it('moves an open list to the next prayer', async () => {
+    await renderApp({ path: '/adhkar/afterPrayer', now: '2027-01-10 14:55' });
+    await resumeApp('2027-01-10 15:10');
+    expect(screen.getByText(/^After Asr/)).toBeOnTheScreen();
   });
 
   it.each(['morning', 'evening'])('turns on the %s reminder from its list', async (category) => {
@@ -184,30 +206,63 @@ describe('the counter', () => {
     await restartApp(AFTER_PRAYER_PATH);
     expect(screen.getByText(subhanAllah.arabic)).toHaveStyle({ fontSize: 40 });
   });
+});
 
-  it('ends with the completion state, which leads to the tab', async () => {
+describe('the last dhikr of a set', () => {
+  beforeEach(async () => {
     await renderApp({
       path: '/adhkar/morning/counter',
       prepare: () => saveCompletedMorningAdhkar(ADHKAR.morning.slice(1)),
     });
     await tapRing(1);
     await press('Finish');
+  });
+
+  it('ends with the completion state', () => {
     expect(screen.getByText('Morning adhkar completed.')).toBeOnTheScreen();
+  });
+
+  it('leads to the tab, where the set is completed', async () => {
     await press('Done');
     expect(getButton(/^Morning adhkar.*Completed/)).toBeOnTheScreen();
   });
 });
 
-describe('the tasbih', () => {
-  const TASBIH_PATH = '/adhkar/tasbih';
+it.each([AFTER_PRAYER_PATH, TASBIH_PATH])('does not render the header of %s on a later tap', async (path) => {
+  await renderApp({ path });
+  await tapRing(1);
+  CounterHeader.mockClear();
+  await tapRing(2);
+  expect(CounterHeader).not.toHaveBeenCalled();
+});
 
-  it('vibrates at the selected target and begins another round', async () => {
-    const { haptics } = await renderApp({ path: TASBIH_PATH });
+describe('the tasbih', () => {
+  async function renderRoundsOfTen() {
+    const standIns = await renderApp({ path: TASBIH_PATH });
     await press(/^Count per round/);
     await press('10 times', 'radio');
+    return standIns;
+  }
+
+  it('vibrates at the selected target', async () => {
+    const { haptics } = await renderRoundsOfTen();
+    await tapRing(10);
+    expect(haptics.playedKinds.slice(-2)).toEqual(['tick', 'success']);
+  });
+
+  it('begins another round after the target', async () => {
+    await renderRoundsOfTen();
     await tapRing(11);
-    expect(haptics.playedKinds.slice(-2)).toEqual(['success', 'tick']);
     expectCount('1 of 10');
+    expect(screen.getByText('Round 2 · 11 in all')).toBeOnTheScreen();
+  });
+
+  it('resets every round', async () => {
+    await renderRoundsOfTen();
+    await tapRing(11);
+    await press('Reset the count');
+    await press('Start from zero');
+    expectCount('0 of 10');
   });
 
   it('keeps a separate count for each phrase', async () => {

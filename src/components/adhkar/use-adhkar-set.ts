@@ -1,7 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Dhikr } from '@/content/adhkar';
-import { useNow } from '@/hooks/use-clock';
 import { usePrayerSchedule } from '@/hooks/use-saved-location';
 import {
   calculateSetProgress,
@@ -12,10 +11,13 @@ import {
   type DhikrCounts,
   type SetProgress,
 } from '@/lib/adhkar';
+import { useClockStore } from '@/stores/clock-store';
 import { selectCounts, useDhikrSessionStore } from '@/stores/dhikr-session-store';
 
+/** The set keeps its identity from one minute to the next, so that the clock does not re-render its rows. */
 export function useCurrentSet(category: AdhkarCategory): AdhkarSet {
-  return getCurrentSet(category, usePrayerSchedule(), useNow());
+  const schedule = usePrayerSchedule();
+  return useClockStore(useShallow(({ now }) => getCurrentSet(category, schedule, now)));
 }
 
 /** Subscribes to a value derived from the counts of `set`, so that a tap re-renders only what it changes. */

@@ -3,7 +3,7 @@ export const adhkarMessages = {
     categories: {
       morning: 'أذكار الصباح',
       evening: 'أذكار المساء',
-      afterPrayer: 'أذكار بعد الصلاة',
+      afterPrayer: 'أذكار ما بعد الصلاة',
       sleep: 'أذكار النوم',
     },
     afterPrayer: 'بعد {{prayer}}',
@@ -39,7 +39,7 @@ export const adhkarMessages = {
       next: 'التالي',
       nextDhikr: 'الذكر التالي',
       finish: 'إنهاء',
-      undo: 'تراجع عن عدّة واحدة',
+      undo: 'تراجع عن آخر لمسة',
       reset: 'تصفير العدّاد',
       resetTitle: 'تصفير العدّاد؟',
       resetMessage: 'يعود عدد هذا الذكر إلى الصفر، ويبقى ما سواه كما هو.',

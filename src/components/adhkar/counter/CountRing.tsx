@@ -23,6 +23,7 @@ export function CountRing({ count, target, onCount }: CountRingProps): ReactNode
   return (
     <Touchable
       aria-label={t('adhkar.counter.countLabel', { value: count, total: target })}
+      android_disableSound
       onPress={onCount}
       style={styles.button}
     >

@@ -10,7 +10,7 @@ import { TextSizeSheet } from './TextSizeSheet';
 
 type CounterHeaderProps = {
   title: string;
-  subtitle: string;
+  subtitle: ReactNode;
   /** False at a count of 0, which disables undo and reset. */
   hasCount: boolean;
   onUndo: () => void;

@@ -11,7 +11,7 @@ type ReadingPaneProps = {
   header?: ReactNode;
 };
 
-const CUE_BADGE_HEIGHT = 20;
+const INDICATOR_HEIGHT = 20;
 
 /** The scrolling text above the ring. A tap counts; the scroll view cancels the press when a drag begins. */
 export function ReadingPane({ onCount, children, header }: ReadingPaneProps): ReactNode {
@@ -26,6 +26,8 @@ export function ReadingPane({ onCount, children, header }: ReadingPaneProps): Re
       <ScrollView
         style={styles.viewport}
         contentContainerStyle={styles.content}
+        // A bounce on text that fits would cancel a tap whose finger slides.
+        alwaysBounceVertical={false}
         scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         onContentSizeChange={(_, height) => {
@@ -37,13 +39,19 @@ export function ReadingPane({ onCount, children, header }: ReadingPaneProps): Re
         }
       >
         {header}
-        <Pressable accessible={false} tabIndex={-1} onPress={onCount} style={styles.tapArea}>
+        <Pressable
+          android_disableSound
+          accessible={false}
+          tabIndex={-1}
+          onPress={onCount}
+          style={styles.tapArea}
+        >
           {children}
         </Pressable>
       </ScrollView>
-      <View style={[styles.cue, isOverflowing && styles.overflowCue]}>
+      <View style={[styles.divider, isOverflowing && styles.visibleDivider]}>
         {isOverflowing && !isScrolledToEnd && (
-          <View style={styles.cueBadge}>
+          <View style={styles.scrollIndicator}>
             <Icon name="chevronDown" size={16} />
           </View>
         )}
@@ -56,22 +64,22 @@ const useStyles = createStyles((colors) => ({
   viewport: { flex: 1, marginHorizontal: -SPACING.lg },
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   tapArea: { flexGrow: 1 },
-  cue: {
-    height: CUE_BADGE_HEIGHT,
+  divider: {
+    height: INDICATOR_HEIGHT,
     alignItems: 'center',
     marginHorizontal: -SPACING.lg,
     borderTopWidth: 1,
     borderTopColor: 'transparent',
   },
-  cueBadge: {
-    height: CUE_BADGE_HEIGHT,
+  scrollIndicator: {
+    height: INDICATOR_HEIGHT,
     justifyContent: 'center',
-    marginTop: -CUE_BADGE_HEIGHT / 2,
+    marginTop: -INDICATOR_HEIGHT / 2,
     paddingHorizontal: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADIUS.full,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  overflowCue: { borderTopColor: colors.border },
+  visibleDivider: { borderTopColor: colors.border },
 }));

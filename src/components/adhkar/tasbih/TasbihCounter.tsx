@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { calculateRoundProgress, getTasbihPhrase } from '@/lib/adhkar';
-import { changeTasbihTotal, selectTasbihTotal, useTasbihStore } from '@/stores/tasbih-store';
+import {
+  changeTasbihTotal,
+  resetTasbihTotal,
+  selectTasbihTotal,
+  useTasbihStore,
+} from '@/stores/tasbih-store';
 
 import { CounterFrame } from '../counter/CounterFrame';
 import { CounterHeader } from '../counter/CounterHeader';
@@ -13,13 +18,26 @@ import { ReadingPane } from '../counter/ReadingPane';
 import { signalCount } from '../counter/signal-count';
 import { TasbihOptions } from './TasbihOptions';
 
+function RoundLabel({ target }: { target: number }): ReactNode {
+  const { t } = useTranslation();
+  const total = useTasbihStore(selectTasbihTotal);
+  const { roundNumber } = calculateRoundProgress(total, target);
+  const label = t('adhkar.tasbih.round', { number: roundNumber });
+  if (roundNumber === 1) return label;
+  return t('common.joined', { first: label, second: t('adhkar.tasbih.total', { total }) });
+}
+
+function RoundRing({ target, onCount }: { target: number; onCount: () => void }): ReactNode {
+  const { count } = calculateRoundProgress(useTasbihStore(selectTasbihTotal), target);
+  return <CountRing count={count} target={target} onCount={onCount} />;
+}
+
+/** Only `RoundLabel` and `RoundRing` subscribe to the total, so that a tap re-renders nothing else. */
 export function TasbihCounter(): ReactNode {
   const { t } = useTranslation();
   const phraseId = useTasbihStore((state) => state.phraseId);
   const target = useTasbihStore((state) => state.target);
-  const total = useTasbihStore(selectTasbihTotal);
-  const { roundNumber, count } = calculateRoundProgress(total, target);
-  const roundLabel = t('adhkar.tasbih.round', { number: roundNumber });
+  const hasCount = useTasbihStore((state) => selectTasbihTotal(state) > 0);
 
   function incrementCount(): void {
     signalCount(calculateRoundProgress(changeTasbihTotal(1), target).count, target);
@@ -29,19 +47,15 @@ export function TasbihCounter(): ReactNode {
     <CounterFrame>
       <CounterHeader
         title={t('adhkar.tasbih.title')}
-        subtitle={
-          roundNumber === 1
-            ? roundLabel
-            : t('common.joined', { first: roundLabel, second: t('adhkar.tasbih.total', { total }) })
-        }
-        hasCount={total > 0}
+        subtitle={<RoundLabel target={target} />}
+        hasCount={hasCount}
         onUndo={() => changeTasbihTotal(-1)}
-        onReset={() => changeTasbihTotal(-total)}
+        onReset={resetTasbihTotal}
       />
       <ReadingPane onCount={incrementCount} header={<TasbihOptions />}>
         <DhikrText dhikr={getTasbihPhrase(phraseId)} />
       </ReadingPane>
-      <CountRing count={count} target={target} onCount={incrementCount} />
+      <RoundRing target={target} onCount={incrementCount} />
       <CountHint />
     </CounterFrame>
   );
