@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,6 +29,8 @@ export default function CalendarScreen(): ReactNode {
   const { month, selectedDay, isTodaySelected, selectDay, selectToday, moveMonth } = selection;
   return (
     <Screen title={t('calendar.title')} action={!isTodaySelected && <TodayButton onPress={selectToday} />}>
+      {/* From iOS 26 a swipe anywhere goes back by default, which would take the month's swipe. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <MonthCard
         month={month}
         selectedDate={selectedDay.date}

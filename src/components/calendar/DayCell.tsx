@@ -45,7 +45,7 @@ export function DayCell({ day, isToday, isSelected, onSelect }: DayCellProps): R
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(t('calendar.labelSeparator'))}
       onPress={() => onSelect(day)}
       style={styles.target}
     >

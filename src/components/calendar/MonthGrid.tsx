@@ -8,7 +8,7 @@ import type { CalendarDay, CalendarMonth } from '@/lib/hijri-calendar';
 import { addDays, getWeekStart, listDates, type LocalDate } from '@/lib/time';
 import { SPACING } from '@/theme';
 
-import { DayCell } from './DayCell';
+import { WeekRow } from './WeekRow';
 
 type MonthGridProps = {
   month: CalendarMonth;
@@ -22,7 +22,7 @@ export function MonthGrid({ month, selectedDate, onSelectDay }: MonthGridProps):
   const weekStart = getWeekStart(today);
   return (
     <View role="radiogroup">
-      <View aria-hidden style={[styles.row, styles.weekdays]}>
+      <View aria-hidden style={styles.weekdays}>
         {listDates(weekStart, addDays(weekStart, 6)).map((date) => (
           <Text
             key={date}
@@ -37,28 +37,18 @@ export function MonthGrid({ month, selectedDate, onSelectDay }: MonthGridProps):
         ))}
       </View>
       {month.weeks.map((week, weekIndex) => (
-        <View key={weekIndex} style={styles.row}>
-          {week.map((day, columnIndex) =>
-            day ? (
-              <DayCell
-                key={columnIndex}
-                day={day}
-                isToday={day.date === today}
-                isSelected={day.date === selectedDate}
-                onSelect={onSelectDay}
-              />
-            ) : (
-              <View key={columnIndex} style={styles.column} />
-            ),
-          )}
-        </View>
+        <WeekRow
+          key={weekIndex}
+          days={week}
+          selectedIndex={week.findIndex((day) => day?.date === selectedDate)}
+          onSelectDay={onSelectDay}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  weekdays: { paddingVertical: SPACING.sm },
+  weekdays: { flexDirection: 'row', paddingVertical: SPACING.sm },
   column: { flex: 1 },
 });

@@ -7,6 +7,10 @@ import { getFormatter } from '@/stores/formatter';
 import { useLocationStore } from '@/stores/location-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
+import { DayCell } from './DayCell';
+
+jest.mock('./DayCell', () => ({ DayCell: jest.fn(jest.requireActual('./DayCell').DayCell) }));
+
 const renderCalendar = (options = {}) => renderApp({ path: '/calendar', ...options });
 const getSelectedDay = () => screen.getByRole('radio', { checked: true });
 
@@ -40,6 +44,13 @@ it('shows the prayer times of the tapped day', async () => {
   expect(screen.getByLabelText(`Maghrib ${getFormatter().formatTime(maghrib)}`)).toBeOnTheScreen();
 });
 
+it('renders only the weeks whose selection changes', async () => {
+  await renderCalendar();
+  DayCell.mockClear();
+  await press(/ 5 Sha‘ban/, 'radio');
+  expect(DayCell).toHaveBeenCalledTimes(7);
+});
+
 it('names an occasion in its cell and in the list', async () => {
   await renderCalendar({ now: '2027-05-10 10:00' });
   expect(
@@ -54,6 +65,12 @@ it('explains a device date that is outside the table', async () => {
 });
 
 describe('paging', () => {
+  it('turns off the full-screen back gesture, which competes with the swipe', async () => {
+    await renderCalendar();
+    const nativeScreens = screen.container.queryAll(({ props }) => props.screenId?.startsWith('calendar'));
+    expect(nativeScreens.at(-1)).toHaveProp('fullScreenSwipeEnabled', 'false');
+  });
+
   it.each([
     ['Next month', 'Ramadan 1448'],
     ['Previous month', 'Rajab 1448'],

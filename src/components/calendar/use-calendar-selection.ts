@@ -33,20 +33,21 @@ export function useCalendarSelection(): CalendarSelection | null {
   const today = useToday();
   const adjustmentDays = useSettingsStore((settings) => settings.hijriAdjust);
   // Null follows today. Any other day is held as a Hijri date, so that an adjustment keeps its month in view.
-  const [chosenDate, setChosenDate] = useState<HijriDate | null>(null);
+  const [selectedHijriDate, setSelectedHijriDate] = useState<HijriDate | null>(null);
 
-  const hijriDate = chosenDate ?? toHijriDate(today, adjustmentDays);
+  const hijriDate = selectedHijriDate ?? toHijriDate(today, adjustmentDays);
   const month = useCalendarMonth(hijriDate?.year, hijriDate?.month);
   const selectedDay = month?.days.find((day) => day.hijriDate.day === hijriDate?.day);
   if (!month || !selectedDay) return null;
 
-  const selectDay = (day: CalendarDay): void => setChosenDate(day.date === today ? null : day.hijriDate);
+  const selectDay = (day: CalendarDay): void =>
+    setSelectedHijriDate(day.date === today ? null : day.hijriDate);
   return {
     month,
     selectedDay,
     isTodaySelected: selectedDay.date === today,
     selectDay,
-    selectToday: () => setChosenDate(null),
+    selectToday: () => setSelectedHijriDate(null),
     moveMonth: (monthCount) => {
       const newMonth = createCalendarMonth(addHijriMonths(month, monthCount), adjustmentDays);
       if (newMonth) selectDay(newMonth.days.find((day) => day.date === today) ?? newMonth.firstDay);

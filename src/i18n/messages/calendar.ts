@@ -6,6 +6,7 @@ export const calendarMessages = {
     previousMonth: 'الشهر السابق',
     nextMonth: 'الشهر التالي',
     range: '{{first}} – {{last}}',
+    labelSeparator: '، ',
     occasionsTitle: 'مناسبات الشهر',
     occasions: {
       ashura: 'يوم عاشوراء',
@@ -21,7 +22,7 @@ export const calendarMessages = {
       name: 'التاريخ الهجري',
       todayIs: 'تاريخ اليوم',
       footer:
-        'التواريخ وفق تقويم أم القرى. إن خالفته رؤية الهلال في بلدك فعدّلها بيوم أو يومين، ويسري التعديل في التطبيق كله.',
+        'التواريخ وفق تقويم أم القرى. إن خالفته رؤية الهلال في بلدك فقدّم التاريخ أو أخّره يومًا أو يومين، ويسري التعديل في التطبيق كله.',
     },
     outOfRange: {
       title: 'هذا التاريخ خارج التقويم',
@@ -35,6 +36,7 @@ export const calendarMessages = {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     range: '{{first}} – {{last}}',
+    labelSeparator: ', ',
     occasionsTitle: 'This month’s occasions',
     occasions: {
       ashura: 'Ashura',
