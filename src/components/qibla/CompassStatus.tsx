@@ -9,14 +9,18 @@ import { SPACING } from '@/theme';
 import { formatBearing } from './format-qibla';
 import type { Compass } from './use-compass';
 
-type CompassStatusProps = { bearing: number | null; compass: Compass };
+type CompassStatusProps = { bearing: number | null; isFromDevicePosition: boolean; compass: Compass };
 
 function formatStatus(
-  { bearing, compass }: CompassStatusProps,
+  { bearing, isFromDevicePosition, compass }: CompassStatusProps,
   formatter: Formatter,
 ): { title: string; hint: string } {
   const { t } = formatter;
-  if (bearing === null) return { title: t('qibla.status.atKaaba'), hint: t('qibla.hints.atKaaba') };
+  if (bearing === null) {
+    // The city table's Makkah is beside the Kaaba, wherever in the city the user is.
+    const status = isFromDevicePosition ? 'atKaaba' : 'positionRequired';
+    return { title: t(`qibla.status.${status}`), hint: t(`qibla.hints.${status}`) };
+  }
   if (compass.failure) {
     return {
       title: t('qibla.status.unavailable'),

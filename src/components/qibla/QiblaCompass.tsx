@@ -30,7 +30,7 @@ export function QiblaCompass(): ReactNode {
   return (
     <>
       <View style={styles.instrument}>
-        <CompassStatus bearing={qibla.bearing} compass={compass} />
+        <CompassStatus bearing={qibla.bearing} isFromDevicePosition={position !== null} compass={compass} />
         <QiblaDial bearing={qibla.bearing} compass={compass} />
       </View>
       {compass.failure && <CompassFailureNotice failure={compass.failure} onRetry={refreshSensors} />}

@@ -1,3 +1,4 @@
+import { RIYADH } from '@dev/sample-data/locations';
 import { press, renderApp, resumeApp } from '@test-support/render-app';
 import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Platform } from 'react-native';
@@ -24,6 +25,11 @@ describe('origin', () => {
     await renderQiblaAt({ lat: -6.2088, lng: 106.8456 });
     expect(screen.getByLabelText('295° from true north')).toBeOnTheScreen();
     expect(screen.getByText('From your current location')).toBeOnTheScreen();
+  });
+
+  it('asks for the position when only the saved location is beside the Kaaba', async () => {
+    await renderApp({ path: '/qibla', location: { ...RIYADH, lat: 21.4266, lng: 39.8256 } });
+    expect(screen.getByText('Your current location is needed')).toBeOnTheScreen();
   });
 
   it('gives no bearing at the Kaaba', async () => {

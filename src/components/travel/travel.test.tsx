@@ -85,10 +85,15 @@ describe('detection', () => {
 });
 
 describe('Update', () => {
-  it('saves the position and removes the banner', async () => {
+  it('saves the position', async () => {
     await renderAppAt(JEDDAH);
     await press('Update');
     expect(getSavedLocation()).toMatchObject({ ...JEDDAH, city: { en: 'Jeddah' } });
+  });
+
+  it('removes the banner', async () => {
+    await renderAppAt(JEDDAH);
+    await press('Update');
     expect(queryBanner()).toBeNull();
   });
 

@@ -12,13 +12,16 @@ export const qiblaMessages = {
       uncalibrated: 'البوصلة تحتاج إلى معايرة',
       unavailable: 'البوصلة غير متاحة',
       atKaaba: 'في جوار الكعبة',
+      positionRequired: 'نحتاج إلى موقعك الحالي',
     },
+    // The Western 8 names the shape to draw, which the Arabic-Indic digit does not have.
     hints: {
       holdFlat: 'أمسك الهاتف أفقيًا، بعيدًا عن المعادن والمغناطيس.',
-      calibrate: 'حرّك الهاتف في الهواء على شكل 8، بعيدًا عن المعادن والمغناطيس.',
-      improveAccuracy: 'دقة البوصلة متوسطة. حرّك الهاتف على شكل 8 لتحسينها.',
+      calibrate: 'حرّك الهاتف في الهواء على شكل الرقم 8، بعيدًا عن المعادن والمغناطيس.',
+      improveAccuracy: 'دقة البوصلة متوسطة. حرّك الهاتف على شكل الرقم 8 لتحسينها.',
       useBearing: 'زاوية القبلة {{bearing}} من الشمال مع عقارب الساعة.',
       atKaaba: 'لا تفيد البوصلة على هذا القرب. استقبل الكعبة إن كانت على مرأى منك، أو اتبع محراب أقرب مسجد.',
+      positionRequired: 'موقعك المحفوظ قريب جدًا من الكعبة، والقبلة في مكة تختلف من حيّ إلى آخر.',
     },
     failures: {
       permissionRequired: 'تحتاج البوصلة إلى إذن الموقع لتعرف الشمال الحقيقي.',
@@ -54,6 +57,7 @@ export const qiblaMessages = {
       uncalibrated: 'Calibrate the compass',
       unavailable: 'Compass unavailable',
       atKaaba: 'Beside the Kaaba',
+      positionRequired: 'Your current location is needed',
     },
     hints: {
       holdFlat: 'Hold your phone flat, away from metal and magnets.',
@@ -62,6 +66,8 @@ export const qiblaMessages = {
       useBearing: 'Face north, then turn {{bearing}} clockwise.',
       atKaaba:
         'A compass cannot help this close. Face the Kaaba if you can see it, or follow the nearest mosque’s mihrab.',
+      positionRequired:
+        'Your saved location is very close to the Kaaba, and in Makkah the Qibla differs from one district to the next.',
     },
     failures: {
       permissionRequired: 'The compass needs location permission to find true north.',

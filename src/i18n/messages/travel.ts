@@ -1,7 +1,7 @@
 export const travelMessages = {
   ar: {
-    title: 'تحديث المواقيت إلى {{city}}؟',
-    titleUnnamed: 'تحديث المواقيت إلى موقعك الحالي؟',
+    title: 'تحديث المواقيت بحسب {{city}}؟',
+    titleUnnamed: 'تحديث المواقيت بحسب موقعك الحالي؟',
     message: 'ما زالت المواقيت بحسب {{city}}.',
     messageUnnamed: 'ما زالت المواقيت بحسب موقعك السابق.',
     usualMethod: 'طريقة الحساب الشائعة هنا: «{{method}}».',

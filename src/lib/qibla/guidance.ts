@@ -14,17 +14,21 @@ function classifyRotation(rotation: number): Guidance {
 }
 
 /**
- * Returns how to turn from `heading` to `bearing`. `previous` is kept while it is correct to within
+ * Returns how to turn from `heading` to `bearing`. `previousGuidance` is kept while it is correct to within
  * `HYSTERESIS_DEGREES`, so that sensor noise at a boundary does not repeat the haptic or the announcement.
  */
-export function selectGuidance(heading: number, bearing: number, previous: Guidance | null): Guidance {
+export function selectGuidance(
+  heading: number,
+  bearing: number,
+  previousGuidance: Guidance | null,
+): Guidance {
   const classifyHeading = (degrees: number): Guidance =>
     classifyRotation(calculateRotation(degrees, bearing));
   const guidance = classifyHeading(heading);
-  if (guidance === 'aligned' || previous === null) return guidance;
+  if (guidance === 'aligned' || previousGuidance === null) return guidance;
 
   const isPreviousValid =
-    classifyHeading(heading - HYSTERESIS_DEGREES) === previous ||
-    classifyHeading(heading + HYSTERESIS_DEGREES) === previous;
-  return isPreviousValid ? previous : guidance;
+    classifyHeading(heading - HYSTERESIS_DEGREES) === previousGuidance ||
+    classifyHeading(heading + HYSTERESIS_DEGREES) === previousGuidance;
+  return isPreviousValid ? previousGuidance : guidance;
 }
