@@ -71,17 +71,19 @@ const config: ExpoConfig = {
     },
     permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'SCHEDULE_EXACT_ALARM', 'VIBRATE'],
     blockedPermissions: [
-      'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.USE_LOCATION_BUTTON',
       'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
     'expo-router',
     'expo-background-task',
+    './plugins/with-android-telemetry-removal.ts',
+    './plugins/with-legacy-fine-location.ts',
     './plugins/with-async-storage-size.ts',
     './plugins/with-data-extraction-rules.ts',
     // Manifest mods run in reverse order, so this one precedes expo-localization to override it.

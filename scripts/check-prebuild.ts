@@ -8,9 +8,11 @@ import path from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins'];
+const APP_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const MODULE_DIRECTORY = 'modules/next-prayer/android/src/main';
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
   'CAMERA',
   'INTERNET',
   'POST_NOTIFICATIONS',
@@ -40,12 +42,13 @@ function assertFileContains(relativePath: string, ...patterns: (string | RegExp)
 }
 
 async function checkAndroidApp(): Promise<void> {
-  const manifestPath = resolvePath('android/app/src/main/AndroidManifest.xml');
+  const manifestPath = resolvePath(APP_MANIFEST_PATH);
   const androidManifest = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
   const permissions = (androidManifest.manifest['uses-permission'] ?? [])
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
   assert.deepEqual(permissions.sort(), EXPECTED_ANDROID_PERMISSIONS);
+  assertFileContains(APP_MANIFEST_PATH, 'ACCESS_FINE_LOCATION" android:maxSdkVersion="30"');
 
   const attributes = AndroidConfig.Manifest.getMainApplicationOrThrow(androidManifest).$;
   assert.equal(attributes['android:allowBackup'], 'false');
@@ -58,6 +61,18 @@ async function checkAndroidApp(): Promise<void> {
   );
   assertFileContains('android/app/src/main/res/values-b+ar/strings.xml', 'ديمة');
   assertFileContains('android/gradle.properties', 'AsyncStorage_db_size_in_MB=', 'android.minSdkVersion=26');
+}
+
+function checkAndroidTelemetry(): void {
+  assertFileContains(
+    APP_MANIFEST_PATH,
+    'firebase_messaging_auto_init_enabled" android:value="false"',
+    'firebase_data_collection_default_enabled" android:value="false"',
+    'TransportBackendDiscovery" tools:node="remove"',
+    'com.google.mlkit.vision.DEPENDENCIES" tools:node="remove"',
+    'BIND_GET_INSTALL_REFERRER_SERVICE" tools:node="remove"',
+    'expo.modules.updates.ENABLED" android:value="false"',
+  );
 }
 
 /** Gradle merges the module's manifest into the app's, so the module only has to be linked. */
@@ -129,6 +144,7 @@ async function checkPrebuild(): Promise<void> {
     symlinkSync(path.resolve('node_modules'), resolvePath('node_modules'));
     runNpx('expo', 'prebuild', '--no-install');
     await checkAndroidApp();
+    checkAndroidTelemetry();
     await checkAndroidModule();
     checkIosApp();
     checkIosWidgetTarget();
