@@ -6,9 +6,11 @@ import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-
 import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import { Literata_500Medium } from '@expo-google-fonts/literata/500Medium';
 
+import { SYMBOL_FONT_ASSETS } from './symbol-font';
 import { FONTS } from './typography';
 
 export const FONT_ASSETS = {
+  ...SYMBOL_FONT_ASSETS,
   [FONTS.regular]: IBMPlexSansArabic_400Regular,
   [FONTS.medium]: IBMPlexSansArabic_500Medium,
   [FONTS.semibold]: IBMPlexSansArabic_600SemiBold,

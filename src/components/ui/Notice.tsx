@@ -6,6 +6,7 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING, TONE_COLORS, useTheme, type Tone } fr
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './use-announcement';
 
 type NoticeProps = {
   message: string;
@@ -20,6 +21,7 @@ export function Notice({ message, title, tone = 'primary', icon, actions = [] }:
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   const isError = tone === 'negative';
+  useAnnouncement(isError ? message : undefined);
   return (
     <View
       style={[

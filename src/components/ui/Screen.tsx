@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, SPACING } from '@/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { StorageNotice } from './StorageNotice';
 
@@ -46,12 +47,11 @@ export function Screen({
     >
       {title !== undefined && <ScreenHeader title={title} isTab={isTab} action={action} />}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[styles.content, { paddingBottom: contentBottomInset + SPACING.xl }]}
         >
           {content}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.content, styles.fixedContent, { paddingBottom: contentBottomInset }]}>
           {content}

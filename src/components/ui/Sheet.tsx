@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, MOTION_DURATION_MS, RADIUS, SPACING, useTheme } from '@/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
@@ -63,9 +64,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
             </Text>
             <IconButton icon="close" color="textSecondary" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
         <ToastHost edge="top" />

@@ -3,6 +3,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { TYPE_STYLES, useTheme, type ColorName, type Direction, type TextVariant } from '@/theme';
 
+import { getMarkClearance } from './mark-clearance';
+
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
@@ -26,15 +28,11 @@ export function Text({
   // `textAlign` is resolved against the interface's direction, so text in the other direction swaps the edges.
   const oppositeAlign = ({ start: 'end', center: 'center', end: 'start' } as const)[align];
   const textAlign = writingDirection === theme.direction ? align : oppositeAlign;
-  return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...props}
-      style={[
-        TYPE_STYLES[writingDirection][variant],
-        { color: theme.colors[color], textAlign, writingDirection },
-        style,
-      ]}
-    />
-  );
+  const textStyle = [
+    TYPE_STYLES[writingDirection][variant],
+    { color: theme.colors[color], textAlign, writingDirection },
+    style,
+  ];
+  const clearance = typeof props.children === 'string' && getMarkClearance(props.children, textStyle);
+  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} style={[textStyle, clearance]} />;
 }

@@ -1,10 +1,12 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, View, type HostInstance } from 'react-native';
 
 import { createStyles, FONTS, RADIUS, SPACING, useTheme, type Direction } from '@/theme';
 
+import { useScrollToField } from './FormScrollView';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 export type TextFieldProps = Omit<ComponentProps<typeof TextInput>, 'style' | 'maxLength'> & {
   label: string;
@@ -37,6 +39,9 @@ export function TextField({
   const theme = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<HostInstance>(null);
+  const scrollToField = useScrollToField(fieldRef, isFocused);
+  useAnnouncement(error);
   const length = inputProps.value?.length ?? 0;
   const message = error ?? hint;
   // Unlike Text, TextInput resolves `textAlign` physically.
@@ -46,7 +51,7 @@ export function TextField({
   } as const;
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} onLayout={scrollToField} style={styles.field}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       <View style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
         {leading}
@@ -114,7 +119,8 @@ const useStyles = createStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 112, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  // Longer text scrolls inside the input, so that the whole field fits above a small phone's keyboard.
+  multiline: { minHeight: 112, maxHeight: 180, paddingVertical: SPACING.md, textAlignVertical: 'top' },
   footer: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   message: { flex: 1 },
 }));
