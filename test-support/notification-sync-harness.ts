@@ -2,7 +2,6 @@ import { RIYADH } from '@dev/sample-data/locations';
 import { createNotificationStandIn } from '@dev/stand-ins/notifications';
 import { createSystemStandIn } from '@dev/stand-ins/system';
 import { createWidgetStandIn } from '@dev/stand-ins/widgets';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 
 import { registerServices } from '@/services';
@@ -12,30 +11,15 @@ import { eraseStorage, flushWrites, resetStores } from '@/stores/persistence';
 import { updateSettings } from '@/stores/settings-store';
 import { registerBackgroundHandlers, startNotificationSync } from '@/sync/notification-sync';
 
+import { clearStorageFaults } from './storage-faults';
+
 /** Sunday, between Dhuhr and Asr in Riyadh. */
 export const NOW = Date.parse('2027-01-10T13:38:00+03:00');
 
-const readRows = AsyncStorage.multiGet.getMockImplementation();
-const writeRows = AsyncStorage.multiSet.getMockImplementation();
 let stopSync: (() => void) | undefined;
 
 export function waitForUpdate() {
   return jest.advanceTimersByTimeAsync(1000);
-}
-
-export function failReads(keyPrefix: string) {
-  AsyncStorage.multiGet.mockImplementation((keys) =>
-    keys.some((key) => key.startsWith(keyPrefix)) ? Promise.reject(new Error('read failed')) : readRows(keys),
-  );
-}
-
-export function failWrites() {
-  AsyncStorage.multiSet.mockRejectedValue(new Error('write failed'));
-}
-
-export function restoreStorage() {
-  AsyncStorage.multiGet.mockImplementation(readRows);
-  AsyncStorage.multiSet.mockImplementation(writeRows);
 }
 
 /** Drops everything in memory and leaves only the background handlers, as when the OS starts the app. */
@@ -65,6 +49,6 @@ export async function startSync() {
 
 afterEach(async () => {
   stopSync?.();
-  restoreStorage();
+  clearStorageFaults();
   await eraseStorage();
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { commonMessages } from '@/i18n/messages/common';
 import { muhasabaMessages as messages } from '@/i18n/messages/muhasaba';
+import { notificationsMessages } from '@/i18n/messages/notifications';
 
 import type { Scene } from '../support/scenes';
 
@@ -19,7 +20,7 @@ export const scenes: Scene[] = [
     path: '/muhasaba',
     prepare: async (page, language) => {
       await page.getByRole('switch').last().click();
-      await page.getByText(messages[language].reminders.footer).scrollIntoViewIfNeeded();
+      await page.getByText(notificationsMessages[language].reminders.footer).scrollIntoViewIfNeeded();
     },
   },
   {

@@ -1,19 +1,15 @@
 import { z } from 'zod';
 
-import { MAX_REFLECTION_LENGTH, type Reflections } from '@/lib/muhasaba';
-import { localDateSchema, type LocalDate } from '@/lib/time';
+import type { Reflections } from '@/lib/muhasaba';
+import { MAX_DRAFT_FIELD_LENGTH, reviewDraftsSchema } from '@/lib/muhasaba/records';
+import type { LocalDate } from '@/lib/time';
 
 import { createValueStore } from './persistence';
 
-/** A draft keeps over-long text so that it can be shortened. This bound keeps the key within a storage row. */
-const MAX_DRAFT_FIELD_LENGTH = 10 * MAX_REFLECTION_LENGTH;
-
-const draftSchema = z.object({ q1: z.string(), q2: z.string(), q3: z.string() });
-
-/** The unsaved reflections of each week, by week start. Await `load` before changing a draft. */
+/** Await `load` before changing a draft. */
 export const reviewDraftStore = createValueStore<{ drafts: Record<LocalDate, Reflections> }>({
   key: 'review-drafts',
-  schema: z.object({ drafts: z.record(localDateSchema, draftSchema) }),
+  schema: z.object({ drafts: reviewDraftsSchema }),
   defaultValue: { drafts: {} },
 });
 

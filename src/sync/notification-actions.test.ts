@@ -1,17 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  failReads,
-  failWrites,
-  NOW,
-  restartWithoutScreen,
-  restoreStorage,
-  startSync,
-} from '@test-support/notification-sync-harness';
+import { NOW, restartWithoutScreen, startSync } from '@test-support/notification-sync-harness';
+import { clearStorageFaults, failReads, failWrites } from '@test-support/storage-faults';
 
 import { DAY_MS, HOUR_MS } from '@/lib/time';
 import { eraseStorage } from '@/stores/persistence';
 import { logPrayer, subscribeToPrayerLogging } from '@/stores/prayer-log-store';
 import { updateSettingsGroup } from '@/stores/settings-store';
+import { useToastStore } from '@/stores/toast-store';
 
 const DHUHR = { date: '2027-01-10', prayer: 'dhuhr' };
 const DHUHR_ID = 'adhan/2027-01-10/dhuhr';
@@ -86,15 +81,15 @@ it.each([
   expect(await readStoredLogs()).toMatchObject([expectedLog]);
 });
 
-it.each(['settings', 'prayer-logs'])(
+it.each(['settings', 'prayer-logs/2027-01'])(
   'keeps the action and its alert until %s can be read',
-  async (keyPrefix) => {
+  async (key) => {
     await restartWithoutScreen();
-    failReads(keyPrefix);
+    failReads(key);
     await sendAction('mosque');
     expect(notifications.dismissedIds).toEqual([]);
 
-    restoreStorage();
+    clearStorageFaults();
     await notifications.handlers.onBackgroundRefresh();
 
     expect(await readStoredLogs()).toMatchObject([{ ...DHUHR, status: 'mosque' }]);
@@ -107,7 +102,7 @@ it('keeps the alert until the log is written', async () => {
   await sendAction('mosque');
   expect(notifications.dismissedIds).toEqual([]);
 
-  restoreStorage();
+  clearStorageFaults();
   await notifications.handlers.onBackgroundRefresh();
 
   expect(await readStoredLogs()).toHaveLength(1);
@@ -135,4 +130,12 @@ it('dismisses the alert of a prayer that is logged in the app', () => {
   logPrayer(DHUHR, 'home');
 
   expect(notifications.dismissedIds).toContain(DHUHR_ID);
+});
+
+it('confirms Friday’s noon prayer at home as Dhuhr', async () => {
+  const id = 'adhan/2027-01-08/dhuhr';
+
+  await notifications.handlers.onResponse({ id, action: 'home', deliveredAt: 0, opensApp: true, data: {} });
+
+  expect(useToastStore.getState().toast.message).toBe('Dhuhr logged at home');
 });

@@ -32,7 +32,9 @@ function applyAction({ ref, action, deliveredAt, opensApp }: QueuedAction): void
   if (!logPrayer(ref, action)) logPrayer(ref, action, schedule.getTimes(ref.date)[ref.prayer]);
   if (!opensApp) return;
   const { t, formatPrayerName } = getFormatter();
-  showToast({ message: t(`notifications.logged.${action}`, { prayer: formatPrayerName(ref) }) });
+  // Friday's noon prayer is Jumu'ah only at the mosque.
+  const prayer = action === 'mosque' ? formatPrayerName(ref) : t(`prayers.names.${ref.prayer}`);
+  showToast({ message: t(`notifications.logged.${action}`, { prayer }) });
 }
 
 /** Logs the queued actions and dismisses the alert of each one that is stored. Requires hydrated stores. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { create } from 'zustand';
 
-import { parseNotificationPath, type NotificationPath } from '@/lib/notifications';
+import { isTabPath, parseNotificationPath, type NotificationPath } from '@/lib/notifications';
 import type { NotificationResponse } from '@/services/notifications';
 import { useLocationStore } from '@/stores/location-store';
 
@@ -18,8 +18,8 @@ function openPendingPath(): void {
   usePendingPathStore.setState({ path: null });
   if (!useLocationStore.getState().location) return;
   // Navigating to a tab from a screen above the tabs would push a second tab navigator.
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(path);
+  if (isTabPath(path) && router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
 }
 
 /** Opens the screen of each tapped notification. Requires a mounted navigator. */

@@ -1,6 +1,12 @@
 import { shallow } from 'zustand/shallow';
 
-import { diffNotifications, planNotifications, type PlannerInput } from '@/lib/notifications';
+import {
+  diffNotifications,
+  listOverdueIds,
+  MAX_DELIVERY_DELAY_MS,
+  planNotifications,
+  type PlannerInput,
+} from '@/lib/notifications';
 import { getPrayerLogKey } from '@/lib/prayer-log';
 import { listUpcomingPrayers, type PrayerSchedule } from '@/lib/prayer-times';
 import { getLocalDate } from '@/lib/time';
@@ -33,7 +39,7 @@ async function loadPlannerInput(schedule: PrayerSchedule): Promise<PlannerInput>
     adhanOn,
     reminderLeadMinutes,
     excusedPeriods: getExcusedPeriods(),
-    loggedPrayerKeys: listUpcomingPrayers(schedule, now, 1)
+    loggedPrayerKeys: listUpcomingPrayers(schedule, now - MAX_DELIVERY_DELAY_MS, 1)
       .filter((ref) => selectPrayerLog(partitions, ref))
       .map(getPrayerLogKey),
     reminderDates: listReminderDates(
@@ -56,7 +62,12 @@ async function applyPlan(input: PlannerInput): Promise<void> {
   const requests = planNotifications(input).map(createNotificationRequest);
   await notifications.setLabels(getNotificationLabels());
   const pending = await notifications.listPending();
-  const { idsToCancel, requestsToSchedule } = diffNotifications(pending, requests, Date.now());
+  const { idsToCancel, requestsToSchedule } = diffNotifications(
+    pending,
+    requests,
+    Date.now(),
+    listOverdueIds(input),
+  );
 
   // Cancelling first keeps the count within iOS's limit. One failed call must not stop the others.
   const results = [

@@ -1,3 +1,5 @@
+import { calculateSetProgress } from '@/lib/adhkar';
+import type { DhikrSession } from '@/lib/adhkar/records';
 import {
   getReminderId,
   PRIORITY_DAY_COUNT,
@@ -5,14 +7,20 @@ import {
   type PlannerInput,
   type ReminderKind,
 } from '@/lib/notifications';
-import { addDays, getWeekStart, isFriday, listDates, type LocalDate } from '@/lib/time';
-import { dhikrSessionStore, isAdhkarSetComplete, loadAdhkarSessions } from '@/stores/dhikr-session-store';
+import { addDays, getLocalDate, getWeekStart, isFriday, listDates, type LocalDate } from '@/lib/time';
+import {
+  dhikrSessionStore,
+  isAdhkarSetComplete,
+  loadAdhkarSessions,
+  selectCounts,
+} from '@/stores/dhikr-session-store';
 import {
   khatmaPlanStore,
   listKhatmaCatchUpDates,
   loadActiveKhatma,
   pageEntryStore,
 } from '@/stores/khatma-store';
+import { getSavedTimeZone } from '@/stores/location-store';
 import {
   deedEntryStore,
   hasDeedEntries,
@@ -20,7 +28,11 @@ import {
   loadMuhasabaRecords,
   weeklyReviewStore,
 } from '@/stores/muhasaba-store';
+import type { RecordStoreState } from '@/stores/persistence';
 import { useSettingsStore } from '@/stores/settings-store';
+
+import { combineStopFunctions } from './app-state';
+import { subscribeToRecords } from './record-subscription';
 
 type ReminderSource = {
   load: (today: LocalDate) => Promise<boolean>;
@@ -54,14 +66,30 @@ const REMINDER_SOURCES: Record<ReminderKind, ReminderSource> = {
   },
 };
 
-/** The stores that `listReminderDates` reads. */
-export const REMINDER_STORES = [
-  dhikrSessionStore,
-  khatmaPlanStore,
-  pageEntryStore,
-  deedEntryStore,
-  weeklyReviewStore,
-];
+type SessionState = RecordStoreState<DhikrSession>;
+
+function hasSetCompletionChanged(state: SessionState, previousState: SessionState): boolean {
+  const date = getLocalDate(Date.now(), getSavedTimeZone());
+  return (['morning', 'evening'] as const).some((category) => {
+    const set = { date, category };
+    const isComplete = (sessions: SessionState): boolean =>
+      calculateSetProgress(set, selectCounts(sessions, set)).isComplete;
+    return isComplete(state) !== isComplete(previousState);
+  });
+}
+
+/** Calls `listener` when a record that `listReminderDates` reads has changed. Returns the unsubscribe function. */
+export function subscribeToReminderRecords(listener: () => void): () => void {
+  return combineStopFunctions([
+    ...[khatmaPlanStore, pageEntryStore, deedEntryStore, weeklyReviewStore].map((store) =>
+      subscribeToRecords(store, listener),
+    ),
+    // The counter changes this store on every tap.
+    dhikrSessionStore.useStore.subscribe((state, previousState) => {
+      if (hasSetCompletionChanged(state, previousState)) listener();
+    }),
+  ]);
+}
 
 export async function loadReminderRecords(today: LocalDate): Promise<ReminderLoadResults> {
   const { reminders } = useSettingsStore.getState();

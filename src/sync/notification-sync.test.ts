@@ -1,15 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  failReads,
-  NOW,
-  restartWithoutScreen,
-  startSync,
-  waitForUpdate,
-} from '@test-support/notification-sync-harness';
+import { NOW, restartWithoutScreen, startSync, waitForUpdate } from '@test-support/notification-sync-harness';
+import { failReads } from '@test-support/storage-faults';
 
 import { ADHKAR } from '@/content/adhkar';
 import { calculatePrayerTimes } from '@/lib/prayer-times';
-import { DAY_MS } from '@/lib/time';
+import { DAY_MS, MINUTE_MS } from '@/lib/time';
 import { refreshClock } from '@/stores/clock-store';
 import { changeDhikrCount } from '@/stores/dhikr-session-store';
 import { excusedPeriodStore } from '@/stores/excused-period-store';
@@ -133,21 +128,86 @@ describe('reconciling', () => {
 
     expect(notifications.callCount).toBe(61);
   });
+});
 
-  it('schedules the rest when one call fails, and retries that one a minute later', async () => {
+describe('after one schedule call fails', () => {
+  beforeEach(async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     jest.spyOn(notifications, 'schedule').mockRejectedValueOnce(new Error('schedule failed'));
     notifications.pending.clear();
-
     await updateNotifications({ isForced: true });
-    expect([notifications.pending.size, useNotificationStore.getState().hasUpdateFailed]).toEqual([60, true]);
+  });
 
+  it('schedules the rest and reports the failure', () => {
+    expect(notifications.pending.size).toBe(60);
+    expect(useNotificationStore.getState().hasUpdateFailed).toBe(true);
+  });
+
+  it('retries at the next clock update', async () => {
     refreshClock();
     await waitForUpdate();
-    expect([notifications.pending.size, useNotificationStore.getState().hasUpdateFailed]).toEqual([
-      61,
-      false,
-    ]);
+
+    expect(notifications.pending.size).toBe(61);
+    expect(useNotificationStore.getState().hasUpdateFailed).toBe(false);
+  });
+});
+
+describe('an overdue notification', () => {
+  function setMinutesOverdue(id, minuteCount) {
+    jest.setSystemTime(notifications.pending.get(id).instant + minuteCount * MINUTE_MS);
+    return updateNotifications({ isForced: true });
+  }
+
+  it.each([
+    [59, true],
+    [60, false],
+  ])('after %i minutes is pending: %s', async (minuteCount, isPending) => {
+    await setMinutesOverdue(ASR_ID, minuteCount);
+
+    expect(notifications.pending.has(ASR_ID)).toBe(isPending);
+  });
+
+  it.each([
+    ['logged', () => logPrayer({ date: '2027-01-10', prayer: 'asr' }, 'home')],
+    ['turned off', () => updateSettingsGroup('adhanOn', { asr: false })],
+    [
+      'excused',
+      () =>
+        excusedPeriodStore.save({ id: 'period', start: { date: '2027-01-10', prayer: 'asr' }, end: null }),
+    ],
+  ])('is cancelled when its prayer is %s', async (_, applyChange) => {
+    await setMinutesOverdue(ASR_ID, 10);
+
+    applyChange();
+    await waitForUpdate();
+
+    expect(notifications.pending.has(ASR_ID)).toBe(false);
+  });
+
+  it.each([
+    [9, true],
+    [10, false],
+  ])(
+    'that precedes its prayer by 10 minutes is pending after %i minutes: %s',
+    async (minuteCount, isPending) => {
+      updateSettingsGroup('reminderLeadMinutes', { asr: 10 });
+      await waitForUpdate();
+
+      await setMinutesOverdue('beforePrayer/2027-01-10/asr', minuteCount);
+
+      expect(notifications.pending.has('beforePrayer/2027-01-10/asr')).toBe(isPending);
+    },
+  );
+
+  it('is cancelled when its adhkar set is completed', async () => {
+    await enableReminder('eveningAdhkar');
+    await setMinutesOverdue('eveningAdhkar/2027-01-10', 10);
+    expect(notifications.pending.has('eveningAdhkar/2027-01-10')).toBe(true);
+
+    for (const dhikr of ADHKAR.evening) changeDhikrCount(EVENING_SET, dhikr, dhikr.target);
+    await waitForUpdate();
+
+    expect(notifications.pending.has('eveningAdhkar/2027-01-10')).toBe(false);
   });
 });
 
@@ -162,13 +222,13 @@ describe('the background task', () => {
     expect(widgets.timeline).not.toBeNull();
   });
 
-  it.each(['settings', 'location', 'khatma-plans', 'page-entries', 'prayer-logs'])(
+  it.each(['settings', 'location', 'khatma-plans/all', 'page-entries/plan', 'prayer-logs/2027-01'])(
     'cancels nothing when %s cannot be read',
-    async (keyPrefix) => {
+    async (key) => {
       await startKhatma('2027-01-05');
       const pendingIds = [...notifications.pending.keys()];
       await restartWithoutScreen();
-      failReads(keyPrefix);
+      failReads(key);
 
       await notifications.handlers.onBackgroundRefresh();
 
@@ -188,14 +248,25 @@ describe('reminders', () => {
     expect(listPendingDates('eveningAdhkar')[0]).toBe('2027-01-11');
   });
 
-  it('does not plan again for a count that leaves the set incomplete', async () => {
+  it('restores the adhkar reminder when a count of the completed set is reduced', async () => {
     await enableReminder('eveningAdhkar');
-    const listPending = jest.spyOn(notifications, 'listPending');
+    for (const dhikr of ADHKAR.evening) changeDhikrCount(EVENING_SET, dhikr, dhikr.target);
+    await waitForUpdate();
+
+    changeDhikrCount(EVENING_SET, ADHKAR.evening[0], -1);
+    await waitForUpdate();
+
+    expect(listPendingDates('eveningAdhkar')[0]).toBe('2027-01-10');
+  });
+
+  it('runs no update for a count that leaves the set incomplete', async () => {
+    await enableReminder('eveningAdhkar');
+    const stateAfterLastUpdate = useNotificationStore.getState();
 
     expect(changeDhikrCount(EVENING_SET, ADHKAR.evening[0], 1)).toBe(1);
     await waitForUpdate();
 
-    expect(listPending).not.toHaveBeenCalled();
+    expect(useNotificationStore.getState()).toBe(stateAfterLastUpdate);
   });
 
   it('schedules the catch-up ahead, from the first day on which the plan will be behind', async () => {
@@ -235,8 +306,8 @@ describe('reminders', () => {
   });
 
   it('does not retry a failed read in a loop', async () => {
-    failReads('dhikr-sessions');
-    await enableReminder('morningAdhkar');
+    failReads('deed-entries/2027-01');
+    await enableReminder('eveningLog');
     AsyncStorage.multiGet.mockClear();
 
     await waitForUpdate();

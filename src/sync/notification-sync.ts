@@ -18,7 +18,8 @@ import { refreshNotificationAccess } from './notification-access';
 import { applyQueuedActions, queuePrayerAction } from './notification-actions';
 import { queueNavigation, startNotificationNavigation } from './notification-navigation';
 import { invalidateNotificationPlan, reconcileNotifications } from './notification-reconciler';
-import { REMINDER_STORES } from './notification-reminders';
+import { subscribeToReminderRecords } from './notification-reminders';
+import { subscribeToRecords } from './record-subscription';
 import { updateWidgets } from './widget-sync';
 
 /** Lets the change that caused an update render first, and merges rapid changes into one update. */
@@ -96,17 +97,11 @@ export function startNotificationSync(): () => void {
   });
 
   const valueStores = [useLaunchStore, useSettingsStore, useLocationStore, useClockStore];
-  const recordStores = [prayerLogStore, excusedPeriodStore, ...REMINDER_STORES];
   return combineStopFunctions([
     ...valueStores.map((store) => store.subscribe(scheduleUpdate)),
-    ...recordStores.map(({ useStore }) =>
-      useStore.subscribe(({ loadStates }, previousState) => {
-        // An update retries failed reads, so reacting to a failed read would loop.
-        const hasReadFailed =
-          loadStates !== previousState.loadStates && Object.values(loadStates).includes('failed');
-        if (!hasReadFailed) scheduleUpdate();
-      }),
-    ),
+    subscribeToRecords(prayerLogStore, scheduleUpdate),
+    subscribeToRecords(excusedPeriodStore, scheduleUpdate),
+    subscribeToReminderRecords(scheduleUpdate),
     useNotificationStore.subscribe(({ access }, previousState) => {
       if (access !== previousState.access) scheduleUpdate();
     }),

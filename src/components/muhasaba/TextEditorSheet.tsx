@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ type TextEditorSheetProps = {
   onClose: () => void;
 };
 
-/** Edits one text, and asks before discarding a change. */
+/** Edits one text, and asks before closing or a navigation discards a change. */
 export function TextEditorSheet({
   title,
   label,
@@ -31,22 +32,30 @@ export function TextEditorSheet({
   onClose,
 }: TextEditorSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [discardRequest, setDiscardRequest] = useState<{ repeat?: () => void } | null>(null);
   const { control, handleSubmit, setValue } = useForm<TextForm>({
     resolver: zodResolver(createTextFormSchema(maxLength, isOptional)),
     defaultValues: { text: initialText },
   });
   const currentText = useWatch({ control, name: 'text' });
+  const hasChanges = currentText !== initialText;
+  const disablePrevention = usePreventRemove(hasChanges, setDiscardRequest);
 
   const submitText = handleSubmit(({ text }) => {
+    disablePrevention();
     onSave(text);
     onClose();
   });
 
+  function discardText(): void {
+    onClose();
+    discardRequest?.repeat?.();
+  }
+
   return (
     <Sheet
       title={title}
-      onClose={() => (currentText === initialText ? onClose() : setIsConfirmingDiscard(true))}
+      onClose={() => (hasChanges ? setDiscardRequest({}) : onClose())}
       footer={<Button label={t('common.save')} onPress={submitText} />}
     >
       <FormTextField
@@ -66,9 +75,7 @@ export function TextEditorSheet({
           onPress={() => setValue('text', suggestion.text, { shouldValidate: true })}
         />
       )}
-      {isConfirmingDiscard && (
-        <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
-      )}
+      {discardRequest && <DiscardSheet onDiscard={discardText} onClose={() => setDiscardRequest(null)} />}
     </Sheet>
   );
 }

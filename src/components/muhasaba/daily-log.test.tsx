@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { clearStorageFaults, failReads } from '@test-support/storage-faults';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { deedEntryStore, hasDeedEntries } from '@/stores/muhasaba-store';
 import { useSettingsStore } from '@/stores/settings-store';
@@ -161,4 +163,72 @@ it('turns on one reminder without the other', async () => {
   await renderApp({ path });
   await press(/^Friday/, 'switch');
   expect(useSettingsStore.getState().reminders).toMatchObject({ fridayReview: true, eveningLog: false });
+});
+
+describe('when the records cannot be read', () => {
+  async function restartWithFailedRead(key) {
+    await renderApp({ path, prepare: storeEntry() });
+    failReads(key);
+    await restartApp(path);
+  }
+
+  it('does not offer to confirm the covenant', async () => {
+    await restartWithFailedRead('covenants/2027-01');
+    expect(screen.queryByRole('button', { name: 'Confirm for today' })).toBeNull();
+  });
+
+  it('does not show the log as empty', async () => {
+    await restartWithFailedRead('deed-entries/2027-01');
+    expect(screen.queryByText('Nothing noted yet')).toBeNull();
+  });
+
+  it('shows the entries after a retry', async () => {
+    await restartWithFailedRead('deed-entries/2027-01');
+    clearStorageFaults();
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Try again' }).at(-1));
+    await advanceTime();
+    expect(screen.getByRole('button', { name: /^Gave charity/ })).toBeOnTheScreen();
+  });
+});
+
+describe('while free text is being written', () => {
+  let notifications;
+
+  async function tapNotification(url) {
+    const response = { id: 'alert', deliveredAt: 0, action: null, opensApp: true, data: { url } };
+    await act(() => notifications.handlers.onResponse(response));
+    await advanceTime();
+  }
+
+  beforeEach(async () => {
+    ({ notifications } = await renderApp({ path }));
+    await press('Add good deed');
+    await press('Write in your own words');
+    await typeText('What happened?', 'Fixed a bicycle');
+  });
+
+  it('a tapped reminder opens its screen above the text', async () => {
+    await tapNotification('/adhkar/morning');
+    await act(() => router.back());
+    await advanceTime();
+    expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('Fixed a bicycle');
+  });
+
+  it('Save returns to the tab', async () => {
+    await press('Save');
+    expect(screen).toHavePathname(path);
+  });
+
+  it('a tapped notification asks before discarding the text', async () => {
+    await tapNotification('/');
+    await press('Keep writing');
+    expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('Fixed a bicycle');
+  });
+
+  it('a tapped notification opens its screen once the text is discarded', async () => {
+    await tapNotification('/');
+    await press(/^Discard/);
+    expect(screen).toHavePathname('/');
+    expect(router.canDismiss()).toBe(false);
+  });
 });

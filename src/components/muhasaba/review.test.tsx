@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { failReads } from '@test-support/storage-faults';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { hasWeeklyReview } from '@/stores/muhasaba-store';
+import { deedEntryStore, hasWeeklyReview } from '@/stores/muhasaba-store';
+import { saveReviewDraft } from '@/stores/review-draft-store';
 
 const TAB_PATH = '/muhasaba';
 const REVIEW_PATH = '/muhasaba/review';
@@ -103,4 +105,27 @@ it('reports a failed save and keeps the draft', async () => {
 it('shows a designed state for a link that names no week', async () => {
   await renderApp({ path: `${REVIEW_PATH}?weekStart=2027-01-05` });
   expect(screen.getByText('This week was not found')).toBeOnTheScreen();
+});
+
+describe.each(['weekly-reviews/2027-01', 'review-drafts'])('when %s cannot be read', (key) => {
+  beforeEach(async () => {
+    const prepare = () => saveReviewDraft('2027-01-09', { q1: 'My health', q2: '', q3: '' });
+    await renderApp({ path: TAB_PATH, now: FRIDAY, prepare });
+    failReads(key);
+    await restartApp(REVIEW_PATH);
+  });
+
+  it('offers a retry instead of an empty form', () => {
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText(FIRST_QUESTION)).toBeNull();
+  });
+
+  it('shows the draft after a retry, although another key is still unreadable', async () => {
+    failReads('deed-entries/2020-01');
+    await act(() => deedEntryStore.load(['2020-01']));
+
+    await press('Try again');
+
+    expect(screen.getByLabelText(FIRST_QUESTION)).toHaveDisplayValue('My health');
+  });
 });

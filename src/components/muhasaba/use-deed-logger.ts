@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import { useRef } from 'react';
 
 import type { Deed, DeedKind } from '@/content/deeds';
-import { navigateBack } from '@/hooks/navigation';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { LocalDate } from '@/lib/time';
 import { getServices } from '@/services';
@@ -10,7 +10,7 @@ import { showToast } from '@/stores/toast-store';
 
 type DeedLogger = { logDeed: (deed: Deed) => void; logText: (text: string) => void };
 
-/** Returns actions that add one entry, offer to undo it and leave the screen. */
+/** Returns actions that add one entry, offer to undo it and return to the tab. */
 export function useDeedLogger(kind: DeedKind, date: LocalDate): DeedLogger {
   const { t, language } = useFormatter();
   // The screen still receives presses during its exit transition.
@@ -22,7 +22,7 @@ export function useDeedLogger(kind: DeedKind, date: LocalDate): DeedLogger {
     const entry = addDeedEntry({ date, kind, catalogId, text });
     getServices().haptics.play('confirm');
     showToast({ message, action: { label: t('common.undo'), onPress: () => deleteDeedEntry(entry) } });
-    navigateBack();
+    router.dismissTo('/muhasaba');
   }
 
   return {

@@ -20,11 +20,11 @@ export function useEditableWeekStart(): LocalDate {
 
 function useDraftLoadState(): LoadState {
   const [loadState, setLoadState] = useState<LoadState>('loading');
-  const hasUnreadKeys = useStorageStatusStore(({ unreadKeys }) => unreadKeys.length > 0);
-  // A successful retry clears the unread keys, which runs the effect again.
+  const unreadKeys = useStorageStatusStore((status) => status.unreadKeys);
+  // A successful retry changes `unreadKeys`, which runs the effect again.
   useEffect(() => {
     void reviewDraftStore.load().then((isLoaded) => setLoadState(isLoaded ? 'loaded' : 'failed'));
-  }, [hasUnreadKeys]);
+  }, [unreadKeys]);
   return loadState;
 }
 

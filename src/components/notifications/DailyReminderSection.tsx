@@ -8,6 +8,8 @@ import { usePrayerSchedule } from '@/hooks/use-saved-location';
 import { getReminderInstant, REMINDER_KINDS, type ReminderKind } from '@/lib/notifications';
 import { updateSettingsGroup, useSettingsStore } from '@/stores/settings-store';
 
+import { NotificationPrompt } from './NotificationPrompt';
+
 const REMINDER_ICONS: Record<ReminderKind, IconName> = {
   morningAdhkar: 'sun',
   eveningAdhkar: 'sunset',
@@ -16,16 +18,27 @@ const REMINDER_ICONS: Record<ReminderKind, IconName> = {
   fridayReview: 'calendar',
 };
 
-export function DailyReminderSection(): ReactNode {
+type DailyReminderSectionProps = {
+  title: string;
+  kinds?: readonly ReminderKind[];
+  /** False on a screen that shows `NotificationPrompt` itself. */
+  hasPrompt?: boolean;
+};
+
+export function DailyReminderSection({
+  title,
+  kinds = REMINDER_KINDS,
+  hasPrompt = true,
+}: DailyReminderSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const schedule = usePrayerSchedule();
   const today = useToday();
   const reminders = useSettingsStore((settings) => settings.reminders);
   return (
-    <Section title={t('notifications.reminders.title')} footer={t('notifications.reminders.footer')}>
+    <Section title={title} footer={t('notifications.reminders.footer')}>
       <ListGroup>
-        {REMINDER_KINDS.map((kind) => (
+        {kinds.map((kind) => (
           <SwitchRow
             key={kind}
             title={t(`notifications.alerts.${kind}.title`)}
@@ -38,6 +51,7 @@ export function DailyReminderSection(): ReactNode {
           />
         ))}
       </ListGroup>
+      {hasPrompt && kinds.some((kind) => reminders[kind]) && <NotificationPrompt />}
     </Section>
   );
 }

@@ -5,11 +5,11 @@ export const muhasabaMessages = {
       section: 'المشارطة',
       title: 'عهد الصباح',
       label: 'ما تنويه ليومك',
-      suggestedText: 'أنوي اليوم بعون الله أن أصلّي في الوقت، وأحفظ لساني، وأُحسن إلى من حولي.',
+      suggestedText: 'أنوي اليوم بعون الله أن أصلّي الصلاة في وقتها، وأحفظ لساني، وأُحسن إلى من حولي.',
       useSuggestion: 'استخدم النص المقترح',
       edit: 'تعديل العهد',
       confirm: 'أؤكد عهد اليوم',
-      confirmedAt: 'أُكِّد عند {{time}}',
+      confirmedAt: 'أُكِّد الساعة {{time}}',
     },
     log: {
       section: 'المراقبة',
@@ -57,7 +57,7 @@ export const muhasabaMessages = {
       previousTitle: 'مراجعة الأسبوع الماضي',
       week: 'من {{first}} إلى {{last}}',
       opensOn: 'تُفتح فجر الجمعة {{date}}',
-      lockedMessage: 'عند {{time}} تجد هنا حصيلة أسبوعك وثلاثة أسئلة تقف عندها.',
+      lockedMessage: 'من الساعة {{time}} تجد هنا حصيلة أسبوعك وثلاثة أسئلة تقف عندها.',
       editableUntil: 'يمكن تعديلها حتى فجر الجمعة {{date}}',
       states: { open: 'حان وقتها', draft: 'مسودة لم تُحفظ', saved: 'محفوظة' },
       totalsTitle: 'حصيلة الأسبوع',
@@ -92,10 +92,7 @@ export const muhasabaMessages = {
       noReviewsTitle: 'لا مراجعات في هذا الشهر',
       noReviewsMessage: 'تبقى هنا كل مراجعة تكتبها لتعود إليها متى شئت.',
     },
-    reminders: {
-      section: 'التذكير',
-      footer: 'لا يظهر شيء مما تكتبه في الإشعارات.',
-    },
+    reminders: 'التذكير',
     errors: {
       empty: 'اكتب كلمة واحدة على الأقل.',
       tooLong: 'النص أطول من {{limit}} حرف. اختصره ليُحفظ.',
@@ -198,10 +195,7 @@ export const muhasabaMessages = {
       noReviewsTitle: 'No reviews in this month',
       noReviewsMessage: 'Each review you write stays here for you to return to.',
     },
-    reminders: {
-      section: 'Reminders',
-      footer: 'Nothing you write appears in a notification.',
-    },
+    reminders: 'Reminders',
     errors: {
       empty: 'Write at least a word.',
       tooLong: 'This is longer than {{limit}} characters. Shorten it to save.',

@@ -6,6 +6,8 @@ import { localDateSchema } from '@/lib/time';
 export const MAX_COVENANT_LENGTH = 500;
 export const MAX_DEED_TEXT_LENGTH = 300;
 export const MAX_REFLECTION_LENGTH = 1000;
+/** A draft keeps over-long text so that it can be shortened. This bound keeps the drafts within a storage row. */
+export const MAX_DRAFT_FIELD_LENGTH = 10 * MAX_REFLECTION_LENGTH;
 
 export const covenantSchema = z.object({
   date: localDateSchema,
@@ -35,6 +37,14 @@ export const weeklyReviewSchema = z.object({
   savedAt: instantSchema,
   ...storedRecordFields,
 });
+
+const draftFieldSchema = z.string().max(MAX_DRAFT_FIELD_LENGTH);
+
+/** The unsaved reflections of each week, by week start. */
+export const reviewDraftsSchema = z.record(
+  localDateSchema,
+  z.object({ q1: draftFieldSchema, q2: draftFieldSchema, q3: draftFieldSchema }),
+);
 
 export type Covenant = z.infer<typeof covenantSchema>;
 export type DeedEntry = z.infer<typeof deedEntrySchema>;

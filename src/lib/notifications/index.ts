@@ -1,5 +1,5 @@
 export { diffNotifications, type PendingNotification } from './diff';
-export { NOTIFICATION_PATHS, type NotificationPath, parseNotificationPath } from './paths';
+export { isTabPath, NOTIFICATION_PATHS, type NotificationPath, parseNotificationPath } from './paths';
 export {
   getPrayerNotificationId,
   getReminderId,
@@ -9,5 +9,11 @@ export {
   type ReminderKind,
   TEST_NOTIFICATION_ID,
 } from './planned-notification';
-export { type PlannerInput, planNotifications, PRIORITY_DAY_COUNT } from './planner';
+export {
+  listOverdueIds,
+  MAX_DELIVERY_DELAY_MS,
+  type PlannerInput,
+  planNotifications,
+  PRIORITY_DAY_COUNT,
+} from './planner';
 export { getReminderInstant } from './reminder-times';

@@ -16,6 +16,7 @@ export const NOTIFICATION_PATHS = {
 export type NotificationPath =
   (typeof NOTIFICATION_PATHS)[PlannedNotification['kind']] | `/companions/${string}`;
 
+const TAB_PATHS: readonly NotificationPath[] = ['/', '/khatma', '/muhasaba'];
 const COMPANION_PATH_PATTERN = /^\/companions\/[\w-]{1,128}$/;
 
 /**
@@ -28,4 +29,8 @@ export function parseNotificationPath(data: Record<string, unknown>): Notificati
   const isKnown =
     Object.values<string>(NOTIFICATION_PATHS).includes(path) || COMPANION_PATH_PATTERN.test(path);
   return isKnown ? (path as NotificationPath) : null;
+}
+
+export function isTabPath(path: NotificationPath): boolean {
+  return TAB_PATHS.includes(path);
 }

@@ -2,7 +2,7 @@ import { isPrayerExcused, type ExcusedPeriod } from '@/lib/excused';
 import { getPrayerLogKey } from '@/lib/prayer-log';
 import { listUpcomingPrayers, type PrayerOccurrence, type PrayerSchedule } from '@/lib/prayer-times';
 import type { Settings } from '@/lib/settings';
-import { DAY_MS, MINUTE_MS, type LocalDate } from '@/lib/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type LocalDate } from '@/lib/time';
 
 import {
   getPrayerNotificationId,
@@ -19,12 +19,14 @@ const MAX_ADHAN_DAY_COUNT = 12;
 /** iOS keeps 64 pending notifications. One is reserved for the renewal notice and one for the test alert. */
 const MAX_ALERT_COUNT = 62;
 const RENEWAL_DELAY_MS = 5 * MINUTE_MS;
+/** Android delivers an inexact alarm up to an hour late. */
+export const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
 export type PlannerInput = Pick<Settings, 'adhanOn' | 'reminderLeadMinutes'> & {
   schedule: PrayerSchedule;
   now: number;
   excusedPeriods: readonly ExcusedPeriod[];
-  /** The `getPrayerLogKey` of each upcoming prayer that is logged, as happens when its time is moved later. */
+  /** The `getPrayerLogKey` of each logged prayer whose time is after `now - MAX_DELIVERY_DELAY_MS`. */
   loggedPrayerKeys: readonly string[];
   /** The dates on which each reminder is due. */
   reminderDates: Partial<Record<ReminderKind, readonly LocalDate[]>>;
@@ -32,6 +34,13 @@ export type PlannerInput = Pick<Settings, 'adhanOn' | 'reminderLeadMinutes'> & {
 
 function sortByInstant(notifications: PlannedNotification[]): PlannedNotification[] {
   return notifications.sort((first, second) => first.instant - second.instant);
+}
+
+function omitExcusedAndLogged(prayers: PrayerOccurrence[], input: PlannerInput): PrayerOccurrence[] {
+  return prayers.filter(
+    (ref) =>
+      !isPrayerExcused(input.excusedPeriods, ref) && !input.loggedPrayerKeys.includes(getPrayerLogKey(ref)),
+  );
 }
 
 function listAdhanAlerts(prayers: PrayerOccurrence[], { adhanOn }: PlannerInput): PlannedNotification[] {
@@ -70,13 +79,11 @@ function listDailyReminders({ reminderDates, schedule }: PlannerInput): PlannedN
  * alerts. A renewal notice follows the last one, unless an ongoing excused period has paused the alerts.
  */
 export function planNotifications(input: PlannerInput): PlannedNotification[] {
-  const { schedule, now, excusedPeriods, loggedPrayerKeys } = input;
+  const { schedule, now, excusedPeriods } = input;
   const priorityEnd = now + PRIORITY_DAY_COUNT * DAY_MS;
   const hasPriority = ({ instant }: PlannedNotification): boolean => instant > now && instant <= priorityEnd;
 
-  const prayers = listUpcomingPrayers(schedule, now, MAX_ADHAN_DAY_COUNT).filter(
-    (ref) => !isPrayerExcused(excusedPeriods, ref) && !loggedPrayerKeys.includes(getPrayerLogKey(ref)),
-  );
+  const prayers = omitExcusedAndLogged(listUpcomingPrayers(schedule, now, MAX_ADHAN_DAY_COUNT), input);
   const adhanAlerts = listAdhanAlerts(prayers, input);
   const reminders = sortByInstant([...listPrayerReminders(prayers, input), ...listDailyReminders(input)]);
   const plan = sortByInstant(
@@ -90,4 +97,19 @@ export function planNotifications(input: PlannerInput): PlannedNotification[] {
   const lastAlert = plan.at(-1);
   if (!lastAlert || excusedPeriods.some(({ end }) => end === null)) return plan;
   return [...plan, { id: 'renewal', kind: 'renewal', instant: lastAlert.instant + RENEWAL_DELAY_MS }];
+}
+
+/** Returns the notifications that became due within `MAX_DELIVERY_DELAY_MS` and still apply at `input.now`. */
+export function listOverdueIds(input: PlannerInput): string[] {
+  const { schedule, now } = input;
+  const startInstant = now - MAX_DELIVERY_DELAY_MS;
+  const prayers = omitExcusedAndLogged(listUpcomingPrayers(schedule, startInstant, 1), input);
+  const upcomingPrayers = prayers.filter(({ instant }) => instant > now);
+  return [
+    ...listAdhanAlerts(prayers, input),
+    ...listPrayerReminders(upcomingPrayers, input),
+    ...listDailyReminders(input),
+  ]
+    .filter(({ instant }) => instant > startInstant && instant <= now)
+    .map(({ id }) => id);
 }

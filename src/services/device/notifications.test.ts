@@ -119,6 +119,17 @@ it.each([
   },
 );
 
+it('creates Android channels that vibrate', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await deviceNotifications.setLabels(LABELS);
+
+  expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual([
+    ['adhan', { name: 'A', importance: 6, enableVibrate: true }],
+    ['reminders', { name: 'R', importance: 6, enableVibrate: true }],
+  ]);
+});
+
 it.each([
   ['granted', true, 'granted'],
   ['undetermined', true, 'requestable'],

@@ -12,7 +12,7 @@ import {
 } from '../notifications';
 import { doActionsOpenApp, registerNotificationHandlers } from './notifications-handlers';
 
-/** Android fixes a channel's sound and importance at creation; changing either needs a new id. */
+/** Android fixes a channel's sound, vibration and importance at creation; changing one needs a new id. */
 const ADHAN_CHANNEL_ID = 'adhan';
 const REMINDER_CHANNEL_ID = 'reminders';
 const ADHAN_CATEGORY_ID = 'adhan';
@@ -39,11 +39,11 @@ async function getAccess(): Promise<NotificationAccess> {
 
 async function setLabels({ channels, actions }: NotificationLabels): Promise<void> {
   if (Platform.OS === 'android') {
-    const importance = Notifications.AndroidImportance.HIGH;
-    await Notifications.setNotificationChannelAsync(ADHAN_CHANNEL_ID, { name: channels.adhan, importance });
+    const options = { importance: Notifications.AndroidImportance.HIGH, enableVibrate: true };
+    await Notifications.setNotificationChannelAsync(ADHAN_CHANNEL_ID, { ...options, name: channels.adhan });
     await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
+      ...options,
       name: channels.reminders,
-      importance,
     });
   }
   await Notifications.setNotificationCategoryAsync(

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { CovenantSection } from '@/components/muhasaba/CovenantSection';
 import { DailyLogSection } from '@/components/muhasaba/DailyLogSection';
 import { HistoryLinks } from '@/components/muhasaba/HistoryLinks';
-import { RemindersSection } from '@/components/muhasaba/RemindersSection';
 import { ReviewSection } from '@/components/muhasaba/ReviewSection';
+import { DailyReminderSection } from '@/components/notifications/DailyReminderSection';
 import { Screen, Tag } from '@/components/ui';
 
 export default function MuhasabaScreen(): ReactNode {
@@ -20,7 +20,7 @@ export default function MuhasabaScreen(): ReactNode {
       <DailyLogSection />
       <ReviewSection />
       <HistoryLinks />
-      <RemindersSection />
+      <DailyReminderSection title={t('muhasaba.reminders')} kinds={['eveningLog', 'fridayReview']} />
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ export default function NotificationsScreen(): ReactNode {
       <NextAlertCard />
       <AdhanSection hasPrompt={false} />
       <PrayerReminderSection />
-      <DailyReminderSection />
+      <DailyReminderSection title={t('notifications.reminders.title')} hasPrompt={false} />
     </Screen>
   );
 }
