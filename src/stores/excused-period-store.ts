@@ -9,7 +9,7 @@ import { listActiveRecords } from '@/lib/records';
 import { getLocalDate, listDates, type LocalDate } from '@/lib/time';
 import { getServices } from '@/services';
 
-import { useLocationStore } from './location-store';
+import { getSavedTimeZone } from './location-store';
 import { createRecordStore, SINGLE_PARTITION_ID, type RecordStoreState } from './persistence';
 
 export const excusedPeriodStore = createRecordStore<ExcusedPeriod>({
@@ -38,7 +38,7 @@ export function subscribeToExcusedPeriodEdits(listener: PeriodEditListener): () 
 }
 
 function notifyPeriodEdit(ranges: readonly PeriodRange[]): void {
-  const today = getLocalDate(Date.now(), useLocationStore.getState().location?.tz ?? 'UTC');
+  const today = getLocalDate(Date.now(), getSavedTimeZone());
   const dates = new Set(ranges.flatMap(({ start, end }) => listDates(start.date, end?.date ?? today)));
   for (const listener of periodEditListeners) listener([...dates]);
 }

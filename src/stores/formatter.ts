@@ -3,7 +3,7 @@ import { shallow } from 'zustand/shallow';
 import { createFormatter, type Formatter, type FormatterOptions } from '@/i18n/formatter';
 
 import { useClockStore } from './clock-store';
-import { useLocationStore } from './location-store';
+import { getSavedTimeZone, useLocationStore } from './location-store';
 import { useSettingsStore } from './settings-store';
 
 let cache: { options: FormatterOptions; formatter: Formatter } | undefined;
@@ -15,7 +15,7 @@ export function getFormatter(): Formatter {
     language,
     digits,
     hijriAdjust,
-    timeZone: useLocationStore.getState().location?.tz ?? 'UTC',
+    timeZone: getSavedTimeZone(),
     uses24HourClock: useClockStore.getState().uses24HourClock,
   };
   if (!cache || !shallow(cache.options, options)) cache = { options, formatter: createFormatter(options) };

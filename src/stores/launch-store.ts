@@ -4,7 +4,7 @@ import { addMonths, getLocalDate, getMonth } from '@/lib/time';
 
 import { refreshClock } from './clock-store';
 import { excusedPeriodStore } from './excused-period-store';
-import { locationStore, useLocationStore } from './location-store';
+import { getSavedTimeZone, locationStore } from './location-store';
 import { SINGLE_PARTITION_ID, type LoadState } from './persistence';
 import { prayerLogStore } from './prayer-log-store';
 import { settingsStore } from './settings-store';
@@ -12,9 +12,9 @@ import { usageStore } from './usage-store';
 
 export const useLaunchStore = create<{ loadState: LoadState }>(() => ({ loadState: 'loading' }));
 
-async function loadRecentPrayerLogs(): Promise<void> {
-  const timeZone = useLocationStore.getState().location?.tz ?? 'UTC';
-  const month = getMonth(getLocalDate(Date.now(), timeZone));
+/** Loads the current and the previous month, which hold every date that can be logged. */
+export async function loadRecentPrayerLogs(): Promise<void> {
+  const month = getMonth(getLocalDate(Date.now(), getSavedTimeZone()));
   await prayerLogStore.load([addMonths(month, -1), month]);
 }
 

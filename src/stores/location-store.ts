@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { savedLocationSchema, type LocationDraft, type SavedLocation } from '@/lib/location';
+import { getNextUpdatedAt } from '@/lib/records';
 import { listSkippedDates } from '@/lib/time';
 
 import { createValueStore } from './persistence';
@@ -14,6 +15,11 @@ export const locationStore = createValueStore<{ location: SavedLocation | null }
 
 export const useLocationStore = locationStore.useStore;
 
+/** Returns the saved location's time zone, or UTC before onboarding. */
+export function getSavedTimeZone(): string {
+  return useLocationStore.getState().location?.tz ?? 'UTC';
+}
+
 /** Saves the location and records any date that its time zone jumps over. */
 export function changeLocation(draft: LocationDraft): void {
   const now = Date.now();
@@ -23,5 +29,5 @@ export function changeLocation(draft: LocationDraft): void {
     const { skippedDates } = useUsageStore.getState();
     usageStore.save({ skippedDates: [...new Set([...skippedDates, ...newSkippedDates])] });
   }
-  locationStore.save({ location: { ...draft, updatedAt: now } });
+  locationStore.save({ location: { ...draft, updatedAt: getNextUpdatedAt(previousLocation, now) } });
 }

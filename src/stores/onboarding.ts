@@ -7,7 +7,7 @@ import { getLocalDate } from '@/lib/time';
 import type { PositionFailure } from '@/services/location';
 
 import { changeLocation } from './location-store';
-import { settingsStore } from './settings-store';
+import { settingsStore, useSettingsStore } from './settings-store';
 import { usageStore, useUsageStore } from './usage-store';
 
 type OnboardingDraft = {
@@ -24,9 +24,13 @@ export function chooseInitialSettings(changes: Partial<Omit<Settings, 'updatedAt
   settingsStore.save(changes);
 }
 
-/** Selects the location to confirm, with the method and digits that are customary in its country. */
+/**
+ * Selects the location to confirm, with the method and digits that are customary in its country. Onboarding
+ * also follows a quarantined `location` or `usage` key; settings that the user has changed are then kept.
+ */
 export function chooseInitialLocation(location: LocationDraft): void {
   useOnboardingStore.setState({ location });
+  if (useSettingsStore.getState().updatedAt > 0) return;
   chooseInitialSettings({
     ...suggestPrayerSettings(location.countryCode),
     digits: suggestDigitSystem(location.countryCode),

@@ -1,3 +1,4 @@
+import { getNextUpdatedAt } from '@/lib/records';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/lib/settings';
 
 import { createValueStore } from './persistence';
@@ -11,7 +12,7 @@ export const settingsStore = createValueStore({
 export const useSettingsStore = settingsStore.useStore;
 
 export function updateSettings(changes: Partial<Omit<Settings, 'updatedAt'>>): void {
-  settingsStore.save({ ...changes, updatedAt: Date.now() });
+  settingsStore.save({ ...changes, updatedAt: getNextUpdatedAt(useSettingsStore.getState(), Date.now()) });
 }
 
 type SettingsGroupName = 'offsets' | 'adhanOn' | 'reminderLeadMinutes' | 'reminders';

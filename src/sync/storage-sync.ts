@@ -1,6 +1,8 @@
 import { AppState } from 'react-native';
 
 import { getServices } from '@/services';
+import { useClockStore } from '@/stores/clock-store';
+import { loadRecentPrayerLogs } from '@/stores/launch-store';
 import { retryStorageOperations } from '@/stores/persistence';
 import { prayerLogStore } from '@/stores/prayer-log-store';
 
@@ -15,7 +17,10 @@ export function startStorageSync(): () => void {
   getServices().files.deleteTemporaryFiles();
   const timer = setInterval(retryStorageOperations, RETRY_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', retryStorageOperations);
+  // While an older month is unreadable, `loadAll` does not cover a month that begins after launch.
+  const unsubscribeFromClock = useClockStore.subscribe(() => void loadRecentPrayerLogs());
   return () => {
+    unsubscribeFromClock();
     clearInterval(timer);
     subscription.remove();
   };

@@ -3,6 +3,9 @@ import backupV1 from '@test-support/fixtures/backup-v1.json';
 import { advanceTime, press, renderApp } from '@test-support/render-app';
 import { screen } from 'expo-router/testing-library';
 
+import { PRAYERS } from '@/lib/prayer-times';
+import { listDates } from '@/lib/time';
+
 const BACKUP_TEXT = JSON.stringify(backupV1);
 const readStorage = async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
 
@@ -53,6 +56,16 @@ describe('import', () => {
     await press('Merge records');
     await press('Back');
     expect(screen.getByRole('radio', { name: 'Thursday: 1 of 5 prayed' })).toBeOnTheScreen();
+  });
+
+  it('restores the streak on a phone that was onboarded today', async () => {
+    const prayerLogs = listDates('2026-11-01', '2027-01-09').flatMap((date) =>
+      PRAYERS.map((prayer) => ({ date, prayer, status: 'home', loggedAt: 1, updatedAt: 1 })),
+    );
+    await pickFile(JSON.stringify({ ...backupV1, prayerLogs, excusedPeriods: [] }));
+    await press('Merge records');
+    await press('Back');
+    expect(screen.getByRole('button', { name: 'Streak: 70 days' })).toBeOnTheScreen();
   });
 
   it.each([

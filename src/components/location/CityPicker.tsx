@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, Notice, Screen, SearchField } from '@/components/ui';
-import { preloadCities } from '@/lib/cities';
+import { preloadCities, type City } from '@/lib/cities';
 import { createCityLocation, type LocationDraft } from '@/lib/location';
 import { getServices } from '@/services';
 import type { PositionFailure } from '@/services/location';
@@ -23,11 +23,19 @@ export function CityPicker({ initialFailure = null, onSelect }: CityPickerProps)
   const [query, setQuery] = useState('');
   const [failure, setFailure] = useState(initialFailure);
   const deferredQuery = useDeferredValue(query);
-  const { isLocating, requestLocation } = usePositionRequest({ onLocation: onSelect, onFailure: setFailure });
+  const { isLocating, requestLocation, cancelRequest } = usePositionRequest({
+    onLocation: onSelect,
+    onFailure: setFailure,
+  });
 
   useEffect(() => {
     preloadCities();
   }, []);
+
+  function selectCity(city: City): void {
+    cancelRequest();
+    onSelect(createCityLocation(city));
+  }
 
   return (
     <Screen title={t('location.title')} isScrollable={false}>
@@ -51,10 +59,10 @@ export function CityPicker({ initialFailure = null, onSelect }: CityPickerProps)
             icon="location"
             variant="tonal"
             isBusy={isLocating}
-            onPress={requestLocation}
+            onPress={() => void requestLocation()}
           />
         )}
-        <CityResults query={deferredQuery} onSelect={(city) => onSelect(createCityLocation(city))} />
+        <CityResults query={deferredQuery} onSelect={selectCity} />
       </ScrollView>
     </Screen>
   );

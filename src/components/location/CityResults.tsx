@@ -20,6 +20,11 @@ export function CityResults({ query, onSelect }: CityResultsProps): ReactNode {
     ? searchCities(query, MAX_RESULT_COUNT)
     : listSuggestedCities(getServices().system.getTimeZone());
 
+  function formatArea({ country, region }: City): string | undefined {
+    if (!country || !region) return country?.[language];
+    return t('common.joined', { first: country[language], second: isolateDirection(region) });
+  }
+
   if (cities.length === 0) {
     return (
       <EmptyState
@@ -38,11 +43,7 @@ export function CityResults({ query, onSelect }: CityResultsProps): ReactNode {
           <ListRow
             key={index}
             title={city.name[language]}
-            subtitle={
-              city.region
-                ? t('common.joined', { first: city.country[language], second: isolateDirection(city.region) })
-                : city.country[language]
-            }
+            subtitle={formatArea(city)}
             hasChevron={false}
             onPress={() => onSelect(city)}
           />

@@ -1,39 +1,48 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 
 import { createPositionLocation, type LocationDraft } from '@/lib/location';
 import { getServices } from '@/services';
 import type { PositionFailure } from '@/services/location';
+import { travelStore } from '@/stores/travel-store';
 
 type PositionHandlers = {
   onLocation: (location: LocationDraft) => void;
   onFailure: (failure: PositionFailure) => void;
 };
 
-type PositionRequest = { isLocating: boolean; requestLocation: () => Promise<void> };
+type PositionRequest = {
+  isLocating: boolean;
+  requestLocation: () => Promise<void>;
+  /** Discards the result of the request in progress. Leaving the screen does the same. */
+  cancelRequest: () => void;
+};
 
-/** Requests the device's position. A result that arrives after the user has left the screen is ignored. */
 export function usePositionRequest({ onLocation, onFailure }: PositionHandlers): PositionRequest {
   const [isLocating, setIsLocating] = useState(false);
-  const isFocused = useIsFocused();
-  const isActive = useRef(false);
+  const latestRequestId = useRef(0);
 
-  useEffect(() => {
-    isActive.current = isFocused;
-    return () => {
-      isActive.current = false;
-    };
-  }, [isFocused]);
+  const cancelRequest = useCallback(() => {
+    latestRequestId.current += 1;
+    setIsLocating(false);
+  }, []);
+
+  useFocusEffect(useCallback(() => cancelRequest, [cancelRequest]));
 
   async function requestLocation(): Promise<void> {
     const { location, system } = getServices();
+    latestRequestId.current += 1;
+    const requestId = latestRequestId.current;
     setIsLocating(true);
     const result = await location.requestPosition();
+    if (requestId !== latestRequestId.current) return;
     setIsLocating(false);
-    if (!isActive.current) return;
-    if ('failure' in result) onFailure(result.failure);
-    else onLocation(createPositionLocation(result.coordinates, system.getTimeZone()));
+    if ('failure' in result) return onFailure(result.failure);
+
+    // The device's time zone may be wrong now. A location saved at this position follows its correction.
+    travelStore.save({ acceptedPosition: result.coordinates });
+    onLocation(createPositionLocation(result.coordinates, system.getTimeZone()));
   }
 
-  return { isLocating, requestLocation };
+  return { isLocating, requestLocation, cancelRequest };
 }

@@ -1,13 +1,16 @@
-import { advanceTime, press, renderApp, restartApp } from '@test-support/render-app';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { useLocationStore } from '@/stores/location-store';
+import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 async function requestLocation(result) {
   const standIns = await renderApp({ sample: 'first-use' });
   if (result) standIns.location.result = result;
   await press('Continue');
   await press('Use my location');
+  return standIns;
 }
 
 async function searchCity(query) {
@@ -71,6 +74,23 @@ it('works at a position far from any city', async () => {
   await requestLocation({ coordinates: { lat: -48.9, lng: 45 } });
   await finishOnboarding();
   expect(screen.getByText('10 January 2027 · Your location')).toBeOnTheScreen();
+});
+
+it('follows the device’s time zone when it is corrected after the position was detected', async () => {
+  const { system } = await requestLocation({ coordinates: { lat: 30.04, lng: 31.24 } });
+  await finishOnboarding();
+  system.timeZone = 'Africa/Cairo';
+  await resumeApp();
+  expect(useLocationStore.getState().location.tz).toBe('Africa/Cairo');
+});
+
+it('keeps the user’s method when it is repeated after a corrupt location', async () => {
+  await renderApp({ prepare: () => updateSettings({ methodId: 3 }) });
+  await AsyncStorage.setItem('location', '{"version":1,"da');
+  await restartApp();
+  await press('Continue');
+  await press('Use my location');
+  expect(useSettingsStore.getState().methodId).toBe(3);
 });
 
 it('is not shown again after a restart', async () => {

@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectRow } from '@/components/ui';
-import type { PrayerSettings } from '@/lib/prayer-times';
+import { ASR_SCHOOLS, type PrayerSettings } from '@/lib/prayer-times';
 import { useSettingsStore } from '@/stores/settings-store';
-
-const ASR_SCHOOLS = ['standard', 'hanafi'] as const;
 
 export function AsrSchoolRow({
   onChange,

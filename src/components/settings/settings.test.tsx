@@ -1,8 +1,9 @@
 import { RIYADH } from '@dev/sample-data/locations';
 import { advanceTime, press, renderApp, restartApp } from '@test-support/render-app';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { DEFAULT_SETTINGS } from '@/lib/settings';
+import { useLocationStore } from '@/stores/location-store';
 import { useSettingsStore } from '@/stores/settings-store';
 import { COLORS } from '@/theme';
 
@@ -19,9 +20,7 @@ function listShownTimes() {
   return screen.getAllByLabelText(/^\w+ \d+:\d\d [AP]M$/).map(({ props }) => props['aria-label']);
 }
 
-async function moveToCairo() {
-  await renderApp({ path: '/settings/prayer' });
-  await press(/^City/);
+async function selectCairo() {
   await fireEvent.changeText(screen.getByLabelText('Search for a city'), 'Cairo');
   await advanceTime();
   await fireEvent.press(screen.getAllByRole('button', { name: /^Cairo/ })[0]);
@@ -79,9 +78,21 @@ describe('Prayer Settings', () => {
     ['Keep my method', 'Umm al-Qura'],
     ['Use this method', 'Egyptian General Authority of Survey'],
   ])('after a move to Egypt and "%s", uses %s', async (answer, expectedMethod) => {
-    await moveToCairo();
+    await renderApp({ path: '/settings/prayer' });
+    await press(/^City/);
+    await selectCairo();
     await press(answer);
     expect(screen.getByText(expectedMethod)).toBeOnTheScreen();
+  });
+
+  it('ignores a position that arrives after a city was selected', async () => {
+    const { location } = await renderApp({ path: '/settings/city' });
+    let resolvePosition;
+    location.requestPosition = () => new Promise((resolve) => (resolvePosition = resolve));
+    await press('Use my location');
+    await selectCairo();
+    await act(async () => resolvePosition(location.result));
+    expect(useLocationStore.getState().location.city.en).toBe('Cairo');
   });
 });
 

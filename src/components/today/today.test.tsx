@@ -9,6 +9,7 @@ import {
   restartApp,
   resumeApp,
 } from '@test-support/render-app';
+import { failReads } from '@test-support/storage-faults';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { changeLocation } from '@/stores/location-store';
@@ -134,6 +135,20 @@ describe('the passage of time', () => {
     await renderApp({ now: '2027-01-10 23:59' });
     await advanceTime(60_000);
     expect(screen.getByText('Monday 3 Sha‘ban 1448')).toBeOnTheScreen();
+  });
+
+  it('keeps the streak in a new month although an older month cannot be read', async () => {
+    await renderApp({
+      now: '2027-01-31 23:59',
+      prepare: () => {
+        saveCompleteDays('2026-06-01');
+        saveCompleteDays('2027-01-31');
+      },
+    });
+    failReads('prayer-logs/2026-06');
+    await restartApp();
+    await advanceTime(60_000);
+    expect(getStreak()).toHaveTextContent(/1 day$/);
   });
 
   it('catches up on returning to the foreground', async () => {

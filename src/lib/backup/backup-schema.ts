@@ -21,7 +21,7 @@ const draftFieldSchema = z.string().max(10_000);
 export const backupSchema = z.object({
   app: z.literal(BACKUP_APP_ID),
   version: z.literal(BACKUP_FORMAT_VERSION),
-  exportedAt: instantSchema.max(Date.UTC(2200, 0)),
+  exportedAt: instantSchema,
   settings: settingsSchema,
   location: savedLocationSchema.nullable(),
   usage: usageSchema,

@@ -7,4 +7,5 @@ export {
   RECORD_SECTION_NAMES,
   type RecordSectionName,
 } from './backup-schema';
+export { mergePreferences } from './merge-preferences';
 export { type BackupError, type BackupResult, parseBackup } from './parse-backup';

@@ -23,6 +23,16 @@ it.each([
   ['JSON that is not an object', 'null', { cause: 'otherApp' }],
   ['a newer version', '{"app":"deemah","version":2}', { cause: 'newerVersion' }],
   [
+    'a version that is text',
+    text.replace('"version":1', '"version":"1"'),
+    { cause: 'invalidField', path: 'version' },
+  ],
+  [
+    'an instant that no date can hold',
+    text.replace(/"loggedAt":\d+/, '"loggedAt":9000000000000000'),
+    { cause: 'invalidField', path: 'prayerLogs[0].loggedAt' },
+  ],
+  [
     'an impossible date',
     text.replace('2026-12-31', '2027-02-30'),
     { cause: 'invalidDate', path: 'prayerLogs[0].date' },

@@ -9,7 +9,8 @@ export type BackupError =
 
 export type BackupResult = { backup: Backup } | { error: BackupError };
 
-const headerSchema = z.object({ app: z.literal(BACKUP_APP_ID), version: z.number() });
+const appHeaderSchema = z.object({ app: z.literal(BACKUP_APP_ID) });
+const newerVersionSchema = z.object({ version: z.number().gt(BACKUP_FORMAT_VERSION) });
 
 function describeIssue(issue: z.core.$ZodIssue | undefined): BackupError {
   const path = z.core.toDotPath(issue?.path ?? []);
@@ -27,9 +28,8 @@ export function parseBackup(text: string): BackupResult {
     return { error: { cause: 'notJson' } };
   }
 
-  const header = headerSchema.safeParse(json);
-  if (!header.success) return { error: { cause: 'otherApp' } };
-  if (header.data.version > BACKUP_FORMAT_VERSION) return { error: { cause: 'newerVersion' } };
+  if (!appHeaderSchema.safeParse(json).success) return { error: { cause: 'otherApp' } };
+  if (newerVersionSchema.safeParse(json).success) return { error: { cause: 'newerVersion' } };
 
   const result = backupSchema.safeParse(json);
   return result.success ? { backup: result.data } : { error: describeIssue(result.error.issues[0]) };

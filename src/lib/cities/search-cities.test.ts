@@ -87,6 +87,17 @@ describe('searchCities', () => {
     expect(listLabels(query)[0]).toBe(expected);
   });
 
+  it('gives the three Jerusalem rows no country', () => {
+    expect(searchCities('Jerusalem').map((city) => city.country)).toEqual([null, null, null]);
+  });
+
+  it.each(['Jerusalem, Palestine', 'Jerusalem Israel', 'القدس فلسطين', 'القدس، إسرائيل'])(
+    'finds Jerusalem first by "%s"',
+    (query) => {
+      expect(searchCities(query)[0].name.en).toBe('Jerusalem');
+    },
+  );
+
   it('ignores an unknown country', () => {
     expect(listLabels('Cairo, xyz')[0]).toBe('Cairo EG');
   });

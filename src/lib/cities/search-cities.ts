@@ -1,12 +1,14 @@
 import { filterRows, listRowsInAreas, scanColumn } from './row-queries';
 import { hasArabicLetter, NAME_MARKER, removeArticles, splitSearchWords, WORD_MARKER } from './search-keys';
-import { loadAreas, loadTableFile, readCity, type City } from './table';
+import { loadAreas, loadColumn, loadTableFile, readCity, type City } from './table';
 
 /** Longer than any city name followed by its country. */
 const MAX_QUERY_LENGTH = 100;
 /** "United Arab Emirates" has three words. */
 const MAX_QUALIFIER_WORD_COUNT = 3;
 const COMMA = /[,،]/;
+/** The table gives a city one country. This city is also found by the name of a second one. */
+const DISPUTED_CITY = { latinName: 'Jerusalem', secondCountryCode: 'PS' };
 
 /**
  * Returns up to `limit` cities that match `query`, written in Arabic or Latin letters: exact matches, then
@@ -20,21 +22,21 @@ export function searchCities(query: string, limit = 30): City[] {
   const nameWords = splitSearchWords(name);
   if (nameWords.length === 0) return [];
 
-  const rowIndexes = findRows(nameWords, findAreaIndexes(splitSearchWords(qualifier)), limit);
+  const rowIndexes = findRows(nameWords, findQualifierRows(splitSearchWords(qualifier)), limit);
   return (rowIndexes.length > 0 ? rowIndexes : findRowsByTrailingQualifier(nameWords, limit)).map(readCity);
 }
 
 /** Reads the last of `words` as a country or region, and those before as the city's name. */
 function findRowsByTrailingQualifier(words: string[], limit: number): number[] {
   for (let wordCount = Math.min(MAX_QUALIFIER_WORD_COUNT, words.length - 1); wordCount > 0; wordCount--) {
-    const areaIndexes = findAreaIndexes(words.slice(-wordCount));
-    if (areaIndexes) return findRows(words.slice(0, -wordCount), areaIndexes, limit);
+    const qualifierRows = findQualifierRows(words.slice(-wordCount));
+    if (qualifierRows) return findRows(words.slice(0, -wordCount), qualifierRows, limit);
   }
   return [];
 }
 
-/** Returns the areas whose country or region name starts with `words`, or null if there are none. */
-function findAreaIndexes(words: string[]): Set<number> | null {
+/** Returns, in table order, the rows whose country or region name starts with `words`, or null if there are none. */
+function findQualifierRows(words: string[]): number[] | null {
   if (words.length === 0) return null;
 
   const pattern = NAME_MARKER + words.join('');
@@ -45,22 +47,26 @@ function findAreaIndexes(words: string[]): Set<number> | null {
       areaIndexes.add(areaIndex);
     }
   });
-  return areaIndexes.size > 0 ? areaIndexes : null;
+  if (areaIndexes.size === 0) return null;
+
+  const rowIndexes = listRowsInAreas(areaIndexes);
+  if (!countries[DISPUTED_CITY.secondCountryCode]?.keys.includes(pattern)) return rowIndexes;
+  const disputedRow = loadColumn('latinNames').indexOf(DISPUTED_CITY.latinName);
+  return [...rowIndexes, disputedRow].sort((first, second) => first - second);
 }
 
-/** Returns the best `limit` rows for the name `words`, within `areaIndexes` unless that is null. */
-function findRows(words: string[], areaIndexes: Set<number> | null, limit: number): number[] {
+/** Returns the best `limit` rows for the name `words`, among `qualifierRows` unless that is null. */
+function findRows(words: string[], qualifierRows: number[] | null, limit: number): number[] {
   const fullKey = words.join('');
   const bareKey = removeArticles(words).join('');
   const columnName = hasArabicLetter(fullKey) ? 'arabicKeys' : 'latinKeys';
-  const areaRows = areaIndexes && listRowsInAreas(areaIndexes);
 
   const rowIndexes = new Set<number>();
   for (const pattern of listPatternsByRank(fullKey, bareKey)) {
     if (rowIndexes.size >= limit) break;
 
-    const matchingRows = areaRows
-      ? filterRows(columnName, pattern, areaRows)
+    const matchingRows = qualifierRows
+      ? filterRows(columnName, pattern, qualifierRows)
       : scanColumn(columnName, pattern, limit);
     matchingRows.forEach((rowIndex) => rowIndexes.add(rowIndex));
   }

@@ -12,7 +12,8 @@ export type City = Coordinates & {
   id: number;
   /** `ar` is the Latin name if the table has no Arabic one. */
   name: { ar: string; en: string };
-  country: { ar: string; en: string };
+  /** Null for a city that is shown without a country. */
+  country: { ar: string; en: string } | null;
   /** The region's Latin name if another city in the country has the same name, otherwise null. */
   region: string | null;
   /** ISO 3166-1 alpha-2. */
@@ -25,6 +26,9 @@ type Area = { countryCode: string; tz: string; regionKeys: string };
 export type ColumnName = (typeof COLUMN_NAMES)[number];
 
 const COLUMN_NAMES = ['latinNames', 'arabicNames', 'regionNames', 'latinKeys', 'arabicKeys'] as const;
+
+/** Their sovereignty is disputed, so they are shown without a country, as map apps show them. */
+const CITY_NAMES_WITHOUT_COUNTRY = ['Jerusalem', 'East Jerusalem', 'West Jerusalem'];
 
 let cachedFile: CityTableFile | undefined;
 let cachedAreas: Area[] | undefined;
@@ -104,7 +108,7 @@ export function readCity(rowIndex: number): City {
   return {
     id: rowIndex,
     name: { ar: loadColumn('arabicNames')[rowIndex] || latinName, en: latinName },
-    country: country.name,
+    country: CITY_NAMES_WITHOUT_COUNTRY.includes(latinName) ? null : country.name,
     region: encodedRegion ? decodeURIComponent(encodedRegion) : null,
     countryCode: area.countryCode,
     ...readCoordinates(rowIndex),

@@ -8,6 +8,7 @@ export {
 export {
   findOngoingPeriod,
   isReviewDue,
+  listPeriodCorrections,
   type PeriodError,
   type PeriodRange,
   validatePeriod,

@@ -1,4 +1,5 @@
-import { comparePrayerRefs } from '@/lib/prayer-times';
+import { comparePrayerRefs, shiftPrayerRef } from '@/lib/prayer-times';
+import { isNewerRecord } from '@/lib/records';
 import { countDaysBetween, type LocalDate } from '@/lib/time';
 
 import type { ExcusedPeriod } from './excused-period';
@@ -20,6 +21,25 @@ export function validatePeriod(range: PeriodRange, otherPeriods: readonly Period
     (other) => startsBeforeEndOf(range, other) && startsBeforeEndOf(other, range),
   );
   return hasOverlap ? 'overlap' : null;
+}
+
+/**
+ * Returns the changes that keep an ongoing period from outlasting a newer record that it overlaps, which only
+ * a merge can cause. It ends before that record starts, or is deleted if that record covers its start.
+ */
+export function listPeriodCorrections(periods: readonly ExcusedPeriod[]): ExcusedPeriod[] {
+  const sortedPeriods = [...periods].sort((first, second) => comparePrayerRefs(first.start, second.start));
+  return sortedPeriods
+    .filter((period) => period.end === null)
+    .flatMap((period): ExcusedPeriod[] => {
+      const newerPeriod = sortedPeriods.find(
+        (other) => isNewerRecord(other, period) && startsBeforeEndOf(period, other),
+      );
+      if (!newerPeriod) return [];
+      return comparePrayerRefs(period.start, newerPeriod.start) < 0
+        ? [{ ...period, end: shiftPrayerRef(newerPeriod.start, -1) }]
+        : [{ ...period, isDeleted: true }];
+    });
 }
 
 export function findOngoingPeriod(periods: readonly ExcusedPeriod[]): ExcusedPeriod | undefined {

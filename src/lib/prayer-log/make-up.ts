@@ -5,13 +5,13 @@ import { listActiveRecords, type Partition } from '@/lib/records';
 import type { PrayerLog } from './prayer-log';
 
 /** Partitions are immutable, so each is scanned once however often the list is rebuilt. */
-const owedLogsByPartition = new WeakMap<Partition<PrayerLog>, PrayerLog[]>();
+const pendingLogsByPartition = new WeakMap<Partition<PrayerLog>, PrayerLog[]>();
 
-function listOwedLogs(partition: Partition<PrayerLog>): PrayerLog[] {
+function listPendingLogs(partition: Partition<PrayerLog>): PrayerLog[] {
   const logs =
-    owedLogsByPartition.get(partition) ??
+    pendingLogsByPartition.get(partition) ??
     listActiveRecords(partition).filter((log) => log.status === 'missed' && log.madeUpAt === undefined);
-  owedLogsByPartition.set(partition, logs);
+  pendingLogsByPartition.set(partition, logs);
   return logs;
 }
 
@@ -21,7 +21,7 @@ export function listPrayersToMakeUp(
   excusedPeriods: readonly ExcusedPeriod[],
 ): PrayerLog[] {
   return partitions
-    .flatMap(listOwedLogs)
+    .flatMap(listPendingLogs)
     .filter((log) => !isPrayerExcused(excusedPeriods, log))
     .sort(comparePrayerRefs);
 }

@@ -21,6 +21,7 @@ export {
   type PrayerSchedule,
 } from './schedule';
 export {
+  ASR_SCHOOLS,
   DEFAULT_PRAYER_SETTINGS,
   HIGH_LATITUDE_RULES,
   MAX_OFFSET_MINUTES,

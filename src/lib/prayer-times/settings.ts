@@ -7,12 +7,13 @@ export type MethodId = (typeof METHOD_IDS)[number];
 const MUSLIM_WORLD_LEAGUE_METHOD_ID = 1;
 export const UMM_AL_QURA_METHOD_ID = 4;
 
+export const ASR_SCHOOLS = ['standard', 'hanafi'] as const;
 export const HIGH_LATITUDE_RULES = ['twilightAngle', 'middleOfNight', 'seventhOfNight'] as const;
 export const MAX_OFFSET_MINUTES = 30;
 
 export const prayerSettingsSchema = z.object({
   methodId: z.literal(METHOD_IDS),
-  asrSchool: z.enum(['standard', 'hanafi']),
+  asrSchool: z.enum(ASR_SCHOOLS),
   highLatitudeRule: z.enum(HIGH_LATITUDE_RULES),
   offsets: z.record(prayerSchema, z.int().min(-MAX_OFFSET_MINUTES).max(MAX_OFFSET_MINUTES)),
 });

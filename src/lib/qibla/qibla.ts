@@ -1,9 +1,8 @@
-import { calculateDistanceKm, type Coordinates } from '@/lib/geo';
+import { calculateDistanceKm, RADIANS_PER_DEGREE, type Coordinates } from '@/lib/geo';
 
 import { normalizeDegrees } from './angles';
 
 const KAABA: Coordinates = { lat: 21.4225, lng: 39.8262 };
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Below this distance an ordinary position error can turn the bearing by tens of degrees. */
 const MIN_BEARING_DISTANCE_KM = 1;
 /** Below this distance an approximate or outdated position changes the bearing noticeably. */

@@ -22,3 +22,8 @@ export function listActiveRecords<T extends StoredRecord>(partition: Partition<T
 export function isNewerRecord(candidate: StoredRecord, existing: StoredRecord | undefined): boolean {
   return existing === undefined || candidate.updatedAt > existing.updatedAt;
 }
+
+/** Returns the `updatedAt` of an edit at `now`, which exceeds that of `existing` even if the clock was set back. */
+export function getNextUpdatedAt(existing: StoredRecord | null | undefined, now: number): number {
+  return Math.max(now, (existing?.updatedAt ?? 0) + 1);
+}

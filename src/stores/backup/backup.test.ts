@@ -9,12 +9,18 @@ import fc from 'fast-check';
 import { parseBackup } from '@/lib/backup';
 import { registerServices } from '@/services';
 
+import { excusedPeriodStore, getExcusedPeriods } from '../excused-period-store';
 import { khatmaPlanStore } from '../khatma-store';
+import { changeLocation } from '../location-store';
+import { chooseInitialLocation, useOnboardingStore } from '../onboarding';
 import { eraseStorage, flushWrites, resetStores } from '../persistence';
 import { prayerLogStore } from '../prayer-log-store';
+import { updateSettings } from '../settings-store';
+import { showToast, useToastStore } from '../toast-store';
 import { RECORD_STORES } from './backup-stores';
+import { eraseLocalData } from './erase-local-data';
 import { exportBackup } from './export-backup';
-import { importBackup } from './import-backup';
+import { importBackup, pickBackup } from './import-backup';
 
 const standIns = createStandIns();
 const DHUHR = { date: '2027-01-07', prayer: 'dhuhr' };
@@ -105,6 +111,33 @@ it('does not restore a record that was deleted after the export', async () => {
   );
 });
 
+it('keeps changes of settings and city made while the clock is behind the backup’s', async () => {
+  jest.setSystemTime(backupV1.exportedAt - 1000);
+  await importData(backupV1);
+  updateSettings({ theme: 'light' });
+  changeLocation({ ...backupV1.location, lat: 31 });
+  await importData(backupV1);
+  expect(await exportStoredData()).toMatchObject({ settings: { theme: 'light' }, location: { lat: 31 } });
+});
+
+it('does not reopen an excused period that the user entered again and ended', async () => {
+  const [period] = backupV1.excusedPeriods;
+  jest.advanceTimersByTime(1000);
+  excusedPeriodStore.save({ ...period, id: 'local-period' });
+  await importData({ ...backupV1, excusedPeriods: [{ ...period, end: null }] });
+  expect(getExcusedPeriods()).toMatchObject([{ id: 'local-period' }]);
+});
+
+it('keeps page entries whose plan is missing', async () => {
+  await importData({ ...backupV1, khatmaPlans: [] });
+  expect((await exportStoredData()).pageEntries).toEqual(backupV1.pageEntries);
+});
+
+it('reports a file picker that fails', async () => {
+  jest.spyOn(standIns.files, 'pickFile').mockRejectedValueOnce(new Error('provider failed'));
+  expect(await pickBackup()).toEqual({ error: { cause: 'unreadable' } });
+});
+
 it('leaves one khatma active', async () => {
   khatmaPlanStore.save({ ...backupV1.khatmaPlans[1], id: 'local-plan' });
   await importData(backupV1);
@@ -127,3 +160,17 @@ it.each([0, 3, 8, 12])(
     expect(await exportStoredData()).toEqual(backupV1);
   },
 );
+
+describe('eraseLocalData', () => {
+  it('removes the location chosen during onboarding', async () => {
+    chooseInitialLocation(backupV1.location);
+    await eraseLocalData();
+    expect(useOnboardingStore.getState().location).toBeNull();
+  });
+
+  it('removes a toast whose undo action would save an erased record', async () => {
+    showToast({ message: 'Deleted', action: { label: 'Undo', onPress: jest.fn() } });
+    await eraseLocalData();
+    expect(useToastStore.getState().toast).toBeNull();
+  });
+});

@@ -2,7 +2,7 @@ import { BACKUP_APP_ID, BACKUP_FORMAT_VERSION, type Backup, type RecordSectionNa
 import { getLocalDate } from '@/lib/time';
 import { getServices } from '@/services';
 
-import { useLocationStore } from '../location-store';
+import { getSavedTimeZone, useLocationStore } from '../location-store';
 import { useReviewDraftStore } from '../review-draft-store';
 import { useSettingsStore } from '../settings-store';
 import { useTasbihStore } from '../tasbih-store';
@@ -48,7 +48,7 @@ export async function exportBackup({
 }): Promise<ExportFailure | null> {
   if (!(await loadBackupStores())) return 'unread';
   const backup = createBackup(includesMuhasaba);
-  const date = getLocalDate(backup.exportedAt, backup.location?.tz ?? 'UTC');
+  const date = getLocalDate(backup.exportedAt, getSavedTimeZone());
   try {
     await getServices().files.shareJsonFile(`deemah-backup-${date}.json`, JSON.stringify(backup));
     return null;

@@ -1,16 +1,19 @@
 import {
   MAX_BACKUP_MEGABYTES,
+  mergePreferences,
   parseBackup,
   RECORD_SECTION_NAMES,
   type Backup,
   type BackupResult,
   type RecordSectionName,
 } from '@/lib/backup';
-import { isNewerRecord } from '@/lib/records';
+import { listPeriodCorrections } from '@/lib/excused';
 import { getMonth } from '@/lib/time';
 import { mergeUsage } from '@/lib/usage';
 import { getServices } from '@/services';
+import type { PickedFile } from '@/services/files';
 
+import { excusedPeriodStore, getExcusedPeriods } from '../excused-period-store';
 import { reconcileKhatmaPlans } from '../khatma-store';
 import { locationStore, useLocationStore } from '../location-store';
 import { weeklyReviewStore } from '../muhasaba-store';
@@ -25,15 +28,16 @@ export type ImportFailure = 'unread' | 'unsaved';
 
 /** Lets the user pick a file and validates it, changing nothing. Resolves to null if the user cancels. */
 export async function pickBackup(): Promise<BackupResult | null> {
-  const file = await getServices().files.pickFile();
-  if (!file) return null;
+  let file: PickedFile | null = null;
   try {
+    file = await getServices().files.pickFile();
+    if (!file) return null;
     if (file.byteCount > MAX_BACKUP_MEGABYTES * 1_000_000) return { error: { cause: 'tooLarge' } };
     return parseBackup(await file.readText());
   } catch {
     return { error: { cause: 'unreadable' } };
   } finally {
-    file.release();
+    file?.release();
   }
 }
 
@@ -69,10 +73,13 @@ export async function importBackup(backup: Backup): Promise<ImportFailure | null
   mergeTasbih(backup);
   mergeReviewDrafts(backup);
   usageStore.save(mergeUsage(useUsageStore.getState(), backup.usage));
-  if (isNewerRecord(backup.settings, useSettingsStore.getState())) settingsStore.save(backup.settings);
-  if (backup.location && isNewerRecord(backup.location, useLocationStore.getState().location ?? undefined)) {
-    locationStore.save({ location: backup.location });
-  }
+  const { settings, location } = mergePreferences(
+    { settings: useSettingsStore.getState(), location: useLocationStore.getState().location },
+    backup,
+  );
+  settingsStore.save(settings);
+  locationStore.save({ location });
+  for (const period of listPeriodCorrections(getExcusedPeriods())) excusedPeriodStore.save(period);
   await reconcileKhatmaPlans();
   return (await flushWrites()) ? null : 'unsaved';
 }

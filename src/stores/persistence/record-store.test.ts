@@ -29,6 +29,12 @@ async function readStoredTexts(month) {
   return JSON.parse(await AsyncStorage.getItem(`notes/${month}`)).data.map(({ text }) => text);
 }
 
+function createDeferred() {
+  const deferred = {};
+  deferred.promise = new Promise((resolve, reject) => Object.assign(deferred, { resolve, reject }));
+  return deferred;
+}
+
 const getNote = (month, id) => store.useStore.getState().partitions[month]?.[id];
 
 beforeEach(async () => {
@@ -164,9 +170,64 @@ describe('after a failed write', () => {
     expect(useStorageStatusStore.getState().unsavedKeys).toEqual(['notes/01']);
   });
 
+  it('stores the change on a retry that overlaps another failing write', async () => {
+    clearStorageFaults();
+    const write = createDeferred();
+    AsyncStorage.setItem.mockReturnValueOnce(write.promise);
+    void flushWrites();
+    const retry = retryStorageOperations();
+    await new Promise(setImmediate);
+    write.reject(new Error('disk full'));
+    await retry;
+    expect(await readStoredTexts('01')).toEqual(['edited']);
+  });
+
   it('stores the change on retry', async () => {
     clearStorageFaults();
     await retryStorageOperations();
     expect(await readStoredTexts('01')).toEqual(['edited']);
+  });
+});
+
+describe('erasing', () => {
+  async function eraseDuringRead() {
+    const rows = await AsyncStorage.multiGet(['notes/01']);
+    const read = createDeferred();
+    AsyncStorage.multiGet.mockReturnValueOnce(read.promise);
+    const load = store.load(['01']);
+    await eraseStorage();
+    read.resolve(rows);
+    await load;
+  }
+
+  it('is not undone by a read in progress', async () => {
+    await eraseDuringRead();
+    expect(getNote('01', 'a')).toBeUndefined();
+  });
+
+  it('keeps a read in progress from quarantining an erased value', async () => {
+    await AsyncStorage.setItem('notes/01', 'corrupt');
+    await eraseDuringRead();
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('is not undone by a change made during the removal', async () => {
+    await store.loadAll();
+    const removeKeys = AsyncStorage.multiRemove.getMockImplementation();
+    AsyncStorage.multiRemove.mockImplementationOnce(async (keys) => {
+      await removeKeys(keys);
+      store.save({ id: 'c', month: '01', text: 'new' });
+    });
+    await eraseStorage();
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('stores a change made during a removal that fails', async () => {
+    AsyncStorage.multiRemove.mockImplementationOnce(async () => {
+      store.save({ id: 'c', month: '01', text: 'new' });
+      throw new Error('removal failed');
+    });
+    await expect(eraseStorage()).rejects.toThrow('removal failed');
+    expect(await readStoredTexts('01')).toEqual(['January', 'new']);
   });
 });

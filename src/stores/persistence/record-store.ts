@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { isNewerRecord, type Partition, type StoredRecord } from '@/lib/records';
+import { getNextUpdatedAt, isNewerRecord, type Partition, type StoredRecord } from '@/lib/records';
 
 import {
   getLoadState,
@@ -83,8 +83,7 @@ export function createRecordStore<T extends StoredRecord>(options: RecordStoreOp
     const id = getPartitionId(draft);
     const key = getKey(draft);
     const partition = getState().partitions[id];
-    // An edit must be newer than the record it replaces even if the device clock was set back.
-    const updatedAt = Math.max(Date.now(), (partition?.[key]?.updatedAt ?? 0) + 1);
+    const updatedAt = getNextUpdatedAt(partition?.[key], Date.now());
     // Validating here keeps one invalid record from making its whole partition unreadable.
     storePartitions({ [id]: { ...partition, [key]: schema.parse({ ...draft, updatedAt }) } });
   }

@@ -9,6 +9,13 @@ const TIME_SLICE_MS = 8;
 
 type Row = readonly [key: string, text: string | null];
 
+let readGeneration = 0;
+
+/** Makes each read in progress start again, so that it cannot return values that have since been removed. */
+export function invalidateReads(): void {
+  readGeneration += 1;
+}
+
 /** Returns the rows that could be read. One unreadable row fails a whole `multiGet`, so the rest are then read singly. */
 async function readRows(keys: readonly string[]): Promise<readonly Row[]> {
   try {
@@ -40,6 +47,7 @@ export async function readValues<T>(
   schema: ZodType<T>,
 ): Promise<Map<string, T | undefined>> {
   const values = new Map<string, T | undefined>();
+  const generation = readGeneration;
   const rows = await readRows(keys);
   let sliceStart = Date.now();
   for (const [key, text] of rows) {
@@ -47,10 +55,12 @@ export async function readValues<T>(
       await new Promise((resolve) => setTimeout(resolve));
       sliceStart = Date.now();
     }
+    if (generation !== readGeneration) break;
     const value = text === null ? undefined : parseValue(text, schema);
     const isCorrupt = text !== null && value === undefined;
     if (!isCorrupt || (await quarantineValue(key, text))) values.set(key, value);
   }
+  if (generation !== readGeneration) return readValues(keys, schema);
   for (const key of keys) setKeyStatus('unreadKeys', key, !values.has(key));
   return values;
 }

@@ -12,6 +12,7 @@ export type WriteSource = {
 /** Keys with changes that have not been handed to AsyncStorage, or whose write failed. */
 const dirtySources = new Map<string, WriteSource>();
 const activeWrites = new Map<string, Promise<void>>();
+let areWritesSuspended = false;
 
 async function writeValue(key: string, source: WriteSource): Promise<boolean> {
   if (!(await source.load())) return false;
@@ -37,18 +38,34 @@ async function writeUntilClean(key: string): Promise<void> {
 /** Writes the latest value of `key`. Writes to one key are serialized, and changes made meanwhile share one write. */
 export function scheduleWrite(key: string, source: WriteSource): void {
   dirtySources.set(key, source);
-  if (!activeWrites.has(key)) activeWrites.set(key, writeUntilClean(key));
+  if (!areWritesSuspended && !activeWrites.has(key)) activeWrites.set(key, writeUntilClean(key));
+}
+
+export async function waitForActiveWrites(): Promise<void> {
+  await Promise.all(activeWrites.values());
 }
 
 /** Retries failed writes and waits for all writes. Resolves to whether every change is stored. */
 export async function flushWrites(): Promise<boolean> {
   for (const [key, source] of dirtySources) scheduleWrite(key, source);
-  await Promise.all(activeWrites.values());
+  await waitForActiveWrites();
   return useStorageStatusStore.getState().unsavedKeys.length === 0;
 }
 
 /** Waits for the writes in progress and drops the changes that could not be written. */
 export async function discardWrites(): Promise<void> {
-  await Promise.all(activeWrites.values());
+  await waitForActiveWrites();
   dirtySources.clear();
+}
+
+/** Runs `action` with no write in progress. Changes made meanwhile stay in memory until it has settled. */
+export async function runWithWritesSuspended(action: () => Promise<void>): Promise<void> {
+  areWritesSuspended = true;
+  try {
+    await waitForActiveWrites();
+    await action();
+  } finally {
+    areWritesSuspended = false;
+    await flushWrites();
+  }
 }
