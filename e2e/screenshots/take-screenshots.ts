@@ -1,4 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -70,14 +71,17 @@ async function takeScreenshots(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const browser = await chromium.launch(getLaunchOptions());
   const stopPreviewServer = await startPreviewServer();
-  for (const scene of scenes) {
-    try {
-      await writeScreenshots(browser, scene, options);
-    } catch (error) {
-      console.error(`Scene ${scene.name} failed:`, error);
-      process.exitCode = 1;
+  const writeRemainingScenes = async (): Promise<void> => {
+    for (let scene = scenes.shift(); scene; scene = scenes.shift()) {
+      try {
+        await writeScreenshots(browser, scene, options);
+      } catch (error) {
+        console.error(`Scene ${scene.name} failed:`, error);
+        process.exitCode = 1;
+      }
     }
-  }
+  };
+  await Promise.all(Array.from({ length: availableParallelism() }, writeRemainingScenes));
   await browser.close();
   stopPreviewServer();
 }

@@ -11,7 +11,7 @@ import { createValueStore } from './persistence';
 type TravelState = {
   /** Where the user dismissed the banner. Null once the user has travelled from there. */
   dismissedPosition: Coordinates | null;
-  /** Where the user last accepted an offer. A saved location there follows the device's time zone. */
+  /** The device position that was last saved as the location. A saved location there follows the device's time zone. */
   acceptedPosition: Coordinates | null;
 };
 

@@ -11,9 +11,9 @@ import { combineStopFunctions, subscribeToForeground } from './app-state';
 /** A phone often changes its time zone minutes after arrival, when the offer has already been accepted. */
 function followDeviceTimeZone(location: SavedLocation): void {
   const { acceptedPosition } = travelStore.useStore.getState();
-  const isFromOffer = acceptedPosition?.lat === location.lat && acceptedPosition.lng === location.lng;
+  const isDevicePosition = acceptedPosition?.lat === location.lat && acceptedPosition.lng === location.lng;
   const timeZone = getServices().system.getTimeZone();
-  if (isFromOffer && timeZone !== location.tz) changeLocation({ ...location, tz: timeZone });
+  if (isDevicePosition && timeZone !== location.tz) changeLocation({ ...location, tz: timeZone });
 }
 
 function applyPosition(position: Coordinates, location: SavedLocation): void {

@@ -2,7 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PRAYER_ICONS } from '@/components/prayers/prayer-icons';
-import { Button, EmptyState, IconBadge, ListRow, LoadFallback, Notice } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  IconBadge,
+  ListRow,
+  LoadFallback,
+  Notice,
+  PagedListGroup,
+} from '@/components/ui';
 import { useToday } from '@/hooks/use-clock';
 import { useExcusedPeriods } from '@/hooks/use-excused-periods';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -13,7 +21,6 @@ import { setPrayerMadeUp, usePrayerLogStore } from '@/stores/prayer-log-store';
 import { showToast } from '@/stores/toast-store';
 
 import { formatPrayerRef } from './format-prayer-ref';
-import { PagedListGroup } from './PagedListGroup';
 
 export function MakeUpList(): ReactNode {
   const { t } = useTranslation();

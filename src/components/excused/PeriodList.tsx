@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconBadge, ListRow, Section } from '@/components/ui';
+import { IconBadge, ListRow, Section, PagedListGroup } from '@/components/ui';
 import { useToday } from '@/hooks/use-clock';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ExcusedPeriod } from '@/lib/excused';
 import { comparePrayerRefs } from '@/lib/prayer-times';
 
 import { formatPrayerRef } from './format-prayer-ref';
-import { PagedListGroup } from './PagedListGroup';
 
 type PeriodListProps = { periods: readonly ExcusedPeriod[]; onSelect: (period: ExcusedPeriod) => void };
 

@@ -50,4 +50,7 @@ export function Countdown({ nextPrayer }: { nextPrayer: PrayerOccurrence }): Rea
   );
 }
 
-const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  // iOS draws the digits too high when the line height is below the font's own 1.5 em.
+  digits: { fontVariant: ['tabular-nums'], lineHeight: 78, marginVertical: -5 },
+});

@@ -44,8 +44,9 @@ export function ListRow({
   );
   const content = (
     <>
-      {leading}
+      {!isStacked && leading}
       <View style={styles.text}>
+        {isStacked && leading ? <View style={styles.stackedLeading}>{leading}</View> : null}
         <Text variant="bodyMedium" color={titleColor}>
           {title}
         </Text>
@@ -82,5 +83,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   value: { maxWidth: '55%' },
+  stackedLeading: { alignItems: 'flex-start', marginBottom: SPACING.xs },
   stackedTrailing: { alignItems: 'flex-start', marginTop: SPACING.sm },
 });

@@ -11,7 +11,6 @@ export const excusedMessages = {
     prayerOnDate: '{{prayer}}، {{date}}',
     from: 'من {{start}}',
     until: 'إلى {{end}}',
-    showMore: 'عرض المزيد',
     notice: {
       on: 'مدة العذر قائمة، وتنبيهات الصلاة متوقفة.',
       review: 'هل انتهت مدة العذر؟ ما زالت تنبيهات الصلاة متوقفة.',
@@ -61,7 +60,6 @@ export const excusedMessages = {
     prayerOnDate: '{{prayer}}, {{date}}',
     from: 'From {{start}}',
     until: 'To {{end}}',
-    showMore: 'Show more',
     notice: {
       on: 'An excused period is on. Prayer alerts are paused.',
       review: 'Has your excused period ended? Prayer alerts are still paused.',

@@ -5,18 +5,20 @@ import { dhikrSessionSchema } from '@/lib/adhkar/records';
 import { excusedPeriodSchema } from '@/lib/excused';
 import { khatmaPlanSchema, pageEntrySchema } from '@/lib/khatma/records';
 import { savedLocationSchema } from '@/lib/location';
-import { covenantSchema, deedEntrySchema, weeklyReviewSchema } from '@/lib/muhasaba/records';
+import {
+  covenantSchema,
+  deedEntrySchema,
+  reviewDraftsSchema,
+  weeklyReviewSchema,
+} from '@/lib/muhasaba/records';
 import { prayerLogSchema } from '@/lib/prayer-log';
 import { instantSchema } from '@/lib/records/record-fields';
 import { settingsSchema } from '@/lib/settings';
-import { localDateSchema } from '@/lib/time';
 import { usageSchema } from '@/lib/usage';
 
 export const BACKUP_APP_ID = 'deemah';
 export const BACKUP_FORMAT_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 50;
-
-const draftFieldSchema = z.string().max(10_000);
 
 export const backupSchema = z.object({
   app: z.literal(BACKUP_APP_ID),
@@ -35,10 +37,7 @@ export const backupSchema = z.object({
   covenants: z.array(covenantSchema),
   deedEntries: z.array(deedEntrySchema),
   weeklyReviews: z.array(weeklyReviewSchema),
-  reviewDrafts: z.record(
-    localDateSchema,
-    z.object({ q1: draftFieldSchema, q2: draftFieldSchema, q3: draftFieldSchema }),
-  ),
+  reviewDrafts: reviewDraftsSchema,
 });
 
 export type Backup = z.infer<typeof backupSchema>;

@@ -38,7 +38,7 @@ export function CountRing({ count, target, onCount }: CountRingProps): ReactNode
           color={isTargetReached ? 'success' : 'textPrimary'}
           align="center"
           maxFontSizeMultiplier={1}
-          style={{ fontSize: size * 0.3, lineHeight: size * 0.38 }}
+          style={{ fontSize: size * 0.3, lineHeight: size * 0.45, marginVertical: -size * 0.035 }}
         >
           {formatNumber(count)}
         </Text>

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedListGroup } from '@/components/excused/PagedListGroup';
-import { ListGroup, LoadFallback, Notice, Section, SwitchRow } from '@/components/ui';
+import { ListGroup, LoadFallback, Notice, Section, SwitchRow, PagedListGroup } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
 import { listEarlierWeeks, summarizeWeek, WEIGHTED_HOME_SCORE } from '@/lib/stats';
 import { usePrayerLogStore } from '@/stores/prayer-log-store';

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListGroup } from '@/components/ui';
+import { Button } from './Button';
+import { ListGroup } from './ListGroup';
 
 const PAGE_SIZE = 15;
 
@@ -16,7 +17,7 @@ export function PagedListGroup<Item>({ items, renderRow }: PagedListGroupProps<I
       <ListGroup>{items.slice(0, rowCount).map(renderRow)}</ListGroup>
       {items.length > rowCount && (
         <Button
-          label={t('excused.showMore')}
+          label={t('common.showMore')}
           variant="plain"
           isCompact
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}
