@@ -67,7 +67,7 @@ export function StatsCards({ source }: { source: StatsSource }): ReactNode {
       <YearCard source={source} />
       <MostMissedCard days={recentDays} />
       <PrayerBreakdownCard days={recentDays} />
-      <StreakCard streakInput={streakInput} />
+      <StreakCard streakInput={streakInput} hasLoadFailed={fallbackState === 'failed'} />
     </>
   );
 }

@@ -6,12 +6,13 @@ import { Card, Icon, Skeleton, Text, type IconName } from '@/components/ui';
 import { calculateLongestStreak, calculateStreak, type StreakInput } from '@/lib/prayer-log';
 import { SPACING, TYPE_STYLES, useIsStackedLayout } from '@/theme';
 
-type StreakFigureProps = { icon: IconName; label: string; dayCount: number | null };
+type StreakFigureProps = { icon: IconName; label: string; dayCount: number | null; hasLoadFailed: boolean };
 
-function StreakFigure({ icon, label, dayCount }: StreakFigureProps): ReactNode {
+function StreakFigure({ icon, label, dayCount, hasLoadFailed }: StreakFigureProps): ReactNode {
   const { t } = useTranslation();
   const isStacked = useIsStackedLayout();
-  const value = dayCount === null ? t('common.loading') : t('common.dayCount', { count: dayCount });
+  const fallbackText = t(hasLoadFailed ? 'stats.streakFailed' : 'common.loading');
+  const value = dayCount === null ? fallbackText : t('common.dayCount', { count: dayCount });
   return (
     <Card
       accessible
@@ -25,16 +26,18 @@ function StreakFigure({ icon, label, dayCount }: StreakFigureProps): ReactNode {
           {label}
         </Text>
       </View>
-      {dayCount === null ? (
+      {dayCount === null && !hasLoadFailed ? (
         <Skeleton height={TYPE_STYLES.ltr.figure.lineHeight} />
       ) : (
-        <Text variant="figure">{value}</Text>
+        <Text variant={dayCount === null ? 'bodyStrong' : 'figure'}>{value}</Text>
       )}
     </Card>
   );
 }
 
-export function StreakCard({ streakInput }: { streakInput: StreakInput }): ReactNode {
+type StreakCardProps = { streakInput: StreakInput; hasLoadFailed: boolean };
+
+export function StreakCard({ streakInput, hasLoadFailed }: StreakCardProps): ReactNode {
   const { t } = useTranslation();
   const isStacked = useIsStackedLayout();
   // Both figures can scan the whole history, so they are calculated after the rest of the screen has rendered.
@@ -43,8 +46,18 @@ export function StreakCard({ streakInput }: { streakInput: StreakInput }): React
   const longestDayCount = deferredInput && calculateLongestStreak(deferredInput);
   return (
     <View style={[styles.figures, !isStacked && styles.horizontal]}>
-      <StreakFigure icon="drop" label={t('stats.currentStreak')} dayCount={currentStreak?.dayCount ?? null} />
-      <StreakFigure icon="flag" label={t('stats.longestStreak')} dayCount={longestDayCount} />
+      <StreakFigure
+        icon="drop"
+        label={t('stats.currentStreak')}
+        dayCount={currentStreak?.dayCount ?? null}
+        hasLoadFailed={hasLoadFailed}
+      />
+      <StreakFigure
+        icon="flag"
+        label={t('stats.longestStreak')}
+        dayCount={longestDayCount}
+        hasLoadFailed={hasLoadFailed}
+      />
     </View>
   );
 }

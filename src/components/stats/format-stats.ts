@@ -2,10 +2,8 @@ import type { Formatter } from '@/i18n/formatter';
 import { calculatePercent, SCORE_PER_POINT, type OutcomeCounts, type WeekSummary } from '@/lib/stats';
 
 /** `score` 162 gives `16.2`. */
-export function formatPoints(score: number, { t, formatNumber }: Formatter): string {
-  const whole = Math.floor(score / SCORE_PER_POINT);
-  const tenths = score % SCORE_PER_POINT;
-  return tenths === 0 ? formatNumber(whole) : t('stats.decimal', { whole, tenths });
+export function formatPoints(score: number, { formatNumber }: Formatter): string {
+  return formatNumber(score / SCORE_PER_POINT);
 }
 
 /** `B · 91%`, or that the week has no grade. */

@@ -1,8 +1,8 @@
 import { saveCompleteDays } from '@test-support/prayer-logs';
 import { advanceTime, launchApp, prepareApp, press, renderApp, restartApp } from '@test-support/render-app';
 import { clearStorageFaults, failReads } from '@test-support/storage-faults';
-import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { navigateTo } from '@test-support/user-actions';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { summarizeDays } from '@/lib/stats/day-summary';
 import { excusedPeriodStore } from '@/stores/excused-period-store';
@@ -15,11 +15,6 @@ jest.mock('@/lib/stats/day-summary', () => {
 });
 
 const FRIDAY_NIGHT = '2027-01-15 20:00';
-
-async function navigateTo(path) {
-  await act(() => router.navigate(path));
-  await advanceTime();
-}
 
 function saveMissedPrayer(date, prayer = 'fajr') {
   prayerLogStore.save({ date, prayer, status: 'missed', loggedAt: Date.now() });
@@ -39,11 +34,10 @@ function renderFullWeek({ prepare, ...options } = {}) {
   });
 }
 
-function tapChart(name, locationX, locationY) {
-  return fireEvent(screen.getByRole('img', { name }), 'responderRelease', {
-    preventDefault: jest.fn(),
-    nativeEvent: { locationX, locationY },
-  });
+/** The release has no coordinates, since on Android they can refer to another view. */
+async function tapChart(name, locationX, locationY) {
+  await fireEvent(screen.getByRole('img', { name }), 'pressIn', { nativeEvent: { locationX, locationY } });
+  await press(name, 'img');
 }
 
 it.each(['Yesterday', 'Today'])(
@@ -75,6 +69,18 @@ describe('the grade', () => {
   it('is a word in Arabic', async () => {
     await renderFullWeek({ language: 'ar' });
     expect(screen.getByText('جيد جدًا')).toBeOnTheScreen();
+  });
+
+  it('has a decimal point in Arabic with Western digits', async () => {
+    await renderFullWeek({ language: 'ar', settings: { digits: 'western' } });
+    expect(screen.getByText('النقاط: 31.5 من 35')).toBeOnTheScreen();
+  });
+
+  it('is not lowered by the prayers before an evening installation', async () => {
+    await renderApp({ now: '2027-01-10 20:00' });
+    await press('Isha: Mosque', 'checkbox');
+    await navigateTo('/stats');
+    expect(screen.getByText('100% so far')).toBeOnTheScreen();
   });
 
   it('is intact, as is the streak, after five excused days', async () => {
@@ -193,6 +199,12 @@ describe('the charts', () => {
     expect(screen.getByRole('button', { name: 'Previous day' })).toBeDisabled();
   });
 
+  it('open today when a screen reader activates them', async () => {
+    await renderFullWeek();
+    await press(/^Chart, Your year/, 'img');
+    expect(screen.getByRole('heading', { name: '15 January 2027' })).toBeOnTheScreen();
+  });
+
   it('can be read day by day with buttons', async () => {
     await renderFullWeek({ prepare: () => saveMissedPrayer('2027-01-14') });
     await press('Your year: day by day');
@@ -219,6 +231,14 @@ describe('loading and updating', () => {
     clearStorageFaults();
     await fireEvent.press(screen.getAllByRole('button', { name: 'Try again' }).at(-1));
     expect(await screen.findByText('Your year')).toBeOnTheScreen();
+  });
+
+  it('says that the longest streak is not available when a month cannot be read', async () => {
+    await prepareApp({ sample: 'one-year', maxAdhkarDayCount: 1 });
+    failReads('prayer-logs/2026-11');
+    await launchApp('/stats');
+    await advanceTime();
+    expect(screen.getByLabelText('Longest streak: Not available')).toBeOnTheScreen();
   });
 
   it('recalculates for a prayer logged on Today only when Stats is opened again', async () => {

@@ -1,6 +1,5 @@
 export const statsMessages = {
   ar: {
-    decimal: '{{whole}}٫{{tenths}}',
     separator: '، ',
     grades: { A: 'ممتاز', B: 'جيد جدًا', C: 'جيد', D: 'مقبول', E: 'دون المأمول' },
     outcomes: {
@@ -28,6 +27,7 @@ export const statsMessages = {
     breakdownTitle: 'تفصيل الصلوات',
     currentStreak: 'المداومة الحالية',
     longestStreak: 'أطول مداومة',
+    streakFailed: 'غير متاحة',
     welcome: {
       title: 'أول الغيث قطرة',
       message: 'سجّل أول صلاة، فيظهر هنا تقدير أسبوعك، ثم ترتسم صورة شهرك وعامك يومًا بعد يوم.',
@@ -66,9 +66,9 @@ export const statsMessages = {
     earlierWeeks: { title: 'الأسابيع السابقة', empty: 'يظهر هنا أسبوعك الأول بعد انقضاء يوم الجمعة.' },
     year: {
       title: 'عامك',
-      prayed: 'صلّيت بعضها إلى كلها',
+      prayed: 'من بعض الصلوات إلى كلها',
       none: 'لم تُسجَّل صلاة مؤدّاة',
-      untracked: 'قبل البدء',
+      untracked: 'قبل البدء أو خارج الحساب',
     },
     day: { browse: '{{title}}: يومًا بيوم', previous: 'اليوم السابق', next: 'اليوم التالي' },
     mostMissed: {
@@ -86,7 +86,6 @@ export const statsMessages = {
     },
   },
   en: {
-    decimal: '{{whole}}.{{tenths}}',
     separator: ' · ',
     grades: { A: 'A', B: 'B', C: 'C', D: 'D', E: 'E' },
     outcomes: {
@@ -95,7 +94,7 @@ export const statsMessages = {
       missed: 'Missed',
       madeUp: 'Missed, made up',
       unlogged: 'Not logged',
-      pending: 'Not due yet',
+      pending: 'Not counted yet',
       untracked: 'Not counted',
       excused: 'Excused',
     },
@@ -114,6 +113,7 @@ export const statsMessages = {
     breakdownTitle: 'Prayer by prayer',
     currentStreak: 'Current streak',
     longestStreak: 'Longest streak',
+    streakFailed: 'Not available',
     welcome: {
       title: 'Rain begins with one drop',
       message:
@@ -154,7 +154,7 @@ export const statsMessages = {
       title: 'Your year',
       prayed: 'Few to all prayed',
       none: 'None logged as prayed',
-      untracked: 'Before you started',
+      untracked: 'Before you started, or not counted',
     },
     day: { browse: '{{title}}: day by day', previous: 'Previous day', next: 'Next day' },
     mostMissed: {

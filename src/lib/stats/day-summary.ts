@@ -21,19 +21,25 @@ export type StatsInput = {
  * What a prayer contributes to the statistics. Logged and `unlogged` prayers are due; the others are left out.
  * - `unlogged`: it has no log, and the next prayer has begun.
  * - `pending`: it has no log, and the next prayer has not begun.
- * - `untracked`: it has no log, and its date is skipped or before `firstUseDate`.
+ * - `untracked`: it has no log, and its date is skipped or it precedes first use.
  * - `excused`: it is in an excused period, with or without a log.
  */
 export type PrayerOutcome = PrayerStatus | 'unlogged' | 'pending' | 'untracked' | 'excused';
 
 export type DaySummary = { date: LocalDate; outcomes: Record<Prayer, PrayerOutcome> };
 
+/** The time of first use is not stored, so on `firstUseDate` use starts at the first logged prayer. */
+function isBeforeFirstUse({ getStatus, firstUseDate }: StatsInput, { date, prayer }: PrayerRef): boolean {
+  if (date !== firstUseDate) return date < firstUseDate;
+  return !PRAYERS.slice(0, PRAYERS.indexOf(prayer)).some((earlierPrayer) => getStatus(date, earlierPrayer));
+}
+
 function classifyPrayer(input: StatsInput, ref: PrayerRef, periods?: ExcusedPeriod[]): PrayerOutcome {
   if (periods && isPrayerExcused(periods, ref)) return 'excused';
   const status = input.getStatus(ref.date, ref.prayer);
   if (status) return status;
-  if (ref.date < input.firstUseDate || input.skippedDates.includes(ref.date)) return 'untracked';
-  return comparePrayerRefs(ref, input.currentPrayer) < 0 ? 'unlogged' : 'pending';
+  if (comparePrayerRefs(ref, input.currentPrayer) >= 0) return 'pending';
+  return isBeforeFirstUse(input, ref) || input.skippedDates.includes(ref.date) ? 'untracked' : 'unlogged';
 }
 
 /** Returns a summary of each date from `firstDate` to `lastDate`, inclusive. */

@@ -25,7 +25,7 @@ function createInput(logs, overrides = {}) {
       STATUSES_BY_CODE[codes[countDaysBetween(WEEK_START, date) * PRAYERS.length + PRAYERS.indexOf(prayer)]],
     today: '2027-01-10',
     currentPrayer: { date: '2027-01-10', prayer: 'dhuhr' },
-    firstUseDate: WEEK_START,
+    firstUseDate: '2027-01-01',
     skippedDates: [],
     excusedPeriods: [],
     ...overrides,
@@ -113,11 +113,20 @@ describe('summarizeWeek', () => {
   });
 
   it('leaves out unlogged prayers before firstUseDate', () => {
-    expect(gradeWeek('', { firstUseDate: WEEK_END }).counts.due).toBe(5);
+    expect(gradeWeek('', { firstUseDate: '2027-01-07' }).counts.due).toBe(5);
+  });
+
+  it('leaves out the prayers of firstUseDate that precede its first log', () => {
+    const { result } = gradeWeek('----M', { ...during('isha'), firstUseDate: WEEK_START });
+    expect(result).toEqual({ grade: 'A', percent: 100 });
+  });
+
+  it('counts the unlogged prayers of firstUseDate that follow its first log', () => {
+    expect(gradeWeek('-M', { ...during('isha'), firstUseDate: WEEK_START }).counts.unlogged).toBe(2);
   });
 
   it('counts prayers that were backfilled before firstUseDate', () => {
-    expect(gradeWeek('Mx', { firstUseDate: WEEK_END }).counts).toMatchObject({
+    expect(gradeWeek('Mx', { firstUseDate: '2027-01-07' }).counts).toMatchObject({
       due: 7,
       mosque: 1,
       missed: 1,

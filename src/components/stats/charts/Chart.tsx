@@ -1,8 +1,8 @@
 import { Canvas, Group } from '@shopify/react-native-skia';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Text, Touchable } from '@/components/ui';
 import type { DaySummary } from '@/lib/stats';
 import type { LocalDate } from '@/lib/time';
 import { SPACING, useTheme } from '@/theme';
@@ -39,22 +39,21 @@ type ChartProps = {
 export function Chart({ height, summary, labels, onPress, children }: ChartProps): ReactNode {
   const width = useChartWidth();
   const isMirrored = useTheme().direction === 'rtl';
+  const touchPointRef = useRef<Point | null>(null);
 
-  function handleRelease(event: GestureResponderEvent): void {
-    // Consumes the touch, which could otherwise also press the scrim of the sheet that it opens.
-    event.preventDefault();
-    const { locationX, locationY } = event.nativeEvent;
-    onPress({ x: isMirrored ? width - locationX : locationX, y: locationY });
+  // Android reports a release relative to whichever view is then under the finger, so the touch's start is used.
+  function handlePressIn({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
+    touchPointRef.current = { x: isMirrored ? width - locationX : locationX, y: locationY };
+  }
+
+  function handlePress(): void {
+    // A screen reader's activation has no touch. Today is at the bottom end corner.
+    onPress(touchPointRef.current ?? { x: width, y: height });
+    touchPointRef.current = null;
   }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={summary}
-      onStartShouldSetResponder={() => true}
-      onResponderRelease={handleRelease}
-    >
+    <Touchable role="img" aria-label={summary} onPressIn={handlePressIn} onPress={handlePress}>
       <View aria-hidden style={styles.content}>
         <Canvas style={{ width, height }}>
           <Group transform={isMirrored ? [{ translateX: width }, { scaleX: -1 }] : []}>{children}</Group>
@@ -76,7 +75,7 @@ export function Chart({ height, summary, labels, onPress, children }: ChartProps
           </Text>
         ))}
       </View>
-    </View>
+    </Touchable>
   );
 }
 

@@ -1,0 +1,32 @@
+import type { StandIns } from '@dev/stand-ins';
+import { router } from 'expo-router';
+import { act } from 'expo-router/testing-library';
+
+import { advanceTime, press } from './render-app';
+
+/** Longer than the debounce of the notification and widget updates. */
+const SYNC_DELAY_MS = 500;
+
+export async function navigateTo(path: string) {
+  await act(() => router.navigate(path));
+  await advanceTime();
+}
+
+/** Presses `status` for each prayer of the day that Today shows. The day must not be a Friday. */
+export async function logAllPrayers(status = 'Mosque') {
+  for (const prayer of ['Fajr', 'Dhuhr', 'Asr', 'Maghrib', 'Isha']) {
+    await press(`${prayer}: ${status}`, 'checkbox');
+  }
+}
+
+export function waitForSync() {
+  return advanceTime(SYNC_DELAY_MS);
+}
+
+/** Lists the pending notifications of `kind` that are not yet due, in chronological order. */
+export async function listUpcomingNotifications({ notifications }: StandIns, kind = 'adhan') {
+  await waitForSync();
+  return [...notifications.pending.values()]
+    .filter((request) => request.kind === kind && request.instant > Date.now())
+    .sort((first, second) => first.instant - second.instant);
+}
