@@ -1,0 +1,137 @@
+import { createEntry, createPlan } from '@test-support/khatma-fixtures';
+import { saveCompleteDays } from '@test-support/prayer-logs';
+import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import {
+  listUpcomingNotifications,
+  logAllPrayers,
+  navigateTo,
+  waitForSync,
+} from '@test-support/user-actions';
+import { act, screen } from 'expo-router/testing-library';
+
+import { listDates } from '@/lib/time';
+import { khatmaPlanStore, pageEntryStore } from '@/stores/khatma-store';
+import { updateSettings, updateSettingsGroup } from '@/stores/settings-store';
+import { usageStore } from '@/stores/usage-store';
+
+const TOAST_TIMEOUT_MS = 10_000;
+
+describe('an excused week from 5 to 11 January, after three days of prayer and reading', () => {
+  async function startPeriod() {
+    const standIns = await renderApp({
+      now: '2027-01-05 06:00',
+      settings: { liveCountdown: true },
+      prepare: () => {
+        usageStore.save({ firstUseDate: '2027-01-02' });
+        saveCompleteDays('2027-01-02', '2027-01-04');
+        khatmaPlanStore.merge([createPlan({ startDate: '2027-01-02' })]);
+        pageEntryStore.merge(listDates('2027-01-02', '2027-01-04').map((date) => createEntry(date, 21)));
+      },
+    });
+    await press(/^Excused days/);
+    await press('Start an excused period');
+    await press('Save');
+    await restartApp();
+    return standIns;
+  }
+
+  async function endPeriod() {
+    await resumeApp('2027-01-12 06:00');
+    await press('End the period');
+    await press('Save');
+  }
+
+  it.each([
+    ['adhan', 'adhan/2027-01-12/dhuhr'],
+    ['khatmaCatchUp', 'khatmaCatchUp/2027-01-12'],
+  ])('pauses the %s notifications until it ends', async (kind, expectedId) => {
+    const standIns = await startPeriod();
+    expect(await listUpcomingNotifications(standIns, kind)).toEqual([]);
+    await endPeriod();
+    expect((await listUpcomingNotifications(standIns, kind))[0].id).toBe(expectedId);
+  });
+
+  it('pauses the live countdown until it ends', async () => {
+    const { widgets } = await startPeriod();
+    await waitForSync();
+    expect(widgets.liveCountdowns).toEqual([]);
+    await endPeriod();
+    await waitForSync();
+    expect(widgets.liveCountdowns[0].prayerName).toBe('Dhuhr');
+  });
+
+  it('continues the streak afterwards', async () => {
+    await startPeriod();
+    await endPeriod();
+    await resumeApp('2027-01-12 20:00');
+    await logAllPrayers();
+    expect(screen.getByRole('button', { name: 'Streak: 4 days' })).toBeOnTheScreen();
+  });
+
+  it('leaves the grades of both weeks intact', async () => {
+    await startPeriod();
+    await endPeriod();
+    await press('Fajr: Mosque', 'checkbox');
+    await navigateTo('/stats');
+    expect(screen.getByText('100% so far')).toBeOnTheScreen();
+    expect(screen.getByText('Last week: A · 100%')).toBeOnTheScreen();
+  });
+
+  it('continues the reading streak afterwards', async () => {
+    await startPeriod();
+    await endPeriod();
+    await navigateTo('/khatma');
+    await press(/^I read it/);
+    expect(screen.getByLabelText('4 days reading streak')).toBeOnTheScreen();
+  });
+});
+
+describe('a change of phones after a month of use', () => {
+  /** Exports from one phone and imports on another. Returns the results of `readState` on both. */
+  async function changePhones(readState) {
+    const oldPhone = await renderApp({ sample: 'one-month', now: '2027-01-10 13:30' });
+    await act(() => {
+      updateSettings({ asrSchool: 'hanafi', countsHomeInFull: true });
+      updateSettingsGroup('adhanOn', { fajr: false });
+    });
+    const oldState = await readState(oldPhone);
+    await navigateTo('/settings');
+    await press('Export a backup');
+    await press(/^Include muhasaba/, 'switch');
+    await press('Export');
+    await screen.unmount();
+
+    const newPhone = await renderApp({ sample: 'first-use', now: '2027-01-10 13:45' });
+    for (const name of ['Continue', 'Use my location', 'Continue', 'Allow alerts']) await press(name);
+    newPhone.files.pickedText = oldPhone.files.sharedFiles[0].text;
+    await navigateTo('/settings');
+    await press('Import a backup');
+    await press('Merge records');
+    await press('Back');
+    await advanceTime(TOAST_TIMEOUT_MS);
+    return { oldState, newState: await readState(newPhone) };
+  }
+
+  async function readScreenText(path) {
+    await navigateTo(path);
+    return screen
+      .getAllByText(/./)
+      .flatMap((text) => text.children.filter((child) => typeof child === 'string'));
+  }
+
+  it.each([
+    ['streaks and grade', '/stats', 'Longest streak'],
+    ['khatma', '/khatma', 'reading streak'],
+    ['muhasaba', '/muhasaba', 'Friday review'],
+  ])('shows the same %s', async (_, path, expectedText) => {
+    const { oldState, newState } = await changePhones(() => readScreenText(path));
+    expect(newState).toContain(expectedText);
+    expect(newState).toEqual(oldState);
+  });
+
+  it('schedules the same alerts, by the restored settings', async () => {
+    const { oldState, newState } = await changePhones(listUpcomingNotifications);
+    expect(newState).toEqual(oldState);
+    expect(newState.map(({ id }) => id)).not.toContain('adhan/2027-01-11/fajr');
+  });
+});
