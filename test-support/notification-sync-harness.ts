@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 
 import { registerServices } from '@/services';
 import { hydrateStores, useLaunchStore } from '@/stores/launch-store';
-import { changeLocation } from '@/stores/location-store';
+import { changeLocation } from '@/stores/location-actions';
 import { eraseStorage, flushWrites, resetStores } from '@/stores/persistence';
 import { updateSettings } from '@/stores/settings-store';
 import { registerBackgroundHandlers, startNotificationSync } from '@/sync/notification-sync';

@@ -11,7 +11,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { listDates } from '@/lib/time';
 import { khatmaPlanStore, pageEntryStore } from '@/stores/khatma-store';
-import { updateSettings, updateSettingsGroup } from '@/stores/settings-store';
+import { updateSettings, updateSettingsGroup, useSettingsStore } from '@/stores/settings-store';
 import { usageStore } from '@/stores/usage-store';
 
 const TOAST_TIMEOUT_MS = 10_000;
@@ -134,4 +134,18 @@ describe('a change of phones after a month of use', () => {
     expect(newState).toEqual(oldState);
     expect(newState.map(({ id }) => id)).not.toContain('adhan/2027-01-11/fajr');
   });
+});
+
+it('restores an Asr school that was chosen in the old phone’s onboarding', async () => {
+  const oldPhone = await renderApp({ path: '/settings', settings: { asrSchool: 'hanafi' } });
+  await press('Export a backup');
+  await press('Export');
+  await screen.unmount();
+  const newPhone = await renderApp({ sample: 'first-use', now: '2027-01-10 13:45' });
+  for (const name of ['Continue', 'Use my location', 'Continue', 'Allow alerts']) await press(name);
+  newPhone.files.pickedText = oldPhone.files.sharedFiles[0].text;
+  await navigateTo('/settings');
+  await press('Import a backup');
+  await press('Merge records');
+  expect(useSettingsStore.getState().asrSchool).toBe('hanafi');
 });

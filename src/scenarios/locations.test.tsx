@@ -196,3 +196,36 @@ describe('a trip across the date line after three days of prayer and reading, 9 
     });
   });
 });
+
+describe('a trip between Auckland and Honolulu', () => {
+  const AUCKLAND = { lat: -36.85, lng: 174.76, tz: 'Pacific/Auckland', city: null, countryCode: 'NZ' };
+  const HONOLULU = { lat: 21.31, lng: -157.86, tz: 'Pacific/Honolulu', city: null, countryCode: 'US' };
+
+  async function acceptTravelBanner(standIns, destination, isoTime) {
+    Object.assign(standIns.location, { isGranted: true, result: { coordinates: destination } });
+    standIns.system.timeZone = destination.tz;
+    jest.setSystemTime(Date.parse(isoTime));
+    await resumeApp();
+    await press('Update');
+  }
+
+  it('alerts for the Fajr of a date that repeats after an eastward flight', async () => {
+    const standIns = await renderApp({ location: AUCKLAND, now: '2027-01-12 06:00' });
+    await press('Fajr: Mosque', 'checkbox');
+    await acceptTravelBanner(standIns, HONOLULU, '2027-01-11T21:00-10:00');
+    expect((await listUpcomingNotifications(standIns))[0].id).toBe('adhan/2027-01-12/fajr');
+  });
+
+  it('keeps the streak when the app is first opened on the day after a westward arrival', async () => {
+    const standIns = await renderApp({
+      location: HONOLULU,
+      now: '2027-01-11 22:00',
+      prepare: () => saveCompleteDays('2027-01-09', '2027-01-11'),
+    });
+    await acceptTravelBanner(standIns, AUCKLAND, '2027-01-14T08:00+13:00');
+    saveCompleteDays('2027-01-13');
+    jest.setSystemTime(Date.parse('2027-01-14T23:00+13:00'));
+    await resumeApp();
+    expect(screen.getByRole('button', { name: /^Streak/ })).toHaveTextContent(/4 days$/);
+  });
+});

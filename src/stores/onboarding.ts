@@ -6,7 +6,7 @@ import { suggestDigitSystem, type Settings } from '@/lib/settings';
 import { getLocalDate } from '@/lib/time';
 import type { PositionFailure } from '@/services/location';
 
-import { changeLocation } from './location-store';
+import { changeLocation } from './location-actions';
 import { settingsStore, useSettingsStore } from './settings-store';
 import { usageStore, useUsageStore } from './usage-store';
 

@@ -5,7 +5,7 @@ import type { Coordinates } from '@/lib/geo';
 import { coordinatesSchema, type LocationDraft } from '@/lib/location';
 import { getServices } from '@/services';
 
-import { changeLocation } from './location-store';
+import { changeLocation } from './location-actions';
 import { createValueStore } from './persistence';
 
 type TravelState = {

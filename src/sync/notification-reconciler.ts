@@ -9,7 +9,7 @@ import {
 } from '@/lib/notifications';
 import { getPrayerLogKey } from '@/lib/prayer-log';
 import { listUpcomingPrayers, type PrayerSchedule } from '@/lib/prayer-times';
-import { getLocalDate } from '@/lib/time';
+import { getLocalDate, HOUR_MS } from '@/lib/time';
 import { getServices } from '@/services';
 import { getExcusedPeriods } from '@/stores/excused-period-store';
 import { getFormatter } from '@/stores/formatter';
@@ -20,6 +20,9 @@ import { useSettingsStore } from '@/stores/settings-store';
 
 import { createNotificationRequest, getNotificationLabels } from './notification-content';
 import { listReminderDates, loadReminderRecords } from './notification-reminders';
+
+/** A log made longer than this before its prayer is from a date that repeats after crossing the date line. */
+const MAX_LOG_LEAD_MS = 12 * HOUR_MS;
 
 /** The values from which the pending notifications were computed; null when unknown. */
 let appliedDependencies: unknown[] | null = null;
@@ -40,7 +43,7 @@ async function loadPlannerInput(schedule: PrayerSchedule): Promise<PlannerInput>
     reminderLeadMinutes,
     excusedPeriods: getExcusedPeriods(),
     loggedPrayerKeys: listUpcomingPrayers(schedule, now - MAX_DELIVERY_DELAY_MS, 1)
-      .filter((ref) => selectPrayerLog(partitions, ref))
+      .filter((ref) => (selectPrayerLog(partitions, ref)?.loggedAt ?? 0) > ref.instant - MAX_LOG_LEAD_MS)
       .map(getPrayerLogKey),
     reminderDates: listReminderDates(
       loadResults,

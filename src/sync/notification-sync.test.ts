@@ -9,7 +9,7 @@ import { refreshClock } from '@/stores/clock-store';
 import { changeDhikrCount } from '@/stores/dhikr-session-store';
 import { excusedPeriodStore } from '@/stores/excused-period-store';
 import { khatmaPlanStore, pageEntryStore } from '@/stores/khatma-store';
-import { changeLocation } from '@/stores/location-store';
+import { changeLocation } from '@/stores/location-actions';
 import { deedEntryStore, weeklyReviewStore } from '@/stores/muhasaba-store';
 import { useNotificationStore } from '@/stores/notification-store';
 import { eraseStorage } from '@/stores/persistence';

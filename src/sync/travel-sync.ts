@@ -3,7 +3,8 @@ import { createPositionLocation, type SavedLocation } from '@/lib/location';
 import { hasTravelled } from '@/lib/travel';
 import { getServices } from '@/services';
 import { useClockStore } from '@/stores/clock-store';
-import { changeLocation, useLocationStore } from '@/stores/location-store';
+import { changeLocation } from '@/stores/location-actions';
+import { useLocationStore } from '@/stores/location-store';
 import { setTravelOffer, travelStore } from '@/stores/travel-store';
 
 import { combineStopFunctions, subscribeToForeground } from './app-state';

@@ -9,7 +9,7 @@ import { registerServices } from '@/services';
 import { refreshClock } from '@/stores/clock-store';
 import { excusedPeriodStore } from '@/stores/excused-period-store';
 import { hydrateStores, useLaunchStore } from '@/stores/launch-store';
-import { changeLocation } from '@/stores/location-store';
+import { changeLocation } from '@/stores/location-actions';
 import { eraseStorage, flushWrites, resetStores } from '@/stores/persistence';
 import { updateSettings, updateSettingsGroup } from '@/stores/settings-store';
 

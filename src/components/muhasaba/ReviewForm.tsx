@@ -7,7 +7,6 @@ import { Button, FormTextField, Notice, Screen, Section } from '@/components/ui'
 import { navigateBack } from '@/hooks/navigation';
 import { useFormatter } from '@/hooks/use-formatter';
 import {
-  getWeekEnd,
   MAX_REFLECTION_LENGTH,
   REFLECTION_NAMES,
   reviewFormSchema,
@@ -15,7 +14,7 @@ import {
   type TextError,
   type WeeklyReview,
 } from '@/lib/muhasaba';
-import { addDays, type LocalDate } from '@/lib/time';
+import { addDays, getWeekEnd, type LocalDate } from '@/lib/time';
 import { getServices } from '@/services';
 import { saveWeeklyReview } from '@/stores/muhasaba-store';
 import { deleteReviewDraft, saveReviewDraft } from '@/stores/review-draft-store';

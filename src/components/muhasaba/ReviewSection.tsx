@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { IconBadge, ListGroup, ListRow, Section } from '@/components/ui';
 import { useToday } from '@/hooks/use-clock';
 import { useFormatter } from '@/hooks/use-formatter';
-import { getWeekEnd } from '@/lib/muhasaba';
-import { getMonth, getWeekStart } from '@/lib/time';
+import { getMonth, getWeekEnd, getWeekStart } from '@/lib/time';
 import { useUsageStore } from '@/stores/usage-store';
 
 import { formatWeek } from './format-week';

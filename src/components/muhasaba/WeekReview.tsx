@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { EmptyState, LoadFallback, Screen } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePrayerSchedule } from '@/hooks/use-saved-location';
-import { getReviewStatus, getReviewUnlockInstant, getWeekEnd } from '@/lib/muhasaba';
-import { getMonth, type LocalDate } from '@/lib/time';
+import { getReviewStatus, getReviewUnlockInstant } from '@/lib/muhasaba';
+import { getMonth, getWeekEnd, type LocalDate } from '@/lib/time';
 
 import { openReview } from './open-review';
 import { ReadOnlyReview } from './ReadOnlyReview';

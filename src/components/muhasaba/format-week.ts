@@ -1,6 +1,5 @@
 import type { Formatter } from '@/i18n/formatter';
-import { getWeekEnd } from '@/lib/muhasaba';
-import type { LocalDate } from '@/lib/time';
+import { getWeekEnd, type LocalDate } from '@/lib/time';
 
 /** Returns the dates from Saturday `weekStart` to its Friday. */
 export function formatWeek(weekStart: LocalDate, { t, formatDate }: Formatter): string {

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, EmptyState, LoadFallback } from '@/components/ui';
-import { countOutcomes, summarizeDays, TREND_DAY_COUNT, WEEK_DAY_COUNT, YEAR_DAY_COUNT } from '@/lib/stats';
-import { addDays, countDaysBetween, listMonths, type LocalDate } from '@/lib/time';
+import { countOutcomes, summarizeDays, TREND_DAY_COUNT, YEAR_DAY_COUNT } from '@/lib/stats';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, listMonths, type LocalDate } from '@/lib/time';
 
 import { ChartCard } from './ChartCard';
 import { Heatmap } from './charts/Heatmap';
@@ -37,7 +37,7 @@ export function StatsCards({ source }: { source: StatsSource }): ReactNode {
 
   const recentDays = summarizeDays(input, firstDate, input.today);
   const { logged, excused } = countOutcomes(recentDays);
-  const isNewUser = countDaysBetween(input.firstUseDate, input.today) < WEEK_DAY_COUNT;
+  const isNewUser = countDaysBetween(input.firstUseDate, input.today) < DAYS_PER_WEEK;
   if (isNewUser && logged + excused === 0) {
     return (
       <>

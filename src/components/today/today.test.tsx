@@ -12,7 +12,7 @@ import {
 import { failReads } from '@test-support/storage-faults';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { changeLocation } from '@/stores/location-store';
+import { changeLocation } from '@/stores/location-actions';
 
 const AFTER_ISHA = '2027-01-10 20:00';
 const getStatusButton = (name) => screen.getByRole('checkbox', { name });

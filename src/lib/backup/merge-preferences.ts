@@ -9,7 +9,9 @@ type Preferences = Pick<Backup, 'settings' | 'location'>;
  * `methodId` and `offsets` come from the same side as the location, since they were chosen for it.
  */
 export function mergePreferences(local: Preferences, imported: Preferences): Preferences {
-  const { settings } = isNewerRecord(imported.settings, local.settings) ? imported : local;
+  const hasOnboardingSettings = local.settings.updatedAt === 0;
+  const { settings } =
+    hasOnboardingSettings || isNewerRecord(imported.settings, local.settings) ? imported : local;
   const locationSource =
     imported.location && isNewerRecord(imported.location, local.location ?? undefined) ? imported : local;
   const isSameCountry = local.location?.countryCode === imported.location?.countryCode;

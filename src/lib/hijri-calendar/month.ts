@@ -1,5 +1,5 @@
 import { fromHijriDate, type HijriDate } from '@/lib/hijri';
-import { countDaysBetween, getWeekStart, type LocalDate } from '@/lib/time';
+import { countDaysBetween, DAYS_PER_WEEK, getWeekStart, type LocalDate } from '@/lib/time';
 
 import { findOccasion, type Occasion } from './occasions';
 
@@ -17,7 +17,6 @@ export type CalendarMonth = HijriMonth &
   };
 
 const MONTHS_PER_YEAR = 12;
-const DAYS_PER_WEEK = 7;
 const MAX_MONTH_DAY_COUNT = 30;
 
 export function addHijriMonths({ year, month }: HijriMonth, monthCount: number): HijriMonth {

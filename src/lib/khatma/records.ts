@@ -5,11 +5,14 @@ import { localDateSchema } from '@/lib/time';
 
 export const MUSHAF_PAGE_COUNT = 604;
 
+/** A century, which keeps a plan's end date within the range of `localDateSchema`. */
+const MAX_STORED_DAY_COUNT = 36_500;
+
 export const khatmaPlanSchema = z.object({
   id: recordIdSchema,
   startDate: localDateSchema,
   /** An extension can raise this above the limit for a new plan. */
-  days: z.int().positive(),
+  days: z.int().positive().max(MAX_STORED_DAY_COUNT),
   juzBoundaries: z.enum(['madinah', 'twentyPages']),
   state: z.enum(['active', 'completed', 'abandoned']),
   /** The date on which the plan was completed or abandoned. */

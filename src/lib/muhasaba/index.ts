@@ -22,11 +22,5 @@ export {
   MAX_REFLECTION_LENGTH,
   type WeeklyReview,
 } from './records';
-export {
-  getEditableWeekStart,
-  getReviewStatus,
-  getReviewUnlockInstant,
-  getWeekEnd,
-  parseWeekStart,
-} from './review';
+export { getEditableWeekStart, getReviewStatus, getReviewUnlockInstant, parseWeekStart } from './review';
 export { calculateWeekTotals } from './week-totals';

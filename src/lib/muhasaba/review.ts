@@ -1,12 +1,7 @@
 import type { PrayerSchedule } from '@/lib/prayer-times';
-import { addDays, getLocalDate, getWeekStart, localDateSchema, type LocalDate } from '@/lib/time';
+import { addDays, getLocalDate, getWeekEnd, getWeekStart, localDateSchema, type LocalDate } from '@/lib/time';
 
 type ReviewStatus = 'locked' | 'editable' | 'readOnly';
-
-/** Returns the Friday of the week that starts on the Saturday `weekStart`. */
-export function getWeekEnd(weekStart: LocalDate): LocalDate {
-  return addDays(weekStart, 6);
-}
 
 export function getReviewUnlockInstant(schedule: PrayerSchedule, weekStart: LocalDate): number {
   return schedule.getTimes(getWeekEnd(weekStart)).fajr;

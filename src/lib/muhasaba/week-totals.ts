@@ -2,10 +2,9 @@ import { countCompletedSets } from '@/lib/adhkar';
 import type { DhikrSession } from '@/lib/adhkar/records';
 import { isPrayerExcused, type ExcusedPeriod } from '@/lib/excused';
 import type { PrayerLog } from '@/lib/prayer-log';
-import type { LocalDate } from '@/lib/time';
+import { getWeekEnd, type LocalDate } from '@/lib/time';
 
 import type { Covenant, DeedEntry } from './records';
-import { getWeekEnd } from './review';
 
 /** No list may contain deleted records. */
 type WeekRecords = {

@@ -20,7 +20,6 @@ export {
   MIN_PERCENT_BY_GRADE,
   SCORE_PER_POINT,
   summarizeWeek,
-  WEEK_DAY_COUNT,
   WEEK_PRAYER_COUNT,
   type WeekSummary,
   WEIGHTED_HOME_SCORE,

@@ -1,11 +1,10 @@
 import { PRAYERS } from '@/lib/prayer-times';
-import { addDays, getWeekStart, listDates, type LocalDate } from '@/lib/time';
+import { addDays, DAYS_PER_WEEK, getWeekStart, listDates, type LocalDate } from '@/lib/time';
 
 import { summarizeDays, type StatsInput } from './day-summary';
 import { calculatePercent, countOutcomes, type OutcomeCounts } from './outcome-counts';
 
-export const WEEK_DAY_COUNT = 7;
-export const WEEK_PRAYER_COUNT = WEEK_DAY_COUNT * PRAYERS.length;
+export const WEEK_PRAYER_COUNT = DAYS_PER_WEEK * PRAYERS.length;
 
 /** Scores are integers, in tenths of a point, so that no floating-point error moves a week across a boundary. */
 export const SCORE_PER_POINT = 10;
@@ -36,7 +35,7 @@ function calculateResult(score: number, dueCount: number): WeekSummary['result']
 /** Grades the week, Saturday to Friday, that contains `date`. */
 export function summarizeWeek(input: StatsInput, date: LocalDate, countsHomeInFull: boolean): WeekSummary {
   const startDate = getWeekStart(date);
-  const endDate = addDays(startDate, WEEK_DAY_COUNT - 1);
+  const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
   const isCurrent = endDate >= input.today;
   const counts = countOutcomes(summarizeDays(input, startDate, isCurrent ? input.today : endDate));
   const homeScore = countsHomeInFull ? SCORE_PER_POINT : WEIGHTED_HOME_SCORE;
@@ -63,7 +62,7 @@ export function listEarlierWeeks(input: StatsInput, earliestLogDate: LocalDate):
   const startDates: LocalDate[] = [];
   let startDate = getWeekStart(input.today);
   while (startDate > firstStartDate) {
-    startDate = addDays(startDate, -WEEK_DAY_COUNT);
+    startDate = addDays(startDate, -DAYS_PER_WEEK);
     startDates.push(startDate);
   }
   return startDates;

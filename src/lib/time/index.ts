@@ -2,9 +2,11 @@ export { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 export {
   addDays,
   countDaysBetween,
+  DAYS_PER_WEEK,
   getDateParts,
   getUtcDate,
   getWeekday,
+  getWeekEnd,
   getWeekStart,
   isFriday,
   type LocalDate,

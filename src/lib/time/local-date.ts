@@ -10,7 +10,7 @@ export const localDateSchema = z.iso.date().regex(/^(19|20|21)/);
 
 const FRIDAY = 5;
 const SATURDAY = 6;
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 const MIN_DAYS_PER_MONTH = 28;
 
 /** Returns the instant at which `date` starts in UTC. Day arithmetic uses UTC, where every day has 24 hours. */
@@ -51,4 +51,9 @@ export function isFriday(date: LocalDate): boolean {
 /** Returns the Saturday on or before `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
   return addDays(date, -((getWeekday(date) - SATURDAY + DAYS_PER_WEEK) % DAYS_PER_WEEK));
+}
+
+/** Returns the Friday of the week that starts on the Saturday `weekStart`. */
+export function getWeekEnd(weekStart: LocalDate): LocalDate {
+  return addDays(weekStart, DAYS_PER_WEEK - 1);
 }

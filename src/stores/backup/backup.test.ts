@@ -11,7 +11,7 @@ import { registerServices } from '@/services';
 
 import { excusedPeriodStore, getExcusedPeriods } from '../excused-period-store';
 import { khatmaPlanStore } from '../khatma-store';
-import { changeLocation } from '../location-store';
+import { changeLocation } from '../location-actions';
 import { chooseInitialLocation, useOnboardingStore } from '../onboarding';
 import { eraseStorage, flushWrites, resetStores } from '../persistence';
 import { prayerLogStore } from '../prayer-log-store';

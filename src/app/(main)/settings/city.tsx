@@ -9,7 +9,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useSavedLocation } from '@/hooks/use-saved-location';
 import { findMethodToOffer, type LocationDraft } from '@/lib/location';
 import type { MethodId } from '@/lib/prayer-times';
-import { changeLocation } from '@/stores/location-store';
+import { changeLocation } from '@/stores/location-actions';
 import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 export default function CityScreen(): ReactNode {

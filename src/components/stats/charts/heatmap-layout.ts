@@ -1,5 +1,12 @@
-import { WEEK_DAY_COUNT, YEAR_DAY_COUNT, type DayValue } from '@/lib/stats';
-import { addDays, countDaysBetween, getDateParts, getWeekStart, type LocalDate } from '@/lib/time';
+import { YEAR_DAY_COUNT, type DayValue } from '@/lib/stats';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getDateParts,
+  getWeekStart,
+  type LocalDate,
+} from '@/lib/time';
 
 import { AXIS_WIDTH, clampIndex, LABEL_ROW_HEIGHT, type Point } from './geometry';
 import { createMarkPath, getDayMark, MARKS, type Mark } from './marks';
@@ -26,7 +33,7 @@ export type HeatmapLayout = {
 
 export function createHeatmapLayout(firstDate: LocalDate, width: number): HeatmapLayout {
   const pitch = (width - AXIS_WIDTH - EDGE_INSET) / COLUMN_COUNT;
-  const bandHeight = LABEL_ROW_HEIGHT + WEEK_DAY_COUNT * pitch + BAND_GAP;
+  const bandHeight = LABEL_ROW_HEIGHT + DAYS_PER_WEEK * pitch + BAND_GAP;
   const leadingCellCount = countDaysBetween(getWeekStart(firstDate), firstDate);
   const height = BAND_COUNT * bandHeight - BAND_GAP + EDGE_INSET;
   return { firstDate, leadingCellCount, width, height, pitch, bandHeight };
@@ -37,11 +44,11 @@ export function getCellCenter(
   dayIndex: number,
 ): Point {
   const cellIndex = leadingCellCount + dayIndex;
-  const weekIndex = Math.floor(cellIndex / WEEK_DAY_COUNT);
+  const weekIndex = Math.floor(cellIndex / DAYS_PER_WEEK);
   const bandTop = Math.floor(weekIndex / COLUMN_COUNT) * bandHeight;
   return {
     x: AXIS_WIDTH + ((weekIndex % COLUMN_COUNT) + 0.5) * pitch,
-    y: bandTop + LABEL_ROW_HEIGHT + ((cellIndex % WEEK_DAY_COUNT) + 0.5) * pitch,
+    y: bandTop + LABEL_ROW_HEIGHT + ((cellIndex % DAYS_PER_WEEK) + 0.5) * pitch,
   };
 }
 
@@ -53,8 +60,8 @@ export function findHeatmapDayIndex(
   const bandIndex = clampIndex(Math.floor(point.y / bandHeight), BAND_COUNT);
   const columnIndex = clampIndex(Math.floor((point.x - AXIS_WIDTH) / pitch), COLUMN_COUNT);
   const rowOffset = point.y - bandIndex * bandHeight - LABEL_ROW_HEIGHT;
-  const rowIndex = clampIndex(Math.floor(rowOffset / pitch), WEEK_DAY_COUNT);
-  const cellIndex = (bandIndex * COLUMN_COUNT + columnIndex) * WEEK_DAY_COUNT + rowIndex;
+  const rowIndex = clampIndex(Math.floor(rowOffset / pitch), DAYS_PER_WEEK);
+  const cellIndex = (bandIndex * COLUMN_COUNT + columnIndex) * DAYS_PER_WEEK + rowIndex;
   return clampIndex(cellIndex - leadingCellCount, YEAR_DAY_COUNT);
 }
 
@@ -73,14 +80,14 @@ export function createHeatmapPaths(layout: HeatmapLayout, values: readonly DayVa
 /** Lists each month's label position, above its first Saturday. One within `textWidth` of the previous is omitted. */
 export function listMonthLabels(layout: HeatmapLayout, textWidth: number): (Point & { month: number })[] {
   const labels: (Point & { month: number })[] = [];
-  for (let dayIndex = -layout.leadingCellCount; dayIndex < YEAR_DAY_COUNT; dayIndex += WEEK_DAY_COUNT) {
+  for (let dayIndex = -layout.leadingCellCount; dayIndex < YEAR_DAY_COUNT; dayIndex += DAYS_PER_WEEK) {
     const { month, day } = getDateParts(addDays(layout.firstDate, dayIndex));
     const center = getCellCenter(layout, dayIndex);
     const x = Math.min(center.x - layout.pitch / 2, layout.width + LABEL_OVERHANG - textWidth);
     const y = center.y - layout.pitch / 2 - LABEL_ROW_HEIGHT / 2;
     const previousLabel = labels.at(-1);
     const hasRoom = previousLabel?.y !== y || x - previousLabel.x >= textWidth;
-    if (day <= WEEK_DAY_COUNT && hasRoom) labels.push({ x, y, month });
+    if (day <= DAYS_PER_WEEK && hasRoom) labels.push({ x, y, month });
   }
   return labels;
 }
@@ -89,7 +96,7 @@ export function listMonthLabels(layout: HeatmapLayout, textWidth: number): (Poin
 export function listWeekdayLabels(layout: HeatmapLayout): { y: number; date: LocalDate }[] {
   return Array.from({ length: BAND_COUNT }).flatMap((_, bandIndex) =>
     LABELED_ROW_INDEXES.map((rowIndex) => {
-      const dayIndex = bandIndex * COLUMN_COUNT * WEEK_DAY_COUNT + rowIndex - layout.leadingCellCount;
+      const dayIndex = bandIndex * COLUMN_COUNT * DAYS_PER_WEEK + rowIndex - layout.leadingCellCount;
       return { y: getCellCenter(layout, dayIndex).y, date: addDays(layout.firstDate, dayIndex) };
     }),
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
-import { summarizeWeek, WEEK_DAY_COUNT, type StatsInput } from '@/lib/stats';
-import { addDays } from '@/lib/time';
+import { summarizeWeek, type StatsInput } from '@/lib/stats';
+import { addDays, DAYS_PER_WEEK } from '@/lib/time';
 import { useSettingsStore } from '@/stores/settings-store';
 
 import { formatWeekResult } from '../format-stats';
@@ -16,7 +16,7 @@ export function GradeCard({ input }: { input: StatsInput }): ReactNode {
   const formatter = useFormatter();
   const countsHomeInFull = useSettingsStore((settings) => settings.countsHomeInFull);
   const week = summarizeWeek(input, input.today, countsHomeInFull);
-  const previousWeek = summarizeWeek(input, addDays(input.today, -WEEK_DAY_COUNT), countsHomeInFull);
+  const previousWeek = summarizeWeek(input, addDays(input.today, -DAYS_PER_WEEK), countsHomeInFull);
   const isFirstWeek = input.firstUseDate >= week.startDate;
   const subtitle = isFirstWeek
     ? t('stats.week.first', { date: formatter.formatDate(input.firstUseDate) })
