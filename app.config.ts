@@ -64,6 +64,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // Without this file Android issues no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',

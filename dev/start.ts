@@ -66,5 +66,7 @@ console.log(
 );
 
 copyCanvasKit();
-startExpo(options.port, hasBackend ? EMULATOR_HOST : undefined);
+// A phone on Wi-Fi needs the computer's LAN address in place of the default.
+const emulatorHost = process.env.EXPO_PUBLIC_EMULATOR_HOST || EMULATOR_HOST;
+startExpo(options.port, hasBackend ? emulatorHost : undefined);
 if (hasBackend) void startBackend();

@@ -8,6 +8,7 @@ const TRIGGER_NAMES = [
   'sendMessagePush',
   'deleteDisallowedSharedPrayers',
   'copyChangedTimeZone',
+  'clearDuplicatePushTokens',
   'copyTimeZonesOnAcceptance',
   'recountFajrProgress',
   'purgeAccount',

@@ -7,13 +7,13 @@ import {
   sharePrayer,
   watchPrayers,
 } from '../support/users';
-import { observe, readOnce, waitUntil } from '../support/wait';
+import { observeValue, readOnce, waitUntil } from '../support/wait';
 
 it("acceptance check 9: A enters B's code and B accepts, so each sees the other", async () => {
   const userA = await createUser();
   const userB = await createUser();
-  const listOfA = await observe(userA.backend.watchCompanionships);
-  const listOfB = await observe(userB.backend.watchCompanionships);
+  const listOfA = await observeValue(userA.backend.watchCompanionships);
+  const listOfB = await observeValue(userB.backend.watchCompanionships);
 
   await userA.backend.requestCompanionship(await readPairCode(userB));
   await waitUntil(() =>
@@ -31,7 +31,7 @@ it("acceptance check 9: A enters B's code and B accepts, so each sees the other"
 
 it('acceptance check 10: under prayedOnly, the Asr that A marks missed is not shared with B', async () => {
   const [userA, userB] = await createCompanions({ visibility: 'prayedOnly' });
-  const prayers = await observe(watchPrayers(userB, userA));
+  const prayers = await observeValue(watchPrayers(userB, userA));
   await sharePrayer(userA, 'dhuhr', 'mosque');
   await sharePrayer(userA, 'asr', 'home');
   await waitUntil(() => expect(prayers.value).toHaveLength(2));
@@ -53,7 +53,7 @@ it('acceptance check 11: the fourth reminder from A to B in a day is refused wit
 
 it("acceptance check 12: a deleted user disappears from their companions' lists and is signed out", async () => {
   const [userA, userB] = await createCompanions();
-  const listOfB = await observe(userB.backend.watchCompanionships);
+  const listOfB = await observeValue(userB.backend.watchCompanionships);
   const onAccount = jest.fn();
   userA.backend.watchAccount(onAccount);
   expect(listOfB.value).toHaveLength(1);

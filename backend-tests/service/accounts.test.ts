@@ -10,7 +10,7 @@ import {
   generateUsername,
   PASSWORD,
 } from '../support/users';
-import { collectOutcomes, observe, readOnce, waitUntil } from '../support/wait';
+import { collectOutcomes, observeValue, readOnce, waitUntil } from '../support/wait';
 
 describe('password accounts', () => {
   it('signs in with the address in another case and with surrounding spaces', async () => {
@@ -57,7 +57,7 @@ describe('createProfile', () => {
   it('replaces the missing profile with one that has a pair code and shares nothing', async () => {
     const { backend } = await createAccount();
     const username = generateUsername();
-    const profile = await observe(backend.watchProfile);
+    const profile = await observeValue(backend.watchProfile);
     expect(profile.value).toBeNull();
 
     await backend.createProfile(buildProfileInput({ username: ` ${username.toUpperCase()} ` }));

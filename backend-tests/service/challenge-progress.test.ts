@@ -4,7 +4,7 @@ import { INSTALLATIONS_PER_MEMBER } from '@contract/limits';
 
 import { adminFirestore } from '../support/admin';
 import { createChallenge, createCompanions, getDate, sharePrayer } from '../support/users';
-import { observe, readOnce, waitUntil } from '../support/wait';
+import { observeValue, readOnce, waitUntil } from '../support/wait';
 
 const PHONE_ID = randomUUID();
 const TABLET_ID = randomUUID();
@@ -13,7 +13,7 @@ const TABLET_ID = randomUUID();
 async function setUpChallenge(overrides = {}) {
   const [creator, invitee] = await createCompanions();
   const challengeId = await createChallenge(creator, [invitee], overrides);
-  const challenges = await observe(creator.backend.watchChallenges);
+  const challenges = await observeValue(creator.backend.watchChallenges);
   return {
     creator,
     invitee,
@@ -160,7 +160,7 @@ describe('a Fajr challenge', () => {
     await sharePrayer(creator, 'fajr', 'mosque');
     await createChallenge(creator, [invitee], { ...FAJR, target: 1 });
     await createChallenge(creator, [invitee], FAJR);
-    const challenges = await observe(creator.backend.watchChallenges);
+    const challenges = await observeValue(creator.backend.watchChallenges);
 
     await sharePrayer(creator, 'fajr', 'home');
 

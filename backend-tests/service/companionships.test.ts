@@ -12,7 +12,7 @@ import {
   TIME_ZONE,
   watchPrayers,
 } from '../support/users';
-import { collectOutcomes, observe, readOnce, waitUntil } from '../support/wait';
+import { collectOutcomes, observeValue, readOnce, waitUntil } from '../support/wait';
 
 function getStoredCompanionship(first, second) {
   return adminFirestore.doc(`companionships/${getCompanionshipId(first.userId, second.userId)}`);
@@ -175,7 +175,7 @@ describe('removeCompanionship', () => {
 describe("a companion's time zone", () => {
   it('is copied on acceptance and after each change', async () => {
     const [traveller, viewer] = await createCompanions();
-    const list = await observe(viewer.backend.watchCompanionships);
+    const list = await observeValue(viewer.backend.watchCompanionships);
     await waitUntil(() => expect(list.value).toMatchObject([{ timeZone: TIME_ZONE }]));
 
     await traveller.backend.updateProfile(traveller.userId, { timeZone: 'Asia/Jakarta' });

@@ -15,7 +15,7 @@ import {
   sharePrayer,
   watchPrayers,
 } from '../support/users';
-import { observe, readOnce, waitUntil } from '../support/wait';
+import { observeValue, readOnce, waitUntil } from '../support/wait';
 
 function failNextRequest() {
   jest.mocked(fetch).mockRejectedValueOnce(new TypeError('Network request failed'));
@@ -61,7 +61,7 @@ describe('without a connection', () => {
 
   it('marks the last value as cached, and catches up on reconnection', async () => {
     const [owner, viewer] = await createCompanions();
-    const prayers = await observe(watchPrayers(viewer, owner));
+    const prayers = await observeValue(watchPrayers(viewer, owner));
     await disableNetwork(getClientFirestore(viewer));
     await waitUntil(() => expect(prayers.isFromCache).toBe(true));
     await sharePrayer(owner, 'asr', 'home');
@@ -69,6 +69,17 @@ describe('without a connection', () => {
     await enableNetwork(getClientFirestore(viewer));
 
     await waitUntil(() => expect(prayers).toMatchObject({ isFromCache: false, value: [{ prayer: 'asr' }] }));
+  });
+
+  it('reconnects the subscriptions at resetConnection', async () => {
+    const user = await createUser();
+    const messages = await observeValue(user.backend.watchMessages);
+    await disableNetwork(getClientFirestore(user));
+    await waitUntil(() => expect(messages.isFromCache).toBe(true));
+
+    await user.backend.resetConnection();
+
+    await waitUntil(() => expect(messages.isFromCache).toBe(false));
   });
 
   it('does not report an unloaded profile as missing', async () => {
@@ -87,7 +98,7 @@ describe('without a connection', () => {
   it('reports an accepted request only once the server has confirmed it', async () => {
     const [requester, addressee] = [await createUser(), await createUser()];
     await requester.backend.requestCompanionship(addressee.username);
-    const list = await observe(addressee.backend.watchCompanionships);
+    const list = await observeValue(addressee.backend.watchCompanionships);
     await disableNetwork(getClientFirestore(addressee));
 
     const answer = addressee.backend.answerRequest(requester.userId, 'accepted');

@@ -2,11 +2,11 @@ import { getSharedPrayerId } from '@contract/documents';
 
 import { findDocuments } from '../support/admin';
 import { createCompanions, createUser, getDate, sharePrayer, watchPrayers } from '../support/users';
-import { observe, readOnce, waitUntil } from '../support/wait';
+import { observeValue, readOnce, waitUntil } from '../support/wait';
 
 it('shows a companion each new status of a prayer in one row', async () => {
   const [owner, viewer] = await createCompanions();
-  const prayers = await observe(watchPrayers(viewer, owner));
+  const prayers = await observeValue(watchPrayers(viewer, owner));
 
   for (const status of ['mosque', 'missed']) {
     await sharePrayer(owner, 'asr', status);
@@ -51,7 +51,7 @@ it.each([
   const [owner, viewer] = await createCompanions();
   await sharePrayer(owner, 'dhuhr', 'home');
   await sharePrayer(owner, 'asr', 'missed');
-  const prayers = await observe(watchPrayers(viewer, owner));
+  const prayers = await observeValue(watchPrayers(viewer, owner));
 
   await owner.backend.updateProfile(owner.userId, { visibility });
 

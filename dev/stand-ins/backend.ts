@@ -44,6 +44,7 @@ export function createBackendStandIn(): BackendStandIn {
     store,
     requests: [],
     overrides: {},
+    resetConnection: async () => undefined,
     watchAccount: (onAccount) => watchState(store, (state) => state.account, onAccount),
     watchProfile: (observer) => watch((state) => state.profile, observer),
     watchCompanionships: (observer) => watch((state) => state.companionships, observer),

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import type { BrowserContext, Page } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
 
 import { EMULATOR_HOST } from '@dev/emulators/emulator-config';
 import { getTestEmail, TEST_PASSWORD } from '@dev/emulators/test-logins';
@@ -10,8 +10,21 @@ import { openApp, type AppOptions } from './open-app';
 
 export type User = { page: Page; username: string };
 
-export function press(page: Page, name: string | RegExp) {
+export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Returns the JSON that the app has stored under the key that ends in `storeKey`. */
+export function readStoredText(page: Page, storeKey: string) {
+  return page.evaluate(
+    (suffix) => Object.entries(localStorage).find(([key]) => key.endsWith(suffix))?.[1] ?? '',
+    storeKey,
+  );
+}
+
+/** The emulator can miss a write made before a listener's first snapshot, which the app stores. */
+function waitForSnapshot(page: Page, pattern: RegExp) {
+  return expect.poll(() => readStoredText(page, 'companions-snapshot'), { timeout: 30_000 }).toMatch(pattern);
 }
 
 /** Opens the app on the emulators. Its date is the server's, at an hour when every prayer can be logged. */
@@ -33,11 +46,13 @@ export async function signUpUser(
   const username = `user_${randomBytes(4).toString('hex')}`;
   await page.getByLabel('E-mail address').fill(getTestEmail(username));
   await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
-  await press(page, 'Create account');
+  await pressButton(page, 'Create account');
   await page.getByLabel('Username').fill(username);
   await page.getByRole('radio', { name: visibilityLabel }).click();
-  await press(page, 'Save and start');
+  await pressButton(page, 'Save and start');
   await page.getByText('No companions yet').waitFor();
+  for (const listName of ['companionships', 'messages', 'challenges'])
+    await waitForSnapshot(page, new RegExp(`"${listName}":\\[`));
   return { page, username };
 }
 
@@ -48,16 +63,17 @@ export function getCompanionRow(viewer: User, companion: User) {
 
 /** `requester` enters the code of `addressee`, who accepts. Both start and end on Companions. */
 export async function connectUsers(requester: User, addressee: User) {
-  await press(addressee.page, 'Add');
+  await pressButton(addressee.page, 'Add');
   const pairCode = await addressee.page.getByText(/^\w{4}-\w{4}$/).innerText();
-  await press(addressee.page, 'Back');
-  await press(requester.page, 'Add');
+  await pressButton(addressee.page, 'Back');
+  await pressButton(requester.page, 'Add');
   await requester.page.getByLabel('Their code or username').fill(pairCode);
-  await press(requester.page, 'Send request');
-  await press(addressee.page, `Accept: ${requester.username}`);
+  await pressButton(requester.page, 'Send request');
+  await pressButton(addressee.page, `Accept: ${requester.username}`);
   await Promise.all([
     getCompanionRow(requester, addressee).waitFor(),
     getCompanionRow(addressee, requester).waitFor(),
+    ...[requester, addressee].map(({ page }) => waitForSnapshot(page, /"statusesByCompanion":\{"/)),
   ]);
 }
 

@@ -1,8 +1,9 @@
 import type { CloudFunction } from 'firebase-functions/core';
 import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 
-import type { MessageDocument } from '../../contract/documents';
+import type { MessageDocument, ProfileDocument } from '../../contract/documents';
 import { purgeAccount } from './accounts/delete-account';
+import { clearDuplicatePushTokens } from './accounts/push-tokens';
 import { recountFajrProgress } from './challenges/progress';
 import { copyTimeZones, copyUserTimeZone } from './companionships/time-zones';
 import { sendMessagePush } from './messages/send-message-push';
@@ -10,6 +11,15 @@ import type { PushSender } from './senders/senders';
 import { deleteDisallowedSharedPrayers } from './sharing/delete-disallowed-shared-prayers';
 
 export type Triggers = Record<string, Pick<CloudFunction<never>, '__endpoint'>>;
+
+function defineProfileTrigger(
+  field: keyof ProfileDocument,
+  handleChange: (userId: string) => Promise<void>,
+): Triggers[string] {
+  return onDocumentUpdated({ document: 'profiles/{userId}', retry: true }, async ({ params, data }) => {
+    if (data?.before.get(field) !== data?.after.get(field)) await handleChange(params.userId);
+  });
+}
 
 /**
  * Events arrive at least once and in any order. Each retried handler therefore reads the current
@@ -21,21 +31,9 @@ export function defineTriggers(pushSender: PushSender): Triggers {
       if (data) await sendMessagePush(params.messageId, data.data() as MessageDocument, pushSender);
     }),
 
-    deleteDisallowedSharedPrayers: onDocumentUpdated(
-      { document: 'profiles/{userId}', retry: true },
-      async ({ params, data }) => {
-        if (data?.before.get('visibility') === data?.after.get('visibility')) return;
-        await deleteDisallowedSharedPrayers(params.userId);
-      },
-    ),
-
-    copyChangedTimeZone: onDocumentUpdated(
-      { document: 'profiles/{userId}', retry: true },
-      async ({ params, data }) => {
-        if (data?.before.get('timeZone') === data?.after.get('timeZone')) return;
-        await copyUserTimeZone(params.userId);
-      },
-    ),
+    deleteDisallowedSharedPrayers: defineProfileTrigger('visibility', deleteDisallowedSharedPrayers),
+    copyChangedTimeZone: defineProfileTrigger('timeZone', copyUserTimeZone),
+    clearDuplicatePushTokens: defineProfileTrigger('pushToken', clearDuplicatePushTokens),
 
     copyTimeZonesOnAcceptance: onDocumentUpdated(
       { document: 'companionships/{companionshipId}', retry: true },

@@ -1,4 +1,6 @@
-import { storedAccountSchema, type StoredAccount } from '@/lib/companions';
+import type { Visibility } from '@contract/enums';
+
+import { isVisibilityRaised, storedAccountSchema, type StoredAccount } from '@/lib/companions';
 import { getServices } from '@/services';
 import type { Account } from '@/services/companions/companions-types';
 
@@ -9,7 +11,7 @@ import {
   loadBackend,
   useCompanionsStatusStore,
 } from './companions-status-store';
-import { deleteOutbox, outboxStore } from './outbox-store';
+import { deleteOutbox, getOutbox, outboxStore, updateOutbox } from './outbox-store';
 import { createValueStore } from './persistence';
 import { useSettingsStore } from './settings-store';
 
@@ -33,15 +35,27 @@ export async function hydrateCompanionsStores(): Promise<boolean> {
 }
 
 function saveAccount({ userId, email }: Account, needsProfile = false): void {
+  // The session continues when the same user signs in again, so its listeners would not refill the stores.
+  if (useAccountStore.getState().account?.userId === userId) return;
   snapshotStore.save(EMPTY_SNAPSHOT);
   accountStore.save({ account: { userId, email }, profile: null, needsProfile });
 }
 
+/** Sent at a later sign-in, a raise would override a visibility that was lowered on another phone meanwhile. */
+function discardUnsentVisibilityRaise(userId: string, confirmedVisibility: Visibility): void {
+  const { visibility } = getOutbox(userId);
+  if (visibility !== null && isVisibilityRaised(confirmedVisibility, visibility)) {
+    updateOutbox(userId, { visibility: null });
+  }
+}
+
 /** Ends the session on this device. The outbox is kept for the same user's next sign-in. */
 export function clearAccount(): void {
-  if (!useAccountStore.getState().account) return;
+  const { account, profile } = useAccountStore.getState();
+  if (!account) return;
   accountStore.save(SIGNED_OUT);
   snapshotStore.save(EMPTY_SNAPSHOT);
+  if (profile) discardUnsentVisibilityRaise(account.userId, profile.visibility);
   // This rejects in a build without push credentials, which has no token to invalidate.
   getServices()
     .push.unregister()

@@ -11,19 +11,15 @@ import { accountStore, hydrateCompanionsStores, useAccountStore } from './accoun
 import { useSnapshotStore } from './companions-snapshot-store';
 import { callBackend } from './companions-status-store';
 import { excusedPeriodStore, getExcusedPeriods } from './excused-period-store';
-import { useLocationStore } from './location-store';
+import { getSavedTimeZone } from './location-store';
 import { enqueuePrayers, getOutbox, updateOutbox } from './outbox-store';
 import { SINGLE_PARTITION_ID } from './persistence';
 import { prayerLogStore, selectPrayerLog, usePrayerLogStore } from './prayer-log-store';
 import { useSettingsStore } from './settings-store';
 
-function getTimeZone(): string {
-  return useLocationStore.getState().location?.tz ?? 'UTC';
-}
-
 /** Returns the settings that the profile mirrors: pushes use the language, and companions the zone. */
 export function getProfileSettings(): { language: Language; timeZone: string } {
-  return { language: useSettingsStore.getState().language, timeZone: getTimeZone() };
+  return { language: useSettingsStore.getState().language, timeZone: getSavedTimeZone() };
 }
 
 /** Resolves to whether everything that `getSharedStatus` reads for `refs` is in memory. */
@@ -52,7 +48,7 @@ function listRefsInSharingWindow(): PrayerRef[] {
     .filter(({ template }) => template === 'fajrJamaah')
     .filter((challenge) => ['open', 'invited'].includes(getChallengeStatus(challenge, now)))
     .map(({ startDate }) => startDate);
-  return listUploadRefs(getLocalDate(now, getTimeZone()), fajrStartDates);
+  return listUploadRefs(getLocalDate(now, getSavedTimeZone()), fajrStartDates);
 }
 
 /** Queues only prayers that have a status to share, so that a phone without logs deletes no row. */

@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import type { CallableRequest, CallableResponse } from '../../../contract/callables';
 import { getCollection, runTransaction } from '../shared/database';
@@ -36,7 +36,8 @@ export function sendReminder(
       type: 'reminder',
       presetId,
       note,
-      sentAt: Timestamp.now(),
+      // The commit time, as for a du'a: a recipient announces only messages newer than the last one.
+      sentAt: FieldValue.serverTimestamp(),
     });
     return { remainingCount };
   });

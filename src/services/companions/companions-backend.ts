@@ -130,4 +130,7 @@ export interface CompanionsBackend
     CompanionshipService,
     SharedPrayerService,
     MessageService,
-    ChallengeService {}
+    ChallengeService {
+  /** Reconnects the subscriptions at once, instead of after a backoff of up to a minute. */
+  resetConnection(): Promise<void>;
+}

@@ -13,14 +13,17 @@ const RETRY_INTERVAL_MS = 30_000;
 /** Taps made within this time share one request. */
 const TAP_BATCH_DELAY_MS = 1_500;
 
-/** Returns a function that starts `task` while online, or runs it once more if it is already running. */
+/**
+ * Returns a function that starts `task`, or runs it once more if it is already running. Nothing starts while
+ * the server is unreachable: Firestore would buffer each attempt and later send them all, outdated or not.
+ */
 function createSerialRunner(session: Session, task: (session: Session) => Promise<void>): () => void {
   let isRunning = false;
   let isRequested = false;
 
   async function runWhileRequested(): Promise<void> {
     isRunning = true;
-    while (isRequested && session.isActive() && useCompanionsStatusStore.getState().isOnline) {
+    while (isRequested && session.isActive() && !selectIsOffline(useCompanionsStatusStore.getState())) {
       isRequested = false;
       await task(session);
     }
@@ -61,8 +64,7 @@ export function startSenders(session: Session, initialProfile: Profile): () => v
     useSettingsStore.subscribe(runProfileSender),
     useLocationStore.subscribe(runProfileSender),
     useCompanionsStatusStore.subscribe((status, previous) => {
-      const hasNetworkReturned = status.isOnline && !previous.isOnline;
-      if (hasNetworkReturned || (selectIsOffline(previous) && !selectIsOffline(status))) runSenders();
+      if (selectIsOffline(previous) && !selectIsOffline(status)) runSenders();
     }),
     useOutboxStore.subscribe((state, previousState) => {
       const outbox = selectOutbox(state, session.userId);

@@ -10,6 +10,7 @@ import {
 import { deleteOutbox } from '@/stores/outbox-store';
 
 import { combineStopFunctions } from '../app-state';
+import { startConnectionRecovery } from './connection-recovery';
 import { startSenders } from './senders';
 import type { Session } from './session';
 import { observeConfirmed, startSnapshotListeners } from './snapshot-listeners';
@@ -30,27 +31,28 @@ export function startSession(userId: string): () => void {
   let isActive = true;
 
   /** A backend may report synchronously, and so end the session before its unsubscribe function exists. */
-  function track(stop: () => void): void {
+  function addStopFunction(stop: () => void): void {
     if (isActive) stopFunctions.push(stop);
     else stop();
   }
 
   function watchUserData(session: Session): void {
+    addStopFunction(startConnectionRecovery(session));
     let isSending = false;
     // With a stored profile the listeners start at once, so that they also report being offline.
     const hadProfile = useAccountStore.getState().profile !== null;
-    if (hadProfile) track(startSnapshotListeners(session));
+    if (hadProfile) addStopFunction(startSnapshotListeners(session));
 
     function handleProfile(profile: Profile): void {
       const { username, pairCode, visibility } = profile;
       accountStore.save({ profile: { username, pairCode, visibility }, needsProfile: false });
       if (isSending) return;
       isSending = true;
-      if (!hadProfile) track(startSnapshotListeners(session));
-      track(startSenders(session, profile));
+      if (!hadProfile) addStopFunction(startSnapshotListeners(session));
+      addStopFunction(startSenders(session, profile));
     }
 
-    track(
+    addStopFunction(
       session.backend.watchProfile(
         observeConfirmed((profile) => (profile ? handleProfile(profile) : handleMissingProfile(userId))),
       ),
@@ -59,7 +61,7 @@ export function startSession(userId: string): () => void {
 
   function watchAccount(backend: CompanionsBackend): void {
     if (!isActive) return;
-    track(
+    addStopFunction(
       backend.watchAccount((account) => {
         if (account?.userId === userId) watchUserData({ backend, userId, isActive: () => isActive });
         else clearAccount();
@@ -67,7 +69,9 @@ export function startSession(userId: string): () => void {
     );
   }
 
-  track(getServices().connectivity.watch((isOnline) => useCompanionsStatusStore.setState({ isOnline })));
+  addStopFunction(
+    getServices().connectivity.watch((isOnline) => useCompanionsStatusStore.setState({ isOnline })),
+  );
   loadBackend().then(watchAccount, () => useCompanionsStatusStore.setState({ listenerState: 'failed' }));
 
   return () => {

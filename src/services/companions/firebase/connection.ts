@@ -8,6 +8,8 @@ import {
 } from 'firebase/auth';
 import {
   connectFirestoreEmulator,
+  disableNetwork,
+  enableNetwork,
   initializeFirestore,
   memoryEagerGarbageCollector,
   memoryLocalCache,
@@ -38,6 +40,8 @@ export interface Connection {
   getFirestore(): Firestore;
   /** Throws `notSignedIn` if nobody is signed in, or someone other than `expectedUserId`. */
   requireUserId(expectedUserId?: string): string;
+  /** Closes and reopens Firestore's streams, which resets their backoff. */
+  restartNetwork(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -88,6 +92,12 @@ export function createConnection({
     return session.firestore;
   }
 
+  async function restartNetwork(): Promise<void> {
+    const firestore = getFirestore();
+    await disableNetwork(firestore);
+    await enableNetwork(firestore);
+  }
+
   onAuthStateChanged(auth, endStaleSession);
-  return { auth, functions, getFirestore, requireUserId, close: () => deleteApp(app) };
+  return { auth, functions, getFirestore, requireUserId, restartNetwork, close: () => deleteApp(app) };
 }

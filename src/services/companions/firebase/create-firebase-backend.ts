@@ -5,6 +5,7 @@ import { createCompanionshipService } from './companionship-service';
 import { createConnection, type FirebaseBackendConfig } from './connection';
 import { createMessageService } from './message-service';
 import { createProfileService } from './profile-service';
+import { runRequest } from './requests';
 import { createSharedPrayerService } from './shared-prayer-service';
 
 export interface FirebaseBackend extends CompanionsBackend {
@@ -22,6 +23,7 @@ export function createFirebaseBackend(config: FirebaseBackendConfig): FirebaseBa
     ...createSharedPrayerService(connection),
     ...createMessageService(connection),
     ...createChallengeService(connection),
+    resetConnection: () => runRequest(connection.restartNetwork),
     close: connection.close,
   };
 }

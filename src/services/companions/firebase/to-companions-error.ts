@@ -33,7 +33,7 @@ const CODE_BY_FIREBASE_CODE: Record<string, CompanionsErrorCode> = {
   unavailable: 'offline',
 };
 
-function getErrorCode(error: unknown): CompanionsErrorCode {
+function classifyError(error: unknown): CompanionsErrorCode {
   if (error instanceof ZodError) return 'invalidInput';
   if (!(error instanceof FirebaseError)) return 'unknown';
 
@@ -45,5 +45,5 @@ function getErrorCode(error: unknown): CompanionsErrorCode {
 export function toCompanionsError(error: unknown): CompanionsError {
   return error instanceof CompanionsError
     ? error
-    : new CompanionsError(getErrorCode(error), { cause: error });
+    : new CompanionsError(classifyError(error), { cause: error });
 }

@@ -1,0 +1,19 @@
+import { getCollection, runTransaction } from '../shared/database';
+import { findProfile } from '../shared/profiles';
+
+/**
+ * Keeps the push token of `userId` only in the profile that was updated last, whatever the order of events.
+ * An offline sign-out leaves the token behind, and a phone can receive the same token again, which would
+ * deliver one account's messages to the next.
+ */
+export function clearDuplicatePushTokens(userId: string): Promise<void> {
+  return runTransaction(async (transaction) => {
+    const pushToken = (await findProfile(transaction, userId))?.pushToken;
+    if (!pushToken) return;
+    const { docs } = await transaction.get(getCollection('profiles').where('pushToken', '==', pushToken));
+    const olderProfiles = docs
+      .toSorted((first, second) => second.updateTime.toMillis() - first.updateTime.toMillis())
+      .slice(1);
+    for (const { ref } of olderProfiles) transaction.update(ref, { pushToken: null });
+  });
+}
