@@ -27,7 +27,7 @@ import { travelMessages } from './messages/travel';
 import { widgetsMessages } from './messages/widgets';
 
 /** Each feature keeps its Arabic and English messages side by side in one file. */
-export const MESSAGES = {
+const MESSAGES = {
   about: aboutMessages,
   account: accountMessages,
   adhkar: adhkarMessages,

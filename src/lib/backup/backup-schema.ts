@@ -42,14 +42,15 @@ export const backupSchema = z.object({
 
 export type Backup = z.infer<typeof backupSchema>;
 
-export const MUHASABA_SECTION_NAMES = ['covenants', 'deedEntries', 'weeklyReviews'] as const;
 export const RECORD_SECTION_NAMES = [
   'prayerLogs',
   'excusedPeriods',
   'dhikrSessions',
   'khatmaPlans',
   'pageEntries',
-  ...MUHASABA_SECTION_NAMES,
+  'covenants',
+  'deedEntries',
+  'weeklyReviews',
 ] as const;
 
 export type RecordSectionName = (typeof RECORD_SECTION_NAMES)[number];

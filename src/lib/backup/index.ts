@@ -3,9 +3,8 @@ export {
   BACKUP_APP_ID,
   BACKUP_FORMAT_VERSION,
   MAX_BACKUP_MEGABYTES,
-  MUHASABA_SECTION_NAMES,
   RECORD_SECTION_NAMES,
   type RecordSectionName,
 } from './backup-schema';
 export { mergePreferences } from './merge-preferences';
-export { type BackupError, type BackupResult, parseBackup } from './parse-backup';
+export { type BackupResult, parseBackup } from './parse-backup';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { BACKUP_APP_ID, BACKUP_FORMAT_VERSION, backupSchema, type Backup } from './backup-schema';
 
-export type BackupError =
+type BackupError =
   | { cause: 'tooLarge' | 'unreadable' | 'notJson' | 'otherApp' | 'newerVersion' }
   /** `path` names the field, such as `prayerLogs[3].date`. */
   | { cause: 'invalidDate' | 'invalidField'; path: string };

@@ -6,7 +6,7 @@ import { findOccasion, type Occasion } from './occasions';
 export type HijriMonth = Pick<HijriDate, 'year' | 'month'>;
 export type CalendarDay = { date: LocalDate; hijriDate: HijriDate; occasion: Occasion | null };
 export type DayRange = { firstDay: CalendarDay; lastDay: CalendarDay };
-export type OccasionRange = DayRange & { occasion: Occasion };
+type OccasionRange = DayRange & { occasion: Occasion };
 
 export type CalendarMonth = HijriMonth &
   DayRange & {

@@ -1,3 +1,2 @@
-export { normalizeDigits } from './digits';
 export { parseInteger } from './integer';
 export { normalizeSearchText } from './search-text';

@@ -9,5 +9,5 @@ export {
   prayerLogSchema,
   type PrayerStatus,
 } from './prayer-log';
-export { calculateLongestStreak, calculateStreak, type Streak } from './streak';
+export { calculateLongestStreak, calculateStreak } from './streak';
 export { listPrayersToMakeUp } from './make-up';

@@ -2,7 +2,7 @@ import { addDays, getLocalDate, listDates } from '@/lib/time';
 
 import { createDayClassifier, type StreakInput } from './day-outcome';
 
-export type Streak = {
+type Streak = {
   dayCount: number;
   /** True when today is complete but yesterday holds a missed prayer: `dayCount` is 0 now and 1 tomorrow. */
   startsTomorrow: boolean;

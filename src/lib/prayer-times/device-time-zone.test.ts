@@ -2,10 +2,10 @@ import { execFileSync } from 'node:child_process';
 
 // Jest cannot change the zone of its own process, so the calculation runs in a child process.
 const SCRIPT = `
-  const { createPrayerSchedule, DEFAULT_PRAYER_SETTINGS, getPrayerDate } = require('./index.ts');
+  const { createPrayerSchedule, DEFAULT_PRAYER_SETTINGS, findCurrentPrayer } = require('./index.ts');
   const losAngeles = { lat: 34.0522, lng: -118.2437, tz: 'America/Los_Angeles' };
   const schedule = createPrayerSchedule(losAngeles, { ...DEFAULT_PRAYER_SETTINGS, methodId: 7 });
-  const date = getPrayerDate(schedule, Date.parse('2027-03-10T22:00Z'));
+  const { date } = findCurrentPrayer(schedule, Date.parse('2027-03-10T22:00Z'));
   console.log(JSON.stringify({ date, fajr: schedule.getTimes(date).fajr }));
 `;
 

@@ -16,7 +16,6 @@ export {
   createPrayerSchedule,
   findCurrentPrayer,
   findNextPrayer,
-  getPrayerDate,
   listUpcomingPrayers,
   type PrayerSchedule,
 } from './schedule';

@@ -14,7 +14,7 @@ export type PrayerOccurrence = PrayerRef & { instant: number };
 
 /** The six times of a day, in order. */
 export const TIME_NAMES = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
-export type TimeName = (typeof TIME_NAMES)[number];
+type TimeName = (typeof TIME_NAMES)[number];
 /** Instants on whole minutes. `isEstimated` is true when they come from a latitude nearer the equator. */
 export type PrayerTimes = Record<TimeName, number> & { isEstimated: boolean };
 

@@ -59,8 +59,3 @@ export function listUpcomingPrayers(
   }
   return occurrences.slice(0, prayerCount);
 }
-
-/** Returns the date of the latest Fajr, which is yesterday between midnight and Fajr. */
-export function getPrayerDate(schedule: PrayerSchedule, now: number): LocalDate {
-  return findCurrentPrayer(schedule, now).date;
-}

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DEFAULT_PRAYER_SETTINGS, prayerSchema, prayerSettingsSchema } from '@/lib/prayer-times';
 import { instantSchema } from '@/lib/records/record-fields';
 
-export const LANGUAGES = ['ar', 'en'] as const;
+const LANGUAGES = ['ar', 'en'] as const;
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export const DIGIT_SYSTEMS = ['arabicIndic', 'western'] as const;
 /** Minutes between a reminder and its prayer. 0 turns the reminder off. */

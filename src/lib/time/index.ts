@@ -17,7 +17,6 @@ export { listDates, listMonths } from './ranges';
 export {
   getInstant,
   getLocalDate,
-  getNextMidnight,
   getUtcOffset,
   getWallClock,
   isValidTimeZone,

@@ -69,11 +69,6 @@ export function getInstant(date: LocalDate, { hour, minute }: WallClock, tz: str
   return matchingInstant ?? beforeTransition;
 }
 
-/** Returns the instant at which the local date after that of `instant` starts. */
-export function getNextMidnight(instant: number, tz: string): number {
-  return getInstant(addDays(getLocalDate(instant, tz), 1), { hour: 0, minute: 0 }, tz);
-}
-
 /**
  * Lists the dates that a traveller skips by changing from `oldTz` to `newTz` at `instant`. Crossing the
  * date line westward skips the date before arrival: a Monday night flight from Los Angeles lands in
