@@ -37,7 +37,7 @@ describe('an excused week from 5 to 11 January, after three days of prayer and r
 
   async function endPeriod() {
     await resumeApp('2027-01-12 06:00');
-    await press('End the period');
+    await press('End excused period');
     await press('Save');
   }
 

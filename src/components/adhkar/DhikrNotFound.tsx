@@ -7,7 +7,7 @@ import { EmptyState, Screen } from '@/components/ui';
 export function DhikrNotFound(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen title="">
+    <Screen title={t('common.tabs.adhkar')}>
       <EmptyState
         icon="beads"
         title={t('adhkar.notFound.title')}

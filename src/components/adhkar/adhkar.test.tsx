@@ -81,7 +81,7 @@ describe('the tab and lists', () => {
     '/adhkar/afterPrayer/counter?dhikrId=after-prayer-tahlil-after-fajr',
   ])('shows the not-found state for %s after Dhuhr', async (path) => {
     await renderApp({ path });
-    expect(screen.getByText('This dhikr is not here')).toBeOnTheScreen();
+    expect(screen.getByText('This dhikr was not found')).toBeOnTheScreen();
   });
 });
 
@@ -187,7 +187,7 @@ describe('the counter', () => {
     const [{ excerpt }] = subhanAllah.citations;
     await renderApp({ path: AFTER_PRAYER_PATH });
     expect(screen.queryByText(excerpt)).toBeNull();
-    await press('Show the source’s words');
+    await press('Show source text');
     expect(screen.getByText(excerpt)).toBeOnTheScreen();
   });
 

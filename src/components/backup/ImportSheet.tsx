@@ -42,13 +42,17 @@ export function ImportSheet({ backup, onClose }: { backup: Backup; onClose: () =
     >
       <Section footer={t('backup.import.note')}>
         <ListGroup>
-          {RECORD_SECTION_NAMES.map((name) => (
-            <ListRow
-              key={name}
-              title={t(`backup.import.sections.${name}`)}
-              value={formatNumber(backup[name].filter((record) => !record.isDeleted).length)}
-            />
-          ))}
+          {RECORD_SECTION_NAMES.map((name) => {
+            const recordCount = backup[name].filter((record) => !record.isDeleted).length;
+            return (
+              <ListRow
+                key={name}
+                title={t(`backup.import.sections.${name}`)}
+                // The Arabic-Indic zero is a dot, which looks like a blank cell.
+                value={recordCount > 0 ? formatNumber(recordCount) : t('backup.import.noRecords')}
+              />
+            );
+          })}
         </ListGroup>
       </Section>
     </Sheet>

@@ -47,7 +47,7 @@ describe('export', () => {
 describe('import', () => {
   it('shows what the file holds before it changes anything', async () => {
     const storageBefore = await pickFile(BACKUP_TEXT);
-    expect(screen.getByText('Backup of 8 January 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Backup from 8 January 2027')).toBeOnTheScreen();
     expect(await readStorage()).toEqual(storageBefore);
   });
 
@@ -69,10 +69,10 @@ describe('import', () => {
   });
 
   it.each([
-    ['a truncated file', BACKUP_TEXT.slice(0, 500), undefined, /cut short/],
+    ['a truncated file', BACKUP_TEXT.slice(0, 500), undefined, /incomplete, damaged/],
     ['another app’s JSON', '{"notes":[]}', undefined, /not a Deemah backup/],
     ['a newer version', '{"app":"deemah","version":2}', undefined, /newer version/],
-    ['an impossible date', BACKUP_TEXT.replace('2026-12-31', '2027-02-30'), undefined, /impossible date/],
+    ['an impossible date', BACKUP_TEXT.replace('2026-12-31', '2027-02-30'), undefined, /invalid date/],
     ['a file over 50 MB', BACKUP_TEXT, 50_000_001, /larger than 50 MB/],
   ])('refuses %s, names the cause and changes nothing', async (_, text, byteCount, expectedMessage) => {
     const storageBefore = await pickFile(text, byteCount);

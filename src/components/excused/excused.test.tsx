@@ -32,7 +32,7 @@ describe('excused periods', () => {
 
   it('ends one from Today, which makes the current prayer due', async () => {
     await renderApp({ prepare: () => savePeriod('2027-01-08') });
-    await press('End the period');
+    await press('End excused period');
     await press('Save');
     expect(screen.getByRole('checkbox', { name: 'Dhuhr: Home' })).toBeEnabled();
   });
@@ -79,7 +79,7 @@ describe('excused periods', () => {
   it('restores a deleted period on undo', async () => {
     await renderApp({ path: '/excused', prepare: () => savePeriod('2027-01-05', '2027-01-07') });
     await press(/^From Fajr/);
-    await press('Delete period');
+    await press('Delete excused period');
     expect(getExcusedPeriods()).toHaveLength(0);
     await press('Undo');
     expect(getExcusedPeriods()).toHaveLength(1);

@@ -19,6 +19,7 @@ export const backupMessages = {
       checking: 'جارٍ فحص الملف…',
       exportedOn: 'نسخة بتاريخ {{date}}',
       note: 'تُضاف هذه السجلات إلى ما في هاتفك. وإن وُجد سجل في الاثنين بقي الأحدث، وكذلك الإعدادات والمدينة.',
+      noRecords: 'لا شيء',
       action: 'دمج السجلات',
       done: 'دُمجت النسخة مع سجلاتك.',
       unchanged: 'لم يتغيّر شيء في هاتفك',
@@ -49,7 +50,7 @@ export const backupMessages = {
     erase: {
       title: 'مسح كل البيانات المحلية',
       message:
-        'تُحذف من هذا الهاتف سجلاتك وإعداداتك كلها، وتُلغى التنبيهات وتُفرَّغ الأدوات، ولا رجعة في ذلك. وإن كان لك حساب رفقاء فسيُسجَّل خروجك منه دون حذفه.',
+        'تُحذف من هذا الهاتف سجلاتك وإعداداتك كلها، وتُلغى التنبيهات وتُفرَّغ أدوات الشاشة الرئيسية، ولا رجعة في ذلك. وإن كان لك حساب رفقاء فسيُسجَّل خروجك منه دون حذفه.',
       action: 'امسح كل شيء',
       failure: 'تعذّر مسح البيانات. أعد المحاولة.',
     },
@@ -74,8 +75,9 @@ export const backupMessages = {
     import: {
       title: 'Import a backup',
       checking: 'Checking the file…',
-      exportedOn: 'Backup of {{date}}',
+      exportedOn: 'Backup from {{date}}',
       note: 'These are added to what is on this phone. Where both have the same record, the newer is kept, as with your settings and city.',
+      noRecords: 'None',
       action: 'Merge records',
       done: 'The backup was merged with your records.',
       unchanged: 'Nothing on this phone was changed',
@@ -93,10 +95,10 @@ export const backupMessages = {
         tooLarge: 'The file is larger than {{maxMegabytes}} MB, the most that Deemah imports.',
         unreadable:
           'The file could not be read. Download it to this phone first, and check that it is the one you exported.',
-        notJson: 'The file is cut short, damaged or not a backup. Copy it again, or export a new one.',
+        notJson: 'The file is incomplete, damaged or not a backup. Copy it again, or export a new one.',
         otherApp: 'This file is not a Deemah backup.',
         newerVersion: 'This backup comes from a newer version of Deemah. Update the app and try again.',
-        invalidDate: 'The file has an impossible date at {{path}}',
+        invalidDate: 'The file has an invalid date at {{path}}',
         invalidField: 'The file has a missing or invalid value at {{path}}',
       },
       failures: {

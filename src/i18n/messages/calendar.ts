@@ -45,7 +45,7 @@ export const calendarMessages = {
       arafah: 'Day of Arafah',
       eidAlAdha: 'Eid al-Adha',
       tashriq: 'Days of Tashriq',
-      whiteDays: 'The white days',
+      whiteDays: 'White days',
     },
     adjustment: {
       title: 'Adjust the Hijri date',

@@ -74,7 +74,7 @@ export const companionsMessages = {
       week: 'آخر سبعة أيام',
       weekFooter: 'الفراغ لا يعني أن الصلاة فاتت، فقد تكون لم تُسجَّل أو لم تُشارَك.',
       remove: 'إنهاء الرفقة',
-      removeTitle: 'تنهي الرفقة؟',
+      removeTitle: 'إنهاء الرفقة؟',
       removeConfirm: 'أنهِ الرفقة',
       removeMessage:
         'لن ترى صلوات {{username}} ولن تظهر صلواتك لهذا الحساب. وتُحذف رسائلكما، ويخرج كل منكما من تحديات الآخر.',
@@ -107,8 +107,8 @@ export const companionsMessages = {
       scan: 'امسح رمز رفيقك',
       scanHint: 'وجّه الكاميرا إلى الرمز في هاتف رفيقك.',
       foreignCode: 'هذا ليس رمز رفيق في ديمة. يظهر الرمز في شاشة «إضافة رفيق».',
-      cameraDeniedTitle: 'الكاميرا غير مسموح بها',
-      cameraDeniedMessage: 'اسمح بالكاميرا من إعدادات الهاتف، أو اكتب الرمز بدل مسحه.',
+      cameraDeniedTitle: 'لم يُسمح باستخدام الكاميرا',
+      cameraDeniedMessage: 'اسمح باستخدامها من إعدادات الهاتف، أو اكتب الرمز بدل مسحه.',
       typeInstead: 'اكتب الرمز',
     },
   },
@@ -143,7 +143,7 @@ export const companionsMessages = {
     connection: {
       offline: 'You are offline. This is the last update that arrived.',
       failed: 'Live updates have stopped.',
-      unsentDetail: 'Sending resumes by itself once the server can be reached.',
+      unsentDetail: 'Sending resumes automatically once the server can be reached.',
       unsent_one: '{{count}} change not sent yet',
       unsent_other: '{{count}} changes not sent yet',
     },

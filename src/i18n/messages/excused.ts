@@ -27,8 +27,8 @@ export const excusedMessages = {
       delete: 'حذف المدة',
       deleted: 'حُذفت مدة العذر.',
       errors: {
-        endBeforeStart: 'آخر صلاة في العذر تسبق أولها. عدّل إحداهما.',
-        overlap: 'تتداخل هذه المدة مع مدة أخرى مسجّلة. عدّل إحداهما.',
+        endBeforeStart: 'آخر صلاة في العذر تسبق أولها. يلزم تعديل إحداهما.',
+        overlap: 'تتداخل هذه المدة مع مدة أخرى مسجّلة. يلزم تعديل إحداهما.',
       },
     },
     makeUp: {
@@ -52,18 +52,18 @@ export const excusedMessages = {
     title: 'Excused days',
     linkHint: 'They leave your streak and grade intact',
     explanation:
-      'For menses, the time after childbirth, or incapacity. Prayers in the period are left out of your streak and stats, prayer alerts pause, and companions are not told.',
+      'For menstruation, the time after childbirth, or incapacity. Prayers in the period are left out of your streak and stats, prayer alerts pause, and companions are not told.',
     emptyTitle: 'For days when prayer is not due',
     start: 'Start an excused period',
-    periods: 'Your periods',
+    periods: 'Excused periods',
     ongoing: 'Ongoing',
     prayerOnDate: '{{prayer}}, {{date}}',
     from: 'From {{start}}',
     until: 'To {{end}}',
     notice: {
-      on: 'An excused period is on. Prayer alerts are paused.',
+      on: 'An excused period is in progress. Prayer alerts are paused.',
       review: 'Has your excused period ended? Prayer alerts are still paused.',
-      end: 'End the period',
+      end: 'End excused period',
       continues: 'Not yet',
     },
     editor: {
@@ -73,7 +73,7 @@ export const excusedMessages = {
       hasEnded: 'It has ended',
       previousDay: '{{name}}: previous day',
       nextDay: '{{name}}: next day',
-      delete: 'Delete period',
+      delete: 'Delete excused period',
       deleted: 'The excused period was deleted.',
       errors: {
         endBeforeStart: 'The last excused prayer comes before the first. Change one of them.',
@@ -88,7 +88,7 @@ export const excusedMessages = {
       note: 'Oldest first. Making one up clears it from this list; your streak and grade stay as they were.',
       action: 'Made up',
       actionLabel: 'Made up: {{name}}',
-      done: '{{name}} is made up.',
+      done: 'Logged as made up: {{name}}.',
       emptyTitle: 'Nothing to make up',
       emptyMessage: 'A prayer that you log as missed waits here until you make it up.',
     },

@@ -6,19 +6,19 @@ import { ProgressRing, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
 import { SPACING } from '@/theme';
 
-type CountRingProps = { count: number; target: number; onCount: () => void };
+type CountRingProps = { count: number; target: number; isCompact?: boolean; onCount: () => void };
 
 const RING_TO_WINDOW_HEIGHT_RATIO = 0.21;
 const MAX_RING_SIZE = 220;
+const COMPACT_RING_SIZE = 96;
 
 /** The count in its ring. The whole width of the screen beside the ring is the button. */
-export function CountRing({ count, target, onCount }: CountRingProps): ReactNode {
+export function CountRing({ count, target, isCompact = false, onCount }: CountRingProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const size = Math.min(
-    MAX_RING_SIZE,
-    Math.round(useWindowDimensions().height * RING_TO_WINDOW_HEIGHT_RATIO),
-  );
+  const { height: windowHeight } = useWindowDimensions();
+  const fullSize = Math.min(MAX_RING_SIZE, Math.round(windowHeight * RING_TO_WINDOW_HEIGHT_RATIO));
+  const size = isCompact ? COMPACT_RING_SIZE : fullSize;
   const isTargetReached = count === target;
   return (
     <Touchable
@@ -30,7 +30,7 @@ export function CountRing({ count, target, onCount }: CountRingProps): ReactNode
       <ProgressRing
         progress={count / target}
         size={size}
-        strokeWidth={7}
+        strokeWidth={isCompact ? 5 : 7}
         color={isTargetReached ? 'success' : 'currentGraphic'}
       >
         <Text
