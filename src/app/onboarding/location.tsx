@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePositionRequest } from '@/components/location/use-position-request';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { LocationIllustration } from '@/components/onboarding/LocationIllustration';
+import { PermissionIntro } from '@/components/onboarding/PermissionIntro';
+import { Button, Screen } from '@/components/ui';
 import type { PositionFailure } from '@/services/location';
 import { chooseInitialLocation, setPositionFailure } from '@/stores/onboarding';
 
@@ -41,10 +43,11 @@ export default function LocationScreen(): ReactNode {
         </>
       }
     >
-      <EmptyState
-        icon="pin"
+      <PermissionIntro
+        illustration={<LocationIllustration />}
         title={t('onboarding.location.title')}
         message={t('onboarding.location.message')}
+        footnote={t('onboarding.location.privacy')}
       />
     </Screen>
   );

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, IconBadge, Text } from '@/components/ui';
+import { Card, Gradient, IconBadge, Text } from '@/components/ui';
 import { PRAYER_ACTIONS } from '@/services/notifications';
-import { createStyles, RADIUS, SPACING } from '@/theme';
+import { createStyles, RADIUS, SKY_GRADIENTS, SPACING } from '@/theme';
 
 /** An illustration of an adhan alert with its actions. */
 export function AlertPreview(): ReactNode {
@@ -12,6 +12,7 @@ export function AlertPreview(): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.backdrop}>
+      <Gradient stops={SKY_GRADIENTS.dusk} />
       <Card>
         <View style={styles.heading}>
           <IconBadge icon="alert" tone="current" />
@@ -40,8 +41,8 @@ const useStyles = createStyles((colors) => ({
   backdrop: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
+    overflow: 'hidden',
     borderRadius: RADIUS.sheet,
-    backgroundColor: colors.primaryContainer,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },

@@ -7,9 +7,9 @@ export const onboardingMessages = {
     },
     location: {
       title: 'أين تصلّي؟',
-      message:
-        'نحتاج إلى موقعك لحساب مواقيت الصلاة واتجاه القبلة. يجري الحساب على هاتفك، ولا نرسل موقعك إلى أحد.',
-      manual: 'أختار مدينتي بنفسي',
+      message: 'نحتاج إلى موقعك لحساب مواقيت الصلاة واتجاه القبلة.',
+      privacy: 'يجري الحساب على هاتفك، ولا نرسل موقعك إلى أحد.',
+      manual: 'اختر المدينة بنفسك',
     },
     confirm: {
       title: 'هل هذه مدينتك؟',
@@ -25,9 +25,9 @@ export const onboardingMessages = {
     },
     location: {
       title: 'Where do you pray?',
-      message:
-        'Deemah needs your location to work out prayer times and the Qibla. It calculates them on your phone and sends your location to no one.',
-      manual: 'Choose my city myself',
+      message: 'Deemah needs your location to work out prayer times and the Qibla.',
+      privacy: 'It calculates them on your phone and sends your location to no one.',
+      manual: 'Choose a city instead',
     },
     confirm: {
       title: 'Is this your city?',
