@@ -29,7 +29,7 @@ function isAnyAdhanOn({ adhanOn }: Settings): boolean {
   return Object.values(adhanOn).includes(true);
 }
 
-function isAnyAlertOn(settings: Settings): boolean {
+export function isAnyAlertOn(settings: Settings): boolean {
   return (
     isAnyAdhanOn(settings) ||
     Object.values(settings.reminderLeadMinutes).some((minutes) => minutes > 0) ||
@@ -44,10 +44,13 @@ function findAccessProblem(access: NotificationAccess | null, needsAdhanChannel:
   return access.canScheduleExactly ? null : 'inexact';
 }
 
-/** Says why alerts would not arrive, with the remedy. Renders nothing if they will, or if all are turned off. */
-export function NotificationPrompt(): ReactNode {
+/**
+ * Says why alerts would not arrive, with the remedy. Renders nothing if they will, or if all are turned off
+ * and `isAccessRequired` is false.
+ */
+export function NotificationPrompt({ isAccessRequired = false }: { isAccessRequired?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const isNeeded = useSettingsStore(isAnyAlertOn);
+  const isNeeded = useSettingsStore(isAnyAlertOn) || isAccessRequired;
   const needsAdhanChannel = useSettingsStore(isAnyAdhanOn);
   const problem = useNotificationStore(
     ({ access, hasUpdateFailed }) =>

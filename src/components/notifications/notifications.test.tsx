@@ -2,6 +2,7 @@ import { RIYADH } from '@dev/sample-data/locations';
 import { advanceTime, press, renderApp, resumeApp } from '@test-support/render-app';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { NOTIFICATION_PATHS } from '@/lib/notifications';
 import { MINUTE_MS } from '@/lib/time';
@@ -9,7 +10,7 @@ import { excusedPeriodStore } from '@/stores/excused-period-store';
 import { getFormatter } from '@/stores/formatter';
 import { chooseInitialLocation } from '@/stores/onboarding';
 import { selectPrayerLog, usePrayerLogStore } from '@/stores/prayer-log-store';
-import { useSettingsStore } from '@/stores/settings-store';
+import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 const PATH = '/settings/notifications';
 const DEBOUNCE_MS = 150;
@@ -82,6 +83,16 @@ describe('the prompt', () => {
 
     expect(system.openSettingsCount).toBe(1);
     expect(screen.queryByText(title)).toBeNull();
+  });
+
+  it('appears for the Lock Screen countdown alone only on Android, where it is a notification', async () => {
+    await renderWithAccess({ permission: 'denied' }, '/settings/prayer');
+    const adhanOn = { fajr: false, dhuhr: false, asr: false, maghrib: false, isha: false };
+    const reminders = { ...useSettingsStore.getState().reminders, khatmaCatchUp: false };
+    await act(() => updateSettings({ adhanOn, reminders, liveCountdown: true }));
+
+    const expectedCount = Platform.OS === 'android' ? 1 : 0;
+    expect(screen.queryAllByText('Alerts are blocked on this phone')).toHaveLength(expectedCount);
   });
 
   it('asks for exact alarms', async () => {
