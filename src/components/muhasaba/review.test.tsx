@@ -104,7 +104,7 @@ it('reports a failed save and keeps the draft', async () => {
 
 it('shows a designed state for a link that names no week', async () => {
   await renderApp({ path: `${REVIEW_PATH}?weekStart=2027-01-05` });
-  expect(screen.getByText('This week was not found')).toBeOnTheScreen();
+  expect(screen.getByText('That week was not found')).toBeOnTheScreen();
 });
 
 describe.each(['weekly-reviews/2027-01', 'review-drafts'])('when %s cannot be read', (key) => {

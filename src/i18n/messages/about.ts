@@ -5,7 +5,11 @@ export const aboutMessages = {
     name: 'الدِّيمة مطر هادئ يدوم، وبها وصفت عائشة رضي الله عنها عمل النبي ﷺ (صحيح البخاري {{hadithNumber}}).',
     privacy: {
       title: 'خصوصيتك',
-      body: 'لا إعلانات في ديمة ولا تتبّع ولا تحليلات. تبقى سجلاتك وموقعك على هاتفك، ولا تدخل في نسخه الاحتياطي التلقائي؛ فصدّر نسخة من الإعدادات قبل أن تغيّر هاتفك.\n\nلا يتصل التطبيق بخادم إلا إذا استخدمت حساب الرفقاء. عندها يُحفظ بريدك واسم المستخدم ولغتك ومنطقتك الزمنية ورفقاؤك ورسائلك وتحدياتك، وما تختار مشاركته من صلواتك. أما المحاسبة والختمة والموقع وأيام العذر فلا تُرسل أبدًا.',
+      body: 'لا إعلانات في ديمة ولا تتبّع ولا تحليلات. تبقى سجلاتك وموقعك على هاتفك، ولا تدخل في نسخه الاحتياطي التلقائي؛ فصدّر نسخة من الإعدادات قبل أن تغيّر هاتفك.\n\nلا يتصل التطبيق بالإنترنت ما لم تستخدم حسابًا. وقد تستعين خدمة الموقع في هاتفك بالشبكة لتحديد مكانك، بحسب إعداداته.',
+    },
+    account: {
+      title: 'إن استخدمت حساب الرفقاء',
+      body: 'يُحفظ في خدمة Firebase من Google بريدك واسم المستخدم ولغتك ومنطقتك الزمنية ورمز إشعارات هاتفك، ورفقاؤك ورسائلك وتحدياتك، وما تختار مشاركته من صلواتك. أما المحاسبة والختمة والموقع وأيام العذر فلا تُرسل أبدًا.\n\nتمرّ إشعارات الرفقاء بخدمة Apple أو Google. وإذا انقطع الاتصال بالخادم فقد يختبر التطبيق الشبكة بطلب إلى Google لا يحمل شيئًا من بياناتك.',
     },
     content: {
       title: 'الأذكار والأعمال',
@@ -31,7 +35,11 @@ export const aboutMessages = {
     name: 'Deemah is quiet rain that keeps falling. It is the word Aisha used for the constancy of the Prophet’s ﷺ deeds (Sahih al-Bukhari {{hadithNumber}}).',
     privacy: {
       title: 'Your privacy',
-      body: 'Deemah has no ads, tracking or analytics. Your records and location stay on this phone and are left out of its automatic backup, so export a copy from Settings before you change phones.\n\nThe app contacts a server only if you use a companions account. That holds your e-mail address, username, language, time zone, companions, messages, challenges and the prayers you choose to share. Muhasaba, khatma, location and excused days are never sent.',
+      body: 'Deemah has no ads, tracking or analytics. Your records and location stay on this phone and are left out of its automatic backup, so export a copy from Settings before you change phones.\n\nWithout an account, the app does not connect to the internet. Your phone’s own location service may use the network to find you, as its settings allow.',
+    },
+    account: {
+      title: 'If you use a companions account',
+      body: 'Google’s Firebase holds your e-mail address, username, language, time zone, this phone’s notification token, your companions, messages and challenges, and the prayers you choose to share. Muhasaba, khatma, location and excused days are never sent.\n\nCompanions’ notifications pass through Apple or Google. If the server cannot be reached, the app may test the connection with a request to Google that carries none of your data.',
     },
     content: {
       title: 'Adhkar and deeds',

@@ -28,7 +28,7 @@ export const commonMessages = {
     dayCount_other: '{{count}} يوم',
     tabs: { index: 'اليوم', adhkar: 'الأذكار', khatma: 'الختمة', muhasaba: 'المحاسبة', stats: 'الإحصاءات' },
     discard: {
-      title: 'تترك ما كتبت؟',
+      title: 'هل تترك ما كتبت؟',
       message: 'لم يُحفظ ما كتبته بعد.',
       confirm: 'اتركه دون حفظ',
       cancel: 'تابع الكتابة',

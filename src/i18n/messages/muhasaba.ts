@@ -117,7 +117,7 @@ export const muhasabaMessages = {
       section: 'Vigilance',
       day: 'Day of the log',
       emptyTitle: 'Nothing noted yet',
-      emptyMessage: 'A good to give thanks for, or a slip to mend.',
+      emptyMessage: 'Something good to give thanks for, or a slip to mend.',
       added: 'Noted: {{title}}',
       addedText: 'Added to your log',
       deleted: 'Removed from your log',
@@ -130,7 +130,7 @@ export const muhasabaMessages = {
     good: {
       name: 'Good deed',
       add: 'Add good deed',
-      details: 'Virtue and citation',
+      details: 'Virtue and source',
       virtue: 'Its virtue',
     },
     shortcoming: {
@@ -165,7 +165,7 @@ export const muhasabaMessages = {
       states: { open: 'Ready to write', draft: 'Unsaved draft', saved: 'Saved' },
       totalsTitle: 'The week’s totals',
       totals: {
-        prayers: 'Prayers prayed',
+        prayers: 'Prayers performed',
         adhkarSets: 'Adhkar sets',
         pages: 'Quran pages',
         covenants: 'Covenant days',
@@ -183,7 +183,7 @@ export const muhasabaMessages = {
       saveFailed: 'The phone could not save this. Your words are still here; try again.',
       readOnly: 'This review can no longer be edited.',
       notWritten: 'No review was written for this week.',
-      notFoundTitle: 'This week was not found',
+      notFoundTitle: 'That week was not found',
     },
     history: {
       days: 'Earlier days',

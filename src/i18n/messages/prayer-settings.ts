@@ -6,7 +6,7 @@ export const prayerSettingsMessages = {
     method: 'طريقة الحساب',
     suggested: 'الشائعة في بلدك',
     methodOffer: {
-      title: 'تغيّر طريقة الحساب؟',
+      title: 'هل تغيّر طريقة الحساب؟',
       message: 'الطريقة الشائعة في {{city}} هي «{{method}}».',
       confirm: 'استخدم هذه الطريقة',
       cancel: 'أبقِ طريقتي',

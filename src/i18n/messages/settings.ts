@@ -4,7 +4,7 @@ export const settingsMessages = {
     notifications: 'التنبيهات',
     language: 'اللغة',
     theme: 'المظهر',
-    themes: { system: 'كالهاتف', light: 'فاتح', dark: 'داكن' },
+    themes: { system: 'تلقائي', light: 'فاتح', dark: 'داكن' },
     digits: 'الأرقام',
     digitSystems: { arabicIndic: 'مشرقية ١٢٣', western: 'مغربية 123' },
   },

@@ -1,7 +1,7 @@
 export const travelMessages = {
   ar: {
-    title: 'تحديث المواقيت بحسب {{city}}؟',
-    titleUnnamed: 'تحديث المواقيت بحسب موقعك الحالي؟',
+    title: 'هل نحدّث المواقيت بحسب {{city}}؟',
+    titleUnnamed: 'هل نحدّث المواقيت بحسب موقعك الحالي؟',
     message: 'ما زالت المواقيت بحسب {{city}}.',
     messageUnnamed: 'ما زالت المواقيت بحسب موقعك السابق.',
     usualMethod: 'طريقة الحساب الشائعة هنا: «{{method}}».',
@@ -17,7 +17,7 @@ export const travelMessages = {
     messageUnnamed: 'Prayer times are still set for your previous location.',
     usualMethod: 'The usual method here is “{{method}}”.',
     update: 'Update',
-    updateWithMethod: 'Update with method',
+    updateWithMethod: 'Update with this method',
     dismiss: 'Dismiss',
     updated: 'Prayer times updated for where you are',
   },

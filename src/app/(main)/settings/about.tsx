@@ -6,7 +6,7 @@ import { Card, EmptyState, ListGroup, ListRow, Screen, Section, Text } from '@/c
 import { isolateDirection } from '@/i18n/bidi';
 
 const NAME_HADITH_NUMBER = 1987;
-const STATEMENT_NAMES = ['privacy', 'content', 'times'] as const;
+const STATEMENT_NAMES = ['privacy', 'account', 'content', 'times'] as const;
 const CREDITS = [
   { name: 'quran', source: 'quran-json, CC BY-SA 4.0\nTanzil Project (tanzil.net), CC BY 3.0' },
   { name: 'pages', source: 'King Fahd Glorious Quran Printing Complex' },
