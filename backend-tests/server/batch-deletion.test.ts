@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { DELETE_BATCH_SIZE, deleteMatchingDocuments } from '../../functions/src/shared/database';
+import { DELETE_BATCH_SIZE, deleteMatchingDocuments } from '../../functions/src/common/database';
 import { deleteDisallowedSharedPrayers } from '../../functions/src/sharing/delete-disallowed-shared-prayers';
 
 // This project has no functions, so the rows do not queue hundreds of triggers ahead of other tests' calls.

@@ -12,7 +12,7 @@ import { removeCompanionship } from './companionships/remove-companionship';
 import { requestCompanionship } from './companionships/request-companionship';
 import { sendReminder } from './messages/send-reminder';
 import type { MailSender, PushSender } from './senders/senders';
-import { defineCallable, definePublicCallable } from './shared/define-callable';
+import { defineCallable, definePublicCallable } from './common/define-callable';
 import { defineTriggers, type Triggers } from './triggers';
 
 interface Dependencies {

@@ -4,9 +4,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { CallableRequest } from '../../../contract/callables';
 import { PAIR_CODE_ALPHABET, PAIR_CODE_LENGTH } from '../../../contract/limits';
-import { getCollection, runTransaction } from '../shared/database';
-import { createError } from '../shared/errors';
-import { findProfile } from '../shared/profiles';
+import { getCollection, runTransaction } from '../common/database';
+import { createError } from '../common/errors';
+import { findProfile } from '../common/profiles';
 
 async function generateUnusedPairCode(transaction: Transaction): Promise<string> {
   const pairCode = Array.from({ length: PAIR_CODE_LENGTH }, () =>

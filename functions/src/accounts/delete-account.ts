@@ -2,9 +2,9 @@ import { getAuth } from 'firebase-admin/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { findChallenges, removeMember } from '../challenges/membership';
-import { deleteMatchingDocuments, getCollection, runTransaction } from '../shared/database';
-import { findProfile } from '../shared/profiles';
-import { DAY_MS } from '../shared/time';
+import { deleteMatchingDocuments, getCollection, runTransaction } from '../common/database';
+import { findProfile } from '../common/profiles';
+import { DAY_MS } from '../common/time';
 import { ignoreUserNotFound } from './auth-errors';
 
 /** Outlasts the user's last ID token (1 hour) and the retries of the purge trigger (24 hours). */

@@ -1,5 +1,5 @@
-import { getCollection, runTransaction } from '../shared/database';
-import { findProfile } from '../shared/profiles';
+import { getCollection, runTransaction } from '../common/database';
+import { findProfile } from '../common/profiles';
 
 /**
  * Keeps the push token of `userId` only in the profile that was updated last, whatever the order of events.

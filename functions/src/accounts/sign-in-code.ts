@@ -12,11 +12,11 @@ import {
   SIGN_IN_CODES_PER_DAY,
 } from '../../../contract/limits';
 import type { MailSender } from '../senders/senders';
-import { getCollection, runTransaction } from '../shared/database';
-import { createError } from '../shared/errors';
-import { findProfile } from '../shared/profiles';
-import { consumeQuota } from '../shared/rate-limit';
-import { DAY_MS, MINUTE_MS } from '../shared/time';
+import { getCollection, runTransaction } from '../common/database';
+import { createError } from '../common/errors';
+import { findProfile } from '../common/profiles';
+import { consumeQuota } from '../common/rate-limit';
+import { DAY_MS, MINUTE_MS } from '../common/time';
 import { ignoreUserNotFound } from './auth-errors';
 import { composeSignInMail } from './sign-in-mail';
 

@@ -6,9 +6,9 @@ import type {
   ChallengeMemberDocument,
   ProfileDocument,
 } from '../../../contract/documents';
-import { getCollection, getMembersCollection } from '../shared/database';
-import { createError } from '../shared/errors';
-import { getToday } from '../shared/time';
+import { getCollection, getMembersCollection } from '../common/database';
+import { createError } from '../common/errors';
+import { getToday } from '../common/time';
 
 export interface Membership {
   challengeId: string;

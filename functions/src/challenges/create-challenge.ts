@@ -3,11 +3,11 @@ import { Timestamp } from 'firebase-admin/firestore';
 import type { CallableRequest } from '../../../contract/callables';
 import type { ChallengeDocument } from '../../../contract/documents';
 import { CHALLENGE_MAX_DURATION_DAYS, CHALLENGES_PER_DAY } from '../../../contract/limits';
-import { getCollection, runTransaction } from '../shared/database';
-import { createError } from '../shared/errors';
-import { requireCompanion, requireProfile } from '../shared/profiles';
-import { consumeQuota } from '../shared/rate-limit';
-import { countDaysBetween, DAY_MS, getToday, resolveTimeZone } from '../shared/time';
+import { getCollection, runTransaction } from '../common/database';
+import { createError } from '../common/errors';
+import { requireCompanion, requireProfile } from '../common/profiles';
+import { consumeQuota } from '../common/rate-limit';
+import { countDaysBetween, DAY_MS, getToday, resolveTimeZone } from '../common/time';
 import { buildMember, saveProgress } from './challenge-records';
 
 function assertEndDateInRange(startDate: string, endDate: string): void {

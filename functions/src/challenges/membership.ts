@@ -2,9 +2,9 @@ import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore
 
 import type { CallableRequest } from '../../../contract/callables';
 import type { ChallengeDocument } from '../../../contract/documents';
-import { getCollection, getMembersCollection, runTransaction } from '../shared/database';
-import { createError } from '../shared/errors';
-import { requireProfile } from '../shared/profiles';
+import { getCollection, getMembersCollection, runTransaction } from '../common/database';
+import { createError } from '../common/errors';
+import { requireProfile } from '../common/profiles';
 import { assertOpen, buildMember, findMembership, saveProgress } from './challenge-records';
 
 /** Returns the challenges that `userId` is invited to or has joined. */

@@ -1,8 +1,8 @@
 import type { CallableRequest } from '../../../contract/callables';
 import { INSTALLATIONS_PER_MEMBER } from '../../../contract/limits';
-import { getCollection, runTransaction } from '../shared/database';
-import { createError } from '../shared/errors';
-import { requireProfile } from '../shared/profiles';
+import { getCollection, runTransaction } from '../common/database';
+import { createError } from '../common/errors';
+import { requireProfile } from '../common/profiles';
 import { assertOpen, countMosqueFajrs, findMembership, isOpen, saveProgress } from './challenge-records';
 
 /** Keeps the highest `count` of each installation, so that a repeated or late report changes nothing. */

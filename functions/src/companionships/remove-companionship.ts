@@ -3,8 +3,8 @@ import { Timestamp } from 'firebase-admin/firestore';
 import type { CallableRequest } from '../../../contract/callables';
 import { getCompanionshipId } from '../../../contract/documents';
 import { findChallenges, removeMember } from '../challenges/membership';
-import { deleteMatchingDocuments, getCollection, runTransaction } from '../shared/database';
-import { requireProfile } from '../shared/profiles';
+import { deleteMatchingDocuments, getCollection, runTransaction } from '../common/database';
+import { requireProfile } from '../common/profiles';
 
 /** Removes `userId` from the challenges of `formerCompanionId`, and deletes the messages sent to them. */
 async function detachUser(userId: string, formerCompanionId: string): Promise<void> {

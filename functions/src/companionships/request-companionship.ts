@@ -4,11 +4,11 @@ import type { CallableRequest, CompanionRequestResult } from '../../../contract/
 import { getCompanionshipId, type CompanionshipDocument } from '../../../contract/documents';
 import { pairCodeSchema, usernameSchema } from '../../../contract/fields';
 import { LOOKUPS_PER_HOUR, REQUEST_COOLDOWN_DAYS } from '../../../contract/limits';
-import { getCollection, runTransaction } from '../shared/database';
-import { createError } from '../shared/errors';
-import { findProfile, requireProfile } from '../shared/profiles';
-import { consumeQuota } from '../shared/rate-limit';
-import { DAY_MS, HOUR_MS } from '../shared/time';
+import { getCollection, runTransaction } from '../common/database';
+import { createError } from '../common/errors';
+import { findProfile, requireProfile } from '../common/profiles';
+import { consumeQuota } from '../common/rate-limit';
+import { DAY_MS, HOUR_MS } from '../common/time';
 
 /** Has its own transaction, so that the count stays committed when the lookup then fails. */
 function countLookup(userId: string): Promise<void> {

@@ -1,6 +1,6 @@
-import { getCollection, runTransaction } from '../shared/database';
-import { findProfile } from '../shared/profiles';
-import { resolveTimeZone } from '../shared/time';
+import { getCollection, runTransaction } from '../common/database';
+import { findProfile } from '../common/profiles';
+import { resolveTimeZone } from '../common/time';
 
 /** Copies both users' current time zones to the companionship, if it is accepted. */
 export function copyTimeZones(companionshipId: string): Promise<void> {

@@ -1,8 +1,8 @@
 import type { ProfileDocument } from '../../../contract/documents';
 import type { MessageType } from '../../../contract/enums';
 import { DUA_PUSHES_PER_DAY, REMINDERS_PER_DAY } from '../../../contract/limits';
-import type { Quota } from '../shared/rate-limit';
-import { DAY_MS, getToday } from '../shared/time';
+import type { Quota } from '../common/rate-limit';
+import { DAY_MS, getToday } from '../common/time';
 
 /**
  * Returns the quota of reminders, or of du'a pushes, for the recipient's current date. The counter is

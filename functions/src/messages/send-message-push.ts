@@ -1,9 +1,9 @@
 import type { MessageDocument } from '../../../contract/documents';
 import { formatMessageTitle, PRESET_TEXTS } from '../../../contract/presets';
 import type { PushSender } from '../senders/senders';
-import { runTransaction } from '../shared/database';
-import { findProfile } from '../shared/profiles';
-import { consumeQuota } from '../shared/rate-limit';
+import { runTransaction } from '../common/database';
+import { findProfile } from '../common/profiles';
+import { consumeQuota } from '../common/rate-limit';
 import { getDailyMessageQuota } from './daily-message-quota';
 
 /** Pushes `message` in the recipient's language, if they have a token and the du'a quota allows it. */

@@ -1,10 +1,10 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { CallableRequest, CallableResponse } from '../../../contract/callables';
-import { getCollection, runTransaction } from '../shared/database';
-import { createError } from '../shared/errors';
-import { requireCompanion, requireProfile } from '../shared/profiles';
-import { consumeQuota, countRemainingUses } from '../shared/rate-limit';
+import { getCollection, runTransaction } from '../common/database';
+import { createError } from '../common/errors';
+import { requireCompanion, requireProfile } from '../common/profiles';
+import { consumeQuota, countRemainingUses } from '../common/rate-limit';
 import { getDailyMessageQuota } from './daily-message-quota';
 
 export function sendReminder(

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { DELETE_BATCH_SIZE, getCollection, runTransaction } from '../shared/database';
-import { findProfile } from '../shared/profiles';
+import { DELETE_BATCH_SIZE, getCollection, runTransaction } from '../common/database';
+import { findProfile } from '../common/profiles';
 
 /** Reads the visibility in `transaction`, so that rows uploaded after it is raised again are kept. */
 async function deleteBatch(transaction: Transaction, userId: string): Promise<number> {
