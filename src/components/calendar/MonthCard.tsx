@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { Card } from '@/components/ui';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import type { CalendarDay, CalendarMonth } from '@/lib/hijri-calendar';
 import type { LocalDate } from '@/lib/time';
 import { SPACING, useTheme } from '@/theme';
@@ -12,8 +13,6 @@ import { MonthHeader } from './MonthHeader';
 
 const PAN_ACTIVATION_OFFSET = 16;
 const MIN_SWIPE_DISTANCE = 32;
-/** In a narrower window the card extends into the margins, which keeps its seven cells 44 points wide. */
-const MIN_INSET_WINDOW_WIDTH = 360;
 
 type MonthCardProps = {
   month: CalendarMonth;
@@ -25,7 +24,7 @@ type MonthCardProps = {
 /** One Hijri month. A swipe against the reading direction shows the next month. */
 export function MonthCard({ month, selectedDate, onSelectDay, onMoveMonth }: MonthCardProps): ReactNode {
   const { direction } = useTheme();
-  const isNarrow = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const swipeGesture = usePanGesture({
     testID: 'month-swipe',
     runOnJS: true,
@@ -52,6 +51,7 @@ export function MonthCard({ month, selectedDate, onSelectDay, onMoveMonth }: Mon
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: 0, paddingBottom: SPACING.sm },
+  // Extending into the margins keeps the seven cells 44 points wide.
   narrowCard: { marginHorizontal: -SPACING.md },
   gridInset: { paddingHorizontal: SPACING.sm },
 });

@@ -105,7 +105,7 @@ describe('make-up prayers', () => {
 
   it('clears a prayer that is made up', async () => {
     await renderApp({ path: '/make-up', prepare: () => saveMissedFajr('2027-01-09') });
-    await press('Made up: Fajr, Yesterday');
+    await press('Mark done: Fajr, Yesterday');
     await restartApp('/make-up');
     expect(screen.getByText('Nothing to make up')).toBeOnTheScreen();
   });
@@ -118,7 +118,7 @@ describe('make-up prayers', () => {
         saveMissedFajr('2027-01-07');
       },
     });
-    await press(/^Made up: Fajr/);
+    await press(/^Mark done: Fajr/);
     await press('Back');
     expect(screen.getByRole('button', { name: 'Streak: 2 days' })).toBeOnTheScreen();
   });

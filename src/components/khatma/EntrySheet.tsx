@@ -65,8 +65,8 @@ export function EntrySheet(props: EntrySheetProps): ReactNode {
     if (previousPage + (pageCount ?? 1) > MUSHAF_PAGE_COUNT) return undefined;
     if (pageCount === undefined) return t('khatma.entry.startHint', { page: previousPage + 1 });
     return t('common.joined', {
-      first: formatPageRange(previousPage + 1, previousPage + pageCount, formatter),
-      second: t('khatma.pageCount', { count: pageCount }),
+      first: t('khatma.pageCount', { count: pageCount }),
+      second: formatPageRange(previousPage + 1, previousPage + pageCount, formatter),
     });
   }
 

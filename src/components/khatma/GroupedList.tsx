@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Section } from '@/components/ui';
 import { createStyles, RADIUS, SPACING } from '@/theme';
@@ -22,6 +23,7 @@ export function GroupedList<Item>({
   header,
 }: GroupedListProps<Item>): ReactNode {
   const styles = useStyles();
+  const { bottom: bottomInset } = useSafeAreaInsets();
   return (
     <FlatList
       data={items}
@@ -32,8 +34,8 @@ export function GroupedList<Item>({
           <Section title={title}>{null}</Section>
         </View>
       }
-      style={styles.list}
-      contentContainerStyle={styles.content}
+      style={[styles.list, { marginBottom: -bottomInset }]}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.xl }]}
       renderItem={({ item, index }) => (
         <View style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
           {renderRow(item)}
@@ -44,9 +46,9 @@ export function GroupedList<Item>({
 }
 
 const useStyles = createStyles((colors) => ({
-  // The list spans the screen's padding so that its scroll indicator is at the screen's edge.
+  // The list spans the screen's padding so that its rows and scroll indicator reach the screen's edges.
   list: { marginHorizontal: -SPACING.lg },
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  content: { paddingHorizontal: SPACING.lg },
   header: { gap: SPACING.md, marginBottom: SPACING.sm },
   row: { borderWidth: 1, borderBottomWidth: 0, borderColor: colors.border, backgroundColor: colors.surface },
   first: { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },

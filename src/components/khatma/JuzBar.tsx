@@ -42,7 +42,7 @@ export function JuzBar({ progress }: { progress: JuzProgress }): ReactNode {
         </Text>
         {!isStacked && (
           <Text aria-hidden variant="caption" color="textSecondary">
-            {t('common.countOfTotal', { value: completedJuzCount, total: JUZ_COUNT })}
+            {t('khatma.progress.juzCount', { value: completedJuzCount, total: JUZ_COUNT })}
           </Text>
         )}
       </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, ProgressRing, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { calculateJuzProgress, getSurahName, MUSHAF_PAGE_COUNT, type KhatmaPlan } from '@/lib/khatma';
 import { SPACING, useIsStackedLayout } from '@/theme';
 
@@ -21,6 +22,7 @@ const MAX_RING_FONT_SCALE = 1.25;
 export function ProgressCard({ plan, pagesRead, dayNumber }: ProgressCardProps): ReactNode {
   const { t, language, formatNumber } = useFormatter();
   const isStacked = useIsStackedLayout();
+  const ringSize = useIsNarrowWindow() && !isStacked ? 92 : 112;
   const juzProgress = calculateJuzProgress(pagesRead, plan.juzBoundaries);
   const surahName = getSurahName(Math.min(pagesRead + 1, MUSHAF_PAGE_COUNT))[language];
   const juz = t('khatma.progress.juz', { number: juzProgress.juzNumber });
@@ -37,7 +39,7 @@ export function ProgressCard({ plan, pagesRead, dayNumber }: ProgressCardProps):
           role="img"
           aria-label={t('khatma.progress.label', { value: pagesRead, total: MUSHAF_PAGE_COUNT })}
         >
-          <ProgressRing progress={pagesRead / MUSHAF_PAGE_COUNT} size={112} strokeWidth={9}>
+          <ProgressRing progress={pagesRead / MUSHAF_PAGE_COUNT} size={ringSize} strokeWidth={9}>
             <Text variant="figure" align="center" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
               {formatNumber(pagesRead)}
             </Text>

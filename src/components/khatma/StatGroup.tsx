@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, Skeleton, Text } from '@/components/ui';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { createStyles, SPACING, useIsStackedLayout } from '@/theme';
 
 /** A card of `Stat` cells, side by side unless the text is large. */
@@ -23,13 +24,14 @@ export function StatGroup({ children }: { children: ReactNode }): ReactNode {
 /** Shows a skeleton while `value` is null. */
 export function Stat({ value, label }: { value: string | null; label: string }): ReactNode {
   const styles = useStyles();
+  const fontSize = useIsNarrowWindow() ? 17 : 19;
   return (
     <View accessible={value !== null} role="group" aria-label={`${value ?? ''} ${label}`} style={styles.stat}>
       <View style={styles.value}>
         {value === null ? (
           <Skeleton height={22} width={64} />
         ) : (
-          <Text variant="figure" align="center" style={styles.valueText}>
+          <Text variant="figure" align="center" style={{ fontSize }}>
             {value}
           </Text>
         )}
@@ -49,5 +51,4 @@ const useStyles = createStyles((colors) => ({
   startDivider: { borderStartWidth: 1, borderColor: colors.border },
   stat: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
   value: { minHeight: 34, alignItems: 'center', justifyContent: 'center' },
-  valueText: { fontSize: 19 },
 }));

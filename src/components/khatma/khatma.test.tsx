@@ -80,7 +80,7 @@ describe('a new plan', () => {
 
   it('is refused while another is active', async () => {
     await renderPlan([], createPlan(), '/khatma/new');
-    expect(screen.getByText('A khatma is under way')).toBeOnTheScreen();
+    expect(screen.getByText('A khatma is in progress')).toBeOnTheScreen();
   });
 });
 
@@ -152,7 +152,7 @@ describe('the end of a plan', () => {
   it('reopens a plan when the entry that completed it is corrected', async () => {
     const plan = createPlan({ state: 'completed', closedDate: '2027-01-10' });
     await renderPlan([createEntry('2027-01-09', 600), createEntry('2027-01-10', 4)], plan);
-    await press(/Pages 601 to 604/);
+    await press(/Pages 601–604/);
     await submitPages('3');
     expectPagesRead(603);
   });
@@ -167,7 +167,7 @@ describe('the end of a plan', () => {
 
   it('extends an overdue plan from today', async () => {
     await renderPlan([createEntry('2027-01-02', 534)], createPlan({ days: 7 }));
-    expect(screen.getByLabelText('3 days past the end date')).toBeOnTheScreen();
+    expect(screen.getByLabelText('3 days overdue')).toBeOnTheScreen();
     await press('Extend the khatma');
     await press('Extend');
     expect(screen.getByText('End date: 16 January 2027')).toBeOnTheScreen();

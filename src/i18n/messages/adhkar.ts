@@ -41,7 +41,7 @@ export const adhkarMessages = {
       finish: 'إنهاء',
       undo: 'تراجع عن آخر لمسة',
       reset: 'تصفير العدّاد',
-      resetTitle: 'تصفير العدّاد؟',
+      resetTitle: 'هل تصفّر العدّاد؟',
       resetMessage: 'يعود عدد هذا الذكر إلى الصفر، ويبقى ما سواه كما هو.',
       resetConfirm: 'ابدأ من الصفر',
       textSize: 'حجم الخط',

@@ -74,7 +74,7 @@ export const companionsMessages = {
       week: 'آخر سبعة أيام',
       weekFooter: 'الفراغ لا يعني أن الصلاة فاتت، فقد تكون لم تُسجَّل أو لم تُشارَك.',
       remove: 'إنهاء الرفقة',
-      removeTitle: 'إنهاء الرفقة؟',
+      removeTitle: 'هل تنهي الرفقة؟',
       removeConfirm: 'أنهِ الرفقة',
       removeMessage:
         'لن ترى صلوات {{username}} ولن تظهر صلواتك لهذا الحساب. وتُحذف رسائلكما، ويخرج كل منكما من تحديات الآخر.',

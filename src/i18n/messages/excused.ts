@@ -3,7 +3,7 @@ export const excusedMessages = {
     title: 'أيام العذر',
     linkHint: 'لا تقطع المداومة ولا تنقص التقدير',
     explanation:
-      'كالحيض والنفاس وفقد الوعي. لا تُحسب صلوات هذه المدة في المداومة ولا في الإحصاءات، وتتوقف فيها تنبيهات الصلاة، ولا يعلم بها الرفقاء.',
+      'من الأعذار الحيض والنفاس وفقد الوعي. لا تُحسب صلوات مدة العذر في المداومة ولا في الإحصاءات، وتتوقف فيها تنبيهات الصلاة، ولا يعلم بها الرفقاء.',
     emptyTitle: 'لأيامٍ لا تجب فيها الصلاة',
     start: 'بدء مدة عذر',
     periods: 'المدد المسجّلة',
@@ -53,7 +53,7 @@ export const excusedMessages = {
     linkHint: 'They leave your streak and grade intact',
     explanation:
       'For menstruation, the time after childbirth, or incapacity. Prayers in the period are left out of your streak and stats, prayer alerts pause, and companions are not told.',
-    emptyTitle: 'For days when prayer is not due',
+    emptyTitle: 'When prayer is not due',
     start: 'Start an excused period',
     periods: 'Excused periods',
     ongoing: 'Ongoing',
@@ -86,8 +86,8 @@ export const excusedMessages = {
       remaining_one: '{{count}} prayer to make up',
       remaining_other: '{{count}} prayers to make up',
       note: 'Oldest first. Making one up clears it from this list; your streak and grade stay as they were.',
-      action: 'Made up',
-      actionLabel: 'Made up: {{name}}',
+      action: 'Mark done',
+      actionLabel: 'Mark done: {{name}}',
       done: 'Logged as made up: {{name}}.',
       emptyTitle: 'Nothing to make up',
       emptyMessage: 'A prayer that you log as missed waits here until you make it up.',
