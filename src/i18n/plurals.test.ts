@@ -3,7 +3,7 @@ delete Intl.PluralRules;
 const { i18n } = require('.');
 
 it.each([
-  [0, '٠ يوم'],
+  [0, 'لا أيام'],
   [1, 'يوم واحد'],
   [2, 'يومان'],
   [3, '٣ أيام'],

@@ -17,8 +17,13 @@ export function useTheme(): Theme {
 
 /** Returns whether the text is too large for the screen's width to lay rows out side by side. */
 export function useIsStackedLayout(): boolean {
+  return useScaledWidth() < MIN_ROW_LAYOUT_WIDTH;
+}
+
+/** The window's width divided by the font scale. */
+export function useScaledWidth(): number {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_ROW_LAYOUT_WIDTH;
+  return width / fontScale;
 }
 
 type StyleDefinitions = Parameters<typeof StyleSheet.create>[0];

@@ -17,6 +17,7 @@ const LIGHT_COLORS = {
   successContainer: '#e0efe7',
   negative: '#96493a',
   negativeContainer: '#f6e4df',
+  neutralContainer: '#eee8db',
   scrim: 'rgba(14, 18, 28, 0.45)',
   /** Text and graphics on a gradient, which is dark in both themes. */
   onSky: '#ffffff',
@@ -49,6 +50,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     successContainer: '#213c3b',
     negative: '#efab9b',
     negativeContainer: '#43302f',
+    neutralContainer: '#272f43',
     scrim: 'rgba(0, 0, 0, 0.6)',
   },
 };
@@ -60,7 +62,7 @@ export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: Colo
   current: { foreground: 'current', background: 'currentContainer' },
   success: { foreground: 'success', background: 'successContainer' },
   negative: { foreground: 'negative', background: 'negativeContainer' },
-  neutral: { foreground: 'textSecondary', background: 'backgroundInset' },
+  neutral: { foreground: 'textSecondary', background: 'neutralContainer' },
 };
 
 /** Gradient stops from the top of the sky to the horizon. `onSky` text has 4.5:1 contrast on the first two. */

@@ -4,14 +4,18 @@ import { View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
 import { DEED_GROUPS, type DeedGroup } from '@/content/deeds';
-import { createStyles, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme';
+import { createStyles, MIN_TARGET_SIZE, RADIUS, SPACING, useScaledWidth } from '@/theme';
 
 /** A `value` of null selects all groups. */
 type GroupFilterProps = { value: DeedGroup | null; onChange: (group: DeedGroup | null) => void };
 
+/** Below this scaled width the chips form rows of three. */
+const MIN_SINGLE_ROW_WIDTH = 375;
+
 export function GroupFilter({ value, onChange }: GroupFilterProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isGrid = useScaledWidth() < MIN_SINGLE_ROW_WIDTH;
   return (
     <View role="radiogroup" aria-label={t('muhasaba.catalog.filter')} style={styles.chips}>
       {[null, ...DEED_GROUPS].map((group) => (
@@ -20,7 +24,7 @@ export function GroupFilter({ value, onChange }: GroupFilterProps): ReactNode {
           role="radio"
           aria-checked={group === value}
           onPress={() => onChange(group)}
-          style={[styles.chip, group === value && styles.selectedChip]}
+          style={[styles.chip, isGrid && styles.gridChip, group === value && styles.selectedChip]}
         >
           <Text
             variant={group === value ? 'label' : 'secondary'}
@@ -46,5 +50,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.primaryContainer,
   },
+  gridChip: { minWidth: '30%' },
   selectedChip: { backgroundColor: colors.primary },
 }));

@@ -13,7 +13,7 @@ import { findNextPrayer, type PrayerRef } from '@/lib/prayer-times';
 import { getServices } from '@/services';
 import { useClockStore } from '@/stores/clock-store';
 import { selectPrayerLog, togglePrayerStatus, usePrayerLogStore } from '@/stores/prayer-log-store';
-import { createStyles, SPACING, useIsStackedLayout } from '@/theme';
+import { createStyles, SPACING, useIsStackedLayout, useScaledWidth } from '@/theme';
 
 import { StatusButton } from './StatusButton';
 
@@ -23,11 +23,15 @@ type PrayerRowProps = PrayerRef & {
   onLogged?: () => void;
 };
 
+/** Below this scaled width the icon leaves too little room for the name beside the buttons. */
+const MIN_ICON_LAYOUT_WIDTH = 345;
+
 export function PrayerRow({ date, prayer, title, onLogged }: PrayerRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatPrayerName, formatTime } = useFormatter();
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
+  const hasIcon = useScaledWidth() >= MIN_ICON_LAYOUT_WIDTH || isStacked;
   const schedule = usePrayerSchedule();
   const prayerRef = { date, prayer };
   const instant = schedule.getTimes(date)[prayer];
@@ -47,7 +51,7 @@ export function PrayerRow({ date, prayer, title, onLogged }: PrayerRowProps): Re
   return (
     <View style={[styles.row, isStacked && styles.stackedRow, isNext && styles.nextRow]}>
       <View style={[styles.summary, !isStacked && styles.flexibleSummary]}>
-        <Icon name={PRAYER_ICONS[prayer]} color={isNext ? 'current' : 'textSecondary'} />
+        {hasIcon && <Icon name={PRAYER_ICONS[prayer]} color={isNext ? 'current' : 'textSecondary'} />}
         <View accessible style={styles.flexibleSummary}>
           <Text variant="bodyStrong" color={isNext ? 'current' : 'textPrimary'}>
             {name}

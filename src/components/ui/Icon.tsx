@@ -11,10 +11,12 @@ import { SYMBOLS } from './symbols';
 const DIRECTIONAL_SYMBOLS = {
   forward: { ltr: 'chevronRight', rtl: 'chevronLeft' },
   back: { ltr: 'chevronLeft', rtl: 'chevronRight' },
+  undo: { ltr: 'uTurnLeft', rtl: 'uTurnRight' },
 } as const;
 
+type DirectionalName = keyof typeof DIRECTIONAL_SYMBOLS;
 type GlyphName = keyof typeof GLYPHS;
-export type IconName = keyof typeof SYMBOLS | keyof typeof DIRECTIONAL_SYMBOLS | GlyphName;
+export type IconName = keyof typeof SYMBOLS | DirectionalName | GlyphName;
 
 type IconProps = { name: IconName; size?: number; color?: ColorName };
 
@@ -22,11 +24,15 @@ function isGlyphName(name: IconName): name is GlyphName {
   return name in GLYPHS;
 }
 
+function isDirectionalName(name: IconName): name is DirectionalName {
+  return name in DIRECTIONAL_SYMBOLS;
+}
+
 function getSymbol(
   name: Exclude<IconName, GlyphName>,
   direction: Direction,
 ): (typeof SYMBOLS)[keyof typeof SYMBOLS] {
-  return SYMBOLS[name === 'forward' || name === 'back' ? DIRECTIONAL_SYMBOLS[name][direction] : name];
+  return SYMBOLS[isDirectionalName(name) ? DIRECTIONAL_SYMBOLS[name][direction] : name];
 }
 
 /** A decorative icon. The control that contains it carries the label. */

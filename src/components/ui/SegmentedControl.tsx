@@ -13,6 +13,9 @@ type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void;
 };
 
+/** With more options than this, each segment's width follows its label so that no word breaks. */
+const MAX_EQUAL_SEGMENT_COUNT = 4;
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -21,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
+  const widthStyle = options.length > MAX_EQUAL_SEGMENT_COUNT ? styles.labelWidth : styles.equalWidth;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, !isStacked && styles.horizontal]}>
       {options.map((option) => {
@@ -31,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, !isStacked && styles.equalWidth, isSelected && styles.selected]}
+            style={[styles.segment, !isStacked && widthStyle, isSelected && styles.selected]}
           >
             <Text
               variant={isSelected ? 'label' : 'secondary'}
@@ -59,5 +63,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: 'transparent',
   },
   equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, minWidth: MIN_TARGET_SIZE },
   selected: { backgroundColor: colors.surface, borderColor: colors.border },
 }));

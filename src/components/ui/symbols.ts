@@ -57,7 +57,8 @@ export const SYMBOLS = {
   sync: { ios: 'arrow.triangle.2.circlepath', android: 'sync' },
   textSize: { ios: 'textformat.size', android: 'format_size' },
   travel: { ios: 'airplane', android: 'flight' },
-  undo: { ios: 'arrow.uturn.backward', android: 'undo' },
+  uTurnLeft: { ios: 'arrow.uturn.left', android: 'undo' },
+  uTurnRight: { ios: 'arrow.uturn.right', android: 'redo' },
   visibility: { ios: 'eye', android: 'visibility' },
   visibilityOff: { ios: 'eye.slash', android: 'visibility_off' },
 } as const satisfies Record<string, { ios: SFSymbol; android: AndroidSymbol }>;

@@ -20,7 +20,7 @@ export const commonMessages = {
     percent: '{{value}}٪',
     countOfTotal: '{{value}} من {{total}}',
     joined: '{{first}}، {{second}}',
-    dayCount_zero: '{{count}} يوم',
+    dayCount_zero: 'لا أيام',
     dayCount_one: 'يوم واحد',
     dayCount_two: 'يومان',
     dayCount_few: '{{count}} أيام',

@@ -101,7 +101,7 @@ export const muhasabaMessages = {
     returnToTab: 'إلى المحاسبة',
   },
   en: {
-    private: 'Only on this phone',
+    private: 'This phone only',
     covenant: {
       section: 'Commitment',
       title: 'Morning covenant',
@@ -165,7 +165,7 @@ export const muhasabaMessages = {
       states: { open: 'Ready to write', draft: 'Unsaved draft', saved: 'Saved' },
       totalsTitle: 'The week’s totals',
       totals: {
-        prayers: 'Prayers performed',
+        prayers: 'Prayers',
         adhkarSets: 'Adhkar sets',
         pages: 'Quran pages',
         covenants: 'Covenant days',
