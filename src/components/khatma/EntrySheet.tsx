@@ -64,9 +64,9 @@ export function EntrySheet(props: EntrySheetProps): ReactNode {
     const pageCount = schema.safeParse(text).data;
     if (previousPage + (pageCount ?? 1) > MUSHAF_PAGE_COUNT) return undefined;
     if (pageCount === undefined) return t('khatma.entry.startHint', { page: previousPage + 1 });
-    return t('common.joined', {
-      first: t('khatma.pageCount', { count: pageCount }),
-      second: formatPageRange(previousPage + 1, previousPage + pageCount, formatter),
+    return t('khatma.entry.rangeHint', {
+      pages: t('khatma.pageCount', { count: pageCount }),
+      range: formatPageRange(previousPage + 1, previousPage + pageCount, formatter),
     });
   }
 

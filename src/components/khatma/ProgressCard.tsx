@@ -57,7 +57,9 @@ export function ProgressCard({ plan, pagesRead, dayNumber }: ProgressCardProps):
           <Text variant="secondary" color="textSecondary">
             {t(plan.state === 'active' ? 'khatma.progress.position' : 'khatma.progress.lastPosition')}
           </Text>
-          <Text variant="heading">{t('khatma.progress.surah', { name: surahName })}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={1.4}>
+            {t('khatma.progress.surah', { name: surahName })}
+          </Text>
           <Text variant="secondary" color="textSecondary">
             {day ? t('common.joined', { first: juz, second: day }) : juz}
           </Text>
