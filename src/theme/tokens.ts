@@ -18,6 +18,8 @@ const LIGHT_COLORS = {
   negative: '#96493a',
   negativeContainer: '#f6e4df',
   neutralContainer: '#eee8db',
+  /** Behind the gold drop of the app's mark, in both themes. */
+  brand: '#2f4479',
   scrim: 'rgba(14, 18, 28, 0.45)',
   /** Text and graphics on a gradient, which is dark in both themes. */
   onSky: '#ffffff',

@@ -30,5 +30,5 @@ export function PermissionIntro({ illustration, title, message, footnote }: Perm
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
-  text: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  text: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
 });

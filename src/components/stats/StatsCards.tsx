@@ -44,7 +44,7 @@ export function StatsCards({ source }: { source: StatsSource }): ReactNode {
         <Card>
           <EmptyState
             icon="drop"
-            tone="current"
+            tone="brand"
             title={t('stats.welcome.title')}
             message={t('stats.welcome.message')}
             action={{ label: t('stats.welcome.action'), onPress: () => router.navigate('/') }}

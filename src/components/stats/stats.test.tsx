@@ -118,7 +118,7 @@ describe('the grade', () => {
 
   it('shows its arithmetic', async () => {
     await renderFullWeek();
-    await press(/^How it works/);
+    await press(/^Details and earlier weeks/);
     expect(screen.getByText('35 × 0.9 = 31.5')).toBeOnTheScreen();
     expect(screen.getByText('31.5 ÷ 35 = 90%')).toBeOnTheScreen();
   });

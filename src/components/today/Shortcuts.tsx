@@ -43,7 +43,7 @@ export function Shortcuts(): ReactNode {
       )}
       {isStreakOpen && streakText !== null && (
         <Sheet title={t('today.streak.title')} onClose={() => setIsStreakOpen(false)}>
-          <EmptyState icon="drop" tone="current" title={streakText} message={t('today.streak.explanation')} />
+          <EmptyState icon="drop" tone="brand" title={streakText} message={t('today.streak.explanation')} />
         </Sheet>
       )}
     </>

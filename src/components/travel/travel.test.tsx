@@ -105,7 +105,7 @@ describe('Update', () => {
 
   it('changes to the country’s method on request', async () => {
     await renderAppAt(CAIRO);
-    await press('Update with this method');
+    await press('Update with method');
     expect(useSettingsStore.getState().methodId).toBe(EGYPTIAN_METHOD_ID);
     expect(getSavedLocation()).toMatchObject(CAIRO);
   });

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, type Tone } from '@/theme';
+import { SPACING } from '@/theme';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
-import { IconBadge } from './IconBadge';
+import { IconBadge, type BadgeTone } from './IconBadge';
 import { Text } from './Text';
 
 type EmptyStateProps = {
   icon: IconName;
   title: string;
   message: string;
-  tone?: Tone;
+  tone?: BadgeTone;
   action?: { label: string; onPress: () => void };
 };
 

@@ -85,8 +85,7 @@ export const notificationsMessages = {
   en: {
     onboarding: {
       title: 'An alert for every prayer',
-      message:
-        'Deemah tells you when each prayer begins, even while it is closed, and you can log the prayer from the alert.',
+      message: 'It arrives even while Deemah is closed, and you can log the prayer from it.',
       footer: 'You can turn off any prayer’s alert in Settings.',
       later: 'Not now',
     },

@@ -128,7 +128,7 @@ export const statsMessages = {
       points: '{{points}} of {{total}} points',
       noGrade: 'No grade',
       range: '{{start}} – {{end}}',
-      detailsLink: 'How it works, and earlier weeks',
+      detailsLink: 'Details and earlier weeks',
       previous: 'Last week: {{result}}',
       first: 'Your first week: you started on {{date}}',
       notStarted: { title: 'A new week', message: 'Your grade appears with the first prayer you log.' },

@@ -17,7 +17,7 @@ export const travelMessages = {
     messageUnnamed: 'Prayer times are still set for your previous location.',
     usualMethod: 'The usual method here is “{{method}}”.',
     update: 'Update',
-    updateWithMethod: 'Update with this method',
+    updateWithMethod: 'Update with method',
     dismiss: 'Dismiss',
     updated: 'Prayer times updated for where you are',
   },

@@ -22,7 +22,7 @@ export default function AboutScreen(): ReactNode {
     <Screen title={t('about.title')}>
       <EmptyState
         icon="drop"
-        tone="current"
+        tone="brand"
         title={t('common.appName')}
         message={t('about.name', { hadithNumber: NAME_HADITH_NUMBER })}
       />

@@ -28,8 +28,8 @@ export default function SettingsScreen(): ReactNode {
           onPress={() => router.navigate('/settings/notifications')}
         />
       </ListGroup>
-      <AppearanceSections />
       <AccountSection />
+      <AppearanceSections />
       <BackupSection />
       <ListGroup>
         <ListRow

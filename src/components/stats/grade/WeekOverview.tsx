@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   horizontal: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
   gradeLetter: { fontSize: 40, lineHeight: 56 },
-  gradeWord: { maxWidth: 80, fontSize: 22, lineHeight: 34 },
+  gradeWord: { maxWidth: 80, fontSize: 20, lineHeight: 32 },
 });
