@@ -33,7 +33,7 @@ export const PRESET_TEXTS: Record<PresetId, PresetText> = {
   forgiveness: { ar: 'غفر الله لك ولوالديك', en: 'May Allah forgive you and your parents' },
   wellbeing: { ar: 'حفظك الله وعافاك', en: 'May Allah keep you safe and well' },
   prayerTime: { ar: 'حان وقت الصلاة، هيا بنا', en: 'It’s time to pray. Let’s go' },
-  fajr: { ar: 'موعدنا صلاة الفجر بإذن الله', en: 'Let’s be up for Fajr, God willing' },
+  fajr: { ar: 'موعدنا صلاة الفجر بإذن الله', en: 'Let’s be up for Fajr, in sha Allah' },
   mosque: { ar: 'نلتقي في المسجد؟', en: 'Shall we meet at the mosque?' },
   adhkar: { ar: 'ما رأيك بدقائق للأذكار؟', en: 'How about a few minutes for adhkar?' },
   quran: { ar: 'وردك من القرآن بانتظارك', en: 'Your Quran reading is waiting for you' },
@@ -44,7 +44,7 @@ export const PRESET_TEXTS: Record<PresetId, PresetText> = {
 export function formatMessageTitle(type: MessageType, senderUsername: string, language: Language): string {
   const isolatedUsername = `\u2066${senderUsername}\u2069`;
   const titles: Record<MessageType, PresetText> = {
-    dua: { ar: `دعاء من ${isolatedUsername}`, en: `A du’a from ${senderUsername}` },
+    dua: { ar: `دعاء من ${isolatedUsername}`, en: `A du‘a from ${senderUsername}` },
     reminder: { ar: `تذكير من ${isolatedUsername}`, en: `A reminder from ${senderUsername}` },
   };
   return titles[type][language];

@@ -359,7 +359,7 @@ describe('an arrival', () => {
   });
 
   it.each([
-    ['messages', createMessage, 'A du’a from shares_all: May Allah accept your prayer'],
+    ['messages', createMessage, 'A du‘a from shares_all: May Allah accept your prayer'],
     ['companionships', () => createCompanionship('newcomer', 'incoming'), 'would like to be your companion'],
     [
       'challenges',
@@ -377,6 +377,6 @@ describe('an arrival', () => {
     await launchSync({ hasScreen: false });
     await setBackendState(({ messages }) => ({ messages: [createMessage(), ...messages] }));
     await launchSync();
-    expect(getToast()).toContain('A du’a from shares_all');
+    expect(getToast()).toContain('A du‘a from shares_all');
   });
 });

@@ -13,15 +13,18 @@ export function AccountIntro(): ReactNode {
     <Screen
       title={t('account.title')}
       footer={
-        <Button label={t('account.signUp.action')} onPress={() => router.navigate('/account/sign-up')} />
+        <>
+          <Button label={t('account.signUp.action')} onPress={() => router.navigate('/account/sign-up')} />
+          <Button
+            label={t('account.signIn.existing')}
+            variant="plain"
+            isCompact
+            onPress={() => router.navigate('/account/sign-in')}
+          />
+        </>
       }
     >
       <FormIntro icon="people" title={t('account.intro.title')} message={t('account.intro.message')} />
-      <Button
-        label={t('account.signIn.existing')}
-        variant="tonal"
-        onPress={() => router.navigate('/account/sign-in')}
-      />
       <SharingSummary />
     </Screen>
   );

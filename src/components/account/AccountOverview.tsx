@@ -35,8 +35,8 @@ export function AccountOverview({ account, username }: AccountOverviewProps): Re
           />
         </ListGroup>
       )}
-      <AccountActions userId={account.userId} />
       <SharingSummary />
+      <AccountActions userId={account.userId} />
     </Screen>
   );
 }

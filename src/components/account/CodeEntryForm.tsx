@@ -7,6 +7,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { EqualColumns } from '@/components/companions/EqualColumns';
 import { Button, Screen } from '@/components/ui';
 import { useRequest } from '@/hooks/use-request';
 import { isolateDirection } from '@/i18n/bidi';
@@ -74,14 +75,16 @@ export function CodeEntryForm({ email, onChangeEmail }: CodeEntryFormProps): Rea
         autoFocus
         onSubmitEditing={() => submit()}
       />
-      <Button
-        label={t('account.code.resend')}
-        variant="plain"
-        isCompact
-        isBusy={resendRequest.isBusy}
-        onPress={() => resendRequest.run(resendCode)}
-      />
-      <Button label={t('account.code.changeEmail')} variant="plain" isCompact onPress={onChangeEmail} />
+      <EqualColumns>
+        <Button
+          label={t('account.code.resend')}
+          variant="plain"
+          isCompact
+          isBusy={resendRequest.isBusy}
+          onPress={() => resendRequest.run(resendCode)}
+        />
+        <Button label={t('account.code.changeEmail')} variant="plain" isCompact onPress={onChangeEmail} />
+      </EqualColumns>
     </Screen>
   );
 }

@@ -49,10 +49,7 @@ export function CredentialsForm({ mode }: { mode: keyof typeof MODES }): ReactNo
         </>
       }
     >
-      <FormIntro
-        icon={isSignUp ? 'personAdd' : 'person'}
-        message={isSignUp ? t('account.signUp.message') : undefined}
-      />
+      <FormIntro icon={isSignUp ? 'personAdd' : 'person'} message={t(`account.${mode}.message`)} />
       <EmailField
         control={control}
         name="email"

@@ -239,7 +239,7 @@ it.each([AFTER_PRAYER_PATH, TASBIH_PATH])('does not render the header of %s on a
 describe('the tasbih', () => {
   async function renderRoundsOfTen() {
     const standIns = await renderApp({ path: TASBIH_PATH });
-    await press(/^Count per round/);
+    await press(/^Per round/);
     await press('10 times', 'radio');
     return standIns;
   }
@@ -254,7 +254,7 @@ describe('the tasbih', () => {
     await renderRoundsOfTen();
     await tapRing(11);
     expectCount('1 of 10');
-    expect(screen.getByText('Round 2 · 11 in all')).toBeOnTheScreen();
+    expect(screen.getByText('Round 2 · Total 11')).toBeOnTheScreen();
   });
 
   it('resets every round', async () => {

@@ -44,11 +44,10 @@ export function ChallengeDetail({
 
   return (
     <Screen
-      title={t(`challenges.templates.${template}.name`)}
+      title={t('challenges.detail.title')}
       footer={status === 'invited' ? <InvitationActions challengeId={id} /> : counter}
     >
       <ConnectionNotices userId={userId} />
-      <ChallengeSummary challenge={challenge} status={status} total={total} />
       {status === 'invited' && (
         <Notice
           icon="visibility"
@@ -56,6 +55,7 @@ export function ChallengeDetail({
           message={`${description} ${t('challenges.detail.invitation')}`}
         />
       )}
+      <ChallengeSummary challenge={challenge} status={status} total={total} />
       {template === 'fajrJamaah' && visibility === 'none' && !hasEnded && (
         <Notice
           tone="current"

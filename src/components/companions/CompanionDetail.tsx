@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RequestSheet } from '@/components/account/RequestSheet';
 import { Button, EmptyState, Icon, ListGroup, ListRow, Screen } from '@/components/ui';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { isolateDirection } from '@/i18n/bidi';
 import { selectCompanion, useSnapshotStore } from '@/stores/companions-snapshot-store';
 import { callBackend } from '@/stores/companions-status-store';
@@ -22,6 +23,7 @@ function returnToCompanions(): void {
 export function CompanionDetail({ userId, companionId }: { userId: string; companionId: string }): ReactNode {
   const { t } = useTranslation();
   const companion = useSnapshotStore((snapshot) => selectCompanion(snapshot, companionId));
+  const isNarrow = useIsNarrowWindow();
   const [openSheet, setOpenSheet] = useState<MessageType | 'remove' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -45,10 +47,11 @@ export function CompanionDetail({ userId, companionId }: { userId: string; compa
       title={username}
       footer={
         <EqualColumns>
-          <Button label={t('companions.send.dua')} onPress={() => setOpenSheet('dua')} />
+          <Button label={t('companions.send.dua')} isCompact={isNarrow} onPress={() => setOpenSheet('dua')} />
           <Button
             label={t('companions.send.reminder')}
             variant="tonal"
+            isCompact={isNarrow}
             onPress={() => setOpenSheet('reminder')}
           />
         </EqualColumns>

@@ -26,17 +26,17 @@ export function MessageRow({ message, isNew }: { message: Message; isNew: boolea
     <View accessible style={styles.row}>
       {!isStacked && <IconBadge icon={isDua ? 'heart' : 'alert'} tone={isDua ? 'success' : 'primary'} />}
       <View style={styles.body}>
-        <View style={styles.header}>
-          <Text variant="label" style={styles.title}>
-            {username ? formatMessageTitle(type, username, language) : t(`companions.messages.types.${type}`)}
+        <Text variant="label">
+          {username ? formatMessageTitle(type, username, language) : t(`companions.messages.types.${type}`)}
+        </Text>
+        <Text variant="reading">{PRESET_TEXTS[presetId][language]}</Text>
+        {note !== '' && <Text>{isolateDirection(note)}</Text>}
+        <View style={styles.footer}>
+          <Text variant="caption" color="textSecondary">
+            {t('common.joined', { first: date, second: formatTime(sentAt) })}
           </Text>
           {isNew && <Tag label={t('companions.messages.new')} tone="current" />}
         </View>
-        <Text variant="reading">{PRESET_TEXTS[presetId][language]}</Text>
-        {note !== '' && <Text>{isolateDirection(note)}</Text>}
-        <Text variant="caption" color="textSecondary">
-          {t('common.joined', { first: date, second: formatTime(sentAt) })}
-        </Text>
       </View>
     </View>
   );
@@ -45,12 +45,11 @@ export function MessageRow({ message, isNew }: { message: Message; isNew: boolea
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   body: { flex: 1, gap: 2 },
-  header: {
+  footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  title: { flexShrink: 1 },
 });

@@ -15,6 +15,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useRequest } from '@/hooks/use-request';
 import { getServices } from '@/services';
 import { sendMessage } from '@/stores/companion-messages';
+import { useIsStackedLayout } from '@/theme';
 
 const PRESET_IDS = { dua: DUA_PRESET_IDS, reminder: REMINDER_PRESET_IDS };
 const formSchema = z.object({ note: noteSchema });
@@ -25,6 +26,7 @@ export function MessageSheet({ type, recipientId, onClose }: MessageSheetProps):
   const { t } = useTranslation();
   const { language } = useFormatter();
   const translateError = useFieldErrorTranslator();
+  const isStacked = useIsStackedLayout();
   const request = useRequest();
   const [messageId] = useState(() => getServices().system.createId());
   const [presetId, setPresetId] = useState<PresetId>(PRESET_IDS[type][0]);
@@ -37,19 +39,24 @@ export function MessageSheet({ type, recipientId, onClose }: MessageSheetProps):
     request.run(() => sendMessage({ messageId, recipientId, presetId, note }).then(onClose)),
   );
 
+  // With large text the field scrolls, because a pinned one would leave no height for the presets.
+  const noteField = (
+    <FormTextField
+      control={control}
+      name="note"
+      label={t('companions.send.note')}
+      lengthLimit={NOTE_MAX_LENGTH}
+      translateError={translateError}
+    />
+  );
+
   return (
     <Sheet
       title={t(`companions.send.${type}`)}
       onClose={() => (getValues('note').trim() === '' ? onClose() : setIsDiscarding(true))}
       footer={
         <>
-          <FormTextField
-            control={control}
-            name="note"
-            label={t('companions.send.note')}
-            lengthLimit={NOTE_MAX_LENGTH}
-            translateError={translateError}
-          />
+          {!isStacked && noteField}
           <RequestError error={request.error} />
           <Button label={t('companions.send.action')} isBusy={request.isBusy} onPress={submit} />
         </>
@@ -67,6 +74,7 @@ export function MessageSheet({ type, recipientId, onClose }: MessageSheetProps):
           ))}
         </ListGroup>
       </Section>
+      {isStacked && noteField}
       {isDiscarding && <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
     </Sheet>
   );

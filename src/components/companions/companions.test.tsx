@@ -178,7 +178,7 @@ describe('Companions', () => {
 describe('Companion Detail', () => {
   it('refuses a note over 140 characters and keeps it', async () => {
     await renderSignedIn('/companions/sharesAll');
-    await press('Send du’a');
+    await press('Send du‘a');
     await type('Note (optional)', 'a'.repeat(141));
     await press('Send');
     expect(screen.getByText('Keep the note to 140 characters.')).toBeOnTheScreen();
@@ -202,10 +202,10 @@ describe('Companion Detail', () => {
     expect(secondAttempt).toEqual(firstAttempt);
   });
 
-  it('offers no retry for a du’a that timed out', async () => {
+  it('offers no retry for a du‘a that timed out', async () => {
     const { companionsBackend } = await renderSignedIn('/companions/sharesAll');
     companionsBackend.overrides.sendDua = 'timeout';
-    await press('Send du’a');
+    await press('Send du‘a');
     await press('Send');
     expect(screen.getByText(/is sent when it returns/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();

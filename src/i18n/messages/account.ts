@@ -41,6 +41,7 @@ export const accountMessages = {
     signIn: {
       title: 'تسجيل الدخول',
       action: 'سجّل الدخول',
+      message: 'مرحبًا بعودتك. ادخل لترى رفقاءك وتحدياتك.',
       existing: 'لديّ حساب',
       useCode: 'نسيت كلمة المرور؟ ادخل برمز',
     },
@@ -50,7 +51,7 @@ export const accountMessages = {
       send: 'أرسل الرمز',
       sent: 'إن كان للبريد {{email}} حساب فقد أرسلنا إليه رمزًا صالحًا لمدة {{minutes}} دقائق.',
       label: 'الرمز',
-      resend: 'أرسل رمزًا جديدًا',
+      resend: 'أعد إرسال الرمز',
       resent: 'أرسلنا رمزًا جديدًا.',
       changeEmail: 'غيّر البريد',
     },
@@ -145,7 +146,7 @@ export const accountMessages = {
     intro: {
       title: 'Good company keeps you steady',
       message:
-        'Add people you trust, encourage each other to pray and send a du’a. Everything else works without an account.',
+        'Add people you trust, encourage each other to pray and send a du‘a. Everything else works without an account.',
     },
     shared: {
       title: 'What is shared',
@@ -179,6 +180,7 @@ export const accountMessages = {
     signIn: {
       title: 'Sign in',
       action: 'Sign in',
+      message: 'Welcome back to your companions.',
       existing: 'I have an account',
       useCode: 'Forgot your password? Use a code',
     },
@@ -188,9 +190,9 @@ export const accountMessages = {
       send: 'Send code',
       sent: 'If {{email}} has an account, we have sent it a code. The code works for {{minutes}} minutes.',
       label: 'Code',
-      resend: 'Send a new code',
+      resend: 'Resend code',
       resent: 'We sent a new code.',
-      changeEmail: 'Change address',
+      changeEmail: 'Change e-mail',
     },
     newPassword: {
       title: 'New password',
@@ -269,7 +271,7 @@ export const accountMessages = {
       requestCooldown: 'You cannot send this person another request yet. Try again in a few days.',
       notCompanions: 'This person is no longer your companion.',
       reminderLimitReached:
-        'You have reached today’s limit of {{reminderLimit}} reminders for this companion. You can still send a du’a.',
+        'You have reached today’s limit of {{reminderLimit}} reminders for this companion. You can still send a du‘a.',
       challengeLimitReached: 'You have created many challenges today. Try again tomorrow.',
       challengeNotFound: 'This challenge no longer exists.',
       challengeClosed: 'This challenge has ended.',

@@ -118,9 +118,9 @@ export const adhkarMessages = {
       title: 'Tasbih',
       subtitle: 'Count any phrase',
       phrase: 'Phrase',
-      target: 'Count per round',
+      target: 'Per round',
       round: 'Round {{number}}',
-      total: '{{total}} in all',
+      total: 'Total {{total}}',
     },
   },
 };

@@ -42,6 +42,7 @@ export const challengesMessages = {
       noCompanionsMessage: 'أضف رفيقًا واحدًا على الأقل، ثم ادعه إلى تحديك.',
     },
     detail: {
+      title: 'التحدي',
       ofTarget: 'من {{total}}',
       members: 'الأعضاء',
       membersOffline: 'تظهر أرصدة الأعضاء عند الاتصال بالخادم.',
@@ -108,6 +109,7 @@ export const challengesMessages = {
       noCompanionsMessage: 'Add at least one companion, then invite them.',
     },
     detail: {
+      title: 'Challenge',
       ofTarget: 'of {{total}}',
       members: 'Members',
       membersOffline: 'The members’ counts appear once the server can be reached.',

@@ -166,7 +166,7 @@ export const companionsMessages = {
       title: 'Messages for you',
       new: 'New',
       showAll: 'Show all messages',
-      types: { dua: 'Du’a', reminder: 'Reminder' },
+      types: { dua: 'Du‘a', reminder: 'Reminder' },
     },
     arrivals: {
       open: 'View',
@@ -189,14 +189,14 @@ export const companionsMessages = {
       missingAction: 'Go to Companions',
     },
     send: {
-      dua: 'Send du’a',
+      dua: 'Send du‘a',
       reminder: 'Send reminder',
       presets: 'Message',
       presetsFooter: 'The message arrives in their language, and your note as you wrote it.',
       note: 'Note (optional)',
       action: 'Send',
-      duaSent: 'Your du’a was sent.',
-      duaDelayed: 'The connection is weak. Your du’a is sent when it returns, as long as the app stays open.',
+      duaSent: 'Your du‘a was sent.',
+      duaDelayed: 'The connection is weak. Your du‘a is sent when it returns, as long as the app stays open.',
       reminderSent: 'Your reminder was sent. {{value}} left today for this companion.',
     },
     addCompanion: {

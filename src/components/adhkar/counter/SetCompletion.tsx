@@ -11,7 +11,7 @@ export function SetCompletion({ category }: { category: AdhkarCategory }): React
     <Screen footer={<Button label={t('common.done')} onPress={() => router.dismissTo('/adhkar')} />}>
       <EmptyState
         icon="drop"
-        tone="current"
+        tone="brand"
         title={t('adhkar.completion.title')}
         message={t('adhkar.completion.message', { category: t(`adhkar.categories.${category}`) })}
       />
