@@ -101,7 +101,7 @@ export const muhasabaMessages = {
     returnToTab: 'إلى المحاسبة',
   },
   en: {
-    private: 'This phone only',
+    private: 'Only on this phone',
     covenant: {
       section: 'Commitment',
       title: 'Morning covenant',
