@@ -6,15 +6,23 @@ import { Card, Notice, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
 import { TIME_NAMES, type PrayerSchedule } from '@/lib/prayer-times';
 import type { LocalDate } from '@/lib/time';
-import { SPACING, useIsStackedLayout } from '@/theme';
+import { SPACING, useScaledWidth } from '@/theme';
 
 type DayTimesCardProps = { schedule: PrayerSchedule; date: LocalDate };
+
+/** The scaled width that one column needs for a time such as "12:01 PM". */
+const MIN_COLUMN_WIDTH = 100;
+
+function getCellWidth(scaledWidth: number): `${number}%` {
+  if (scaledWidth >= 3 * MIN_COLUMN_WIDTH) return '33.33%';
+  return scaledWidth >= 2 * MIN_COLUMN_WIDTH ? '50%' : '100%';
+}
 
 /** The six times of one day, with a notice if they are estimated. */
 export function DayTimesCard({ schedule, date }: DayTimesCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime, formatPrayerName } = useFormatter();
-  const cellWidth = useIsStackedLayout() ? '50%' : '33.33%';
+  const cellWidth = getCellWidth(useScaledWidth());
   const times = schedule.getTimes(date);
   return (
     <>

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',
+    paddingVertical: SPACING.sm,
     justifyContent: 'center',
   },
 });

@@ -20,8 +20,8 @@ export type ScreenHeaderProps = {
 export function ScreenHeader({ title, isTab = false, action }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={[styles.header, !isTab && styles.withBackButton]}>
-      <View style={styles.titleRow}>
+    <View style={styles.header}>
+      <View style={[styles.titleRow, !isTab && styles.withBackButton]}>
         {!isTab && <IconButton icon="back" label={t('common.back')} onPress={navigateBack} />}
         {title !== '' && (
           <Text
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  withBackButton: { paddingStart: SPACING.xs },
+  withBackButton: { marginStart: -SPACING.md },
   titleRow: { flexDirection: 'row', flexShrink: 1, alignItems: 'center' },
   title: { flexShrink: 1 },
 });

@@ -27,7 +27,7 @@ export const onboardingMessages = {
       title: 'Where do you pray?',
       message: 'Deemah needs your location to work out prayer times and the Qibla.',
       privacy: 'It calculates them on your phone and sends your location to no one.',
-      manual: 'Choose a city instead',
+      manual: 'Choose a city',
     },
     confirm: {
       title: 'Is this your city?',
