@@ -7,8 +7,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { EqualColumns } from '@/components/companions/EqualColumns';
-import { Button, Screen } from '@/components/ui';
+import { Button, EqualColumns, Screen } from '@/components/ui';
 import { useRequest } from '@/hooks/use-request';
 import { isolateDirection } from '@/i18n/bidi';
 import { requestSignInCode, signInWithCode } from '@/stores/account-store';

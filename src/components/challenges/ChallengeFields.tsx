@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EqualColumns } from '@/components/companions/EqualColumns';
-import { FormTextField, IconBadge, ListGroup, OptionRow, Section } from '@/components/ui';
+import { EqualColumns, FormTextField, IconBadge, ListGroup, OptionRow, Section } from '@/components/ui';
 import { useToday } from '@/hooks/use-clock';
 import { useFieldErrorTranslator } from '@/hooks/use-field-error';
 import { useFormatter } from '@/hooks/use-formatter';

@@ -4,13 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RequestSheet } from '@/components/account/RequestSheet';
-import { Button, EmptyState, Icon, ListGroup, ListRow, Screen } from '@/components/ui';
+import { Button, EmptyState, EqualColumns, Icon, ListGroup, ListRow, Screen } from '@/components/ui';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { isolateDirection } from '@/i18n/bidi';
 import { selectCompanion, useSnapshotStore } from '@/stores/companions-snapshot-store';
 import { callBackend } from '@/stores/companions-status-store';
 
-import { EqualColumns } from './EqualColumns';
 import { ConnectionNotices } from './ConnectionNotices';
 import { MessageList } from './MessageList';
 import { MessageSheet } from './MessageSheet';

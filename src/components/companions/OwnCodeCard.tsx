@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { Button, Card, Section, Text } from '@/components/ui';
+import { Button, Card, EqualColumns, Section, Text } from '@/components/ui';
 import { isolateDirection } from '@/i18n/bidi';
 import { createPairLink, formatPairCode } from '@/lib/companions';
 import { getServices } from '@/services';
 import { showToast } from '@/stores/toast-store';
 import { COLORS, RADIUS, SPACING } from '@/theme';
-
-import { EqualColumns } from './EqualColumns';
 
 const QR_SIZE = 168;
 

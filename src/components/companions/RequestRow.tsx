@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RequestError } from '@/components/account/RequestError';
-import { Button, ListRow } from '@/components/ui';
+import { Button, EqualColumns, ListRow } from '@/components/ui';
 import { useRequest } from '@/hooks/use-request';
 import { isolateDirection } from '@/i18n/bidi';
 import type { CompanionsBackend } from '@/services/companions/companions-backend';
@@ -12,7 +12,6 @@ import { callBackend } from '@/stores/companions-status-store';
 import { SPACING } from '@/theme';
 
 import { Avatar } from './Avatar';
-import { EqualColumns } from './EqualColumns';
 
 type Action = 'accept' | 'decline' | 'withdraw';
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import {
   Button,
+  EqualColumns,
   IconBadge,
   ListGroup,
   ListRow,
@@ -17,7 +18,6 @@ import { listDayEntries } from '@/lib/muhasaba';
 import { addDays, type LocalDate } from '@/lib/time';
 import { deedEntryStore } from '@/stores/muhasaba-store';
 
-import { ButtonRow } from './ButtonRow';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
 import { useRecentRecords } from './use-records';
@@ -62,14 +62,14 @@ export function DailyLogSection(): ReactNode {
       ) : (
         <LoadFallback loadState={loadState} />
       )}
-      <ButtonRow>
+      <EqualColumns>
         <Button label={t('muhasaba.good.add')} onPress={() => openCatalog('good')} />
         <Button
           label={t('muhasaba.shortcoming.add')}
           variant="tonal"
           onPress={() => openCatalog('shortcoming')}
         />
-      </ButtonRow>
+      </EqualColumns>
       {selectedEntry && <EntrySheet entry={selectedEntry} onClose={() => setSelectedEntryId(null)} />}
     </Section>
   );

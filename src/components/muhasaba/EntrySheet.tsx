@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button, Card, Sheet } from '@/components/ui';
+import { Button, Card, EqualColumns, Sheet } from '@/components/ui';
 import { findDeed } from '@/content/deeds';
 import { useFormatter } from '@/hooks/use-formatter';
 import { MAX_DEED_TEXT_LENGTH, type DeedEntry } from '@/lib/muhasaba';
 import { deedEntryStore, deleteDeedEntry } from '@/stores/muhasaba-store';
 import { showToast } from '@/stores/toast-store';
 
-import { ButtonRow } from './ButtonRow';
 import { DeedDetails } from './DeedDetails';
 import { TextEditorSheet } from './TextEditorSheet';
 import { UserText } from './UserText';
@@ -36,7 +35,7 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactNode {
       title={title}
       onClose={onClose}
       footer={
-        <ButtonRow>
+        <EqualColumns>
           <Button
             label={deed ? noteAction : t('common.edit')}
             icon="edit"
@@ -44,7 +43,7 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactNode {
             onPress={() => setIsEditing(true)}
           />
           <Button label={t('common.delete')} icon="delete" variant="destructive" onPress={deleteEntry} />
-        </ButtonRow>
+        </EqualColumns>
       }
     >
       {entry.text !== '' && (

@@ -3,6 +3,7 @@ export { Card } from './Card';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DiscardSheet } from './DiscardSheet';
 export { EmptyState } from './EmptyState';
+export { EqualColumns } from './EqualColumns';
 export { FormTextField } from './FormTextField';
 export { Gradient } from './Gradient';
 export { Icon, type IconName } from './Icon';
