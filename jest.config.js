@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const {
   createNativeProject,
   createNodeProject,
@@ -14,6 +16,8 @@ const NODE_DIRECTORIES = ['src/lib', 'src/content', 'contract', 'plugins', 'scri
 module.exports = {
   // The first test of a screen compiles its imports when the transform cache is empty.
   testTimeout: 180_000,
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '2GB',
   projects: [
     {

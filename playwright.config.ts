@@ -18,6 +18,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE_OPTIONS,
+    deviceScaleFactor: 1,
     launchOptions: getLaunchOptions(),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

@@ -5,7 +5,10 @@ import { loadScenes, openScene } from './support/scenes';
 import { waitUntilStable } from './support/wait-until-stable';
 
 async function findSeriousViolations(scanner: AxeBuilder) {
-  const { violations } = await scanner.analyze();
+  const { violations } = await scanner
+    // The app has no frames, so the scan needs no second page to combine their results.
+    .setLegacyMode()
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`));

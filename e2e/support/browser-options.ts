@@ -17,7 +17,11 @@ function findChromium(): string {
 }
 
 export function getLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromium() };
+  // Without a GPU, Chromium emulates one, which is slower than its plain software renderer.
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu-compositing', '--disable-gpu-rasterization'],
+  };
 }
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
