@@ -14,8 +14,9 @@ export const scenes: Scene[] = [
     name: 'failed-launch',
     path: '/',
     prepare: async (page, language) => {
-      await page.addInitScript(failLocationReads);
+      const initScript = await page.addInitScript(failLocationReads);
       await page.reload();
+      await initScript.dispose();
       await page.getByText(getMessage(language, 'storage.loadFailedTitle')).waitFor();
     },
   },
