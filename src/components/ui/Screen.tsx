@@ -48,6 +48,8 @@ export function Screen({
       {title !== undefined && <ScreenHeader title={title} isTab={isTab} action={action} />}
       {isScrollable ? (
         <FormScrollView
+          // Lets a hardware keyboard scroll a screen that has no control.
+          tabIndex={0}
           contentContainerStyle={[styles.content, { paddingBottom: contentBottomInset + SPACING.xl }]}
         >
           {content}
