@@ -22,6 +22,7 @@ export const REMINDER_PRESET_IDS = [
 ] as const;
 
 export type DuaPresetId = (typeof DUA_PRESET_IDS)[number];
+type ReminderPresetId = (typeof REMINDER_PRESET_IDS)[number];
 export type PresetId = DuaPresetId | ReminderPresetId;
 
 export const PRESET_TEXTS: Record<PresetId, PresetText> = {

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, Notice, Sheet, Skeleton } from '@/components/ui';
-import { useStreakInput } from '@/hooks/use-streak-input';
-import { calculateStreak } from '@/lib/prayer-log';
+import { useStreak } from '@/hooks/use-streak';
 import { SPACING } from '@/theme';
 
 import { ShortcutButton } from './ShortcutButton';
@@ -14,7 +13,7 @@ import { ShortcutButton } from './ShortcutButton';
 export function Shortcuts(): ReactNode {
   const { t } = useTranslation();
   const [isStreakOpen, setIsStreakOpen] = useState(false);
-  const streak = calculateStreak(useStreakInput());
+  const streak = useStreak();
   const streakText = streak && t('common.dayCount', { count: streak.dayCount });
 
   return (

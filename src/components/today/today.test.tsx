@@ -51,6 +51,12 @@ describe('the streak', () => {
     expect(screen.getByText('Today is complete. Your new streak starts tomorrow.')).toBeOnTheScreen();
   });
 
+  it('follows a change to an earlier month, as an import makes', async () => {
+    await renderApp({ prepare: () => saveCompleteDays('2026-11-01', '2027-01-09') });
+    await act(() => saveCompleteDays('2026-11-10', '2026-11-10', 'missed'));
+    expect(getStreak()).toHaveTextContent(/60 days$/);
+  });
+
   it('survives a restart', async () => {
     await reachStreakOfTwo();
     await restartApp();

@@ -36,7 +36,7 @@ function findOldestPendingDate({ schedule, now, skippedDates }: StreakInput, tod
 /** Returns a function that gives the outcome of a date from `input.firstDate` to `today`. */
 export function createDayClassifier(input: StreakInput, today: LocalDate): (date: LocalDate) => DayOutcome {
   const { getStatus, isDateLoaded, skippedDates } = input;
-  const oldestPendingDate = findOldestPendingDate(input, today);
+  let oldestPendingDate: LocalDate | undefined;
   const periodsByDate = groupPeriodsByDate(input.excusedPeriods, input.firstDate, today);
 
   return (date) => {
@@ -54,6 +54,7 @@ export function createDayClassifier(input: StreakInput, today: LocalDate): (date
       if (status === undefined) isComplete = false;
     }
     if (isComplete) return 'complete';
+    oldestPendingDate ??= findOldestPendingDate(input, today);
     return date >= oldestPendingDate || skippedDates.includes(date) ? 'neutral' : 'incomplete';
   };
 }

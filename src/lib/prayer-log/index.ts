@@ -9,5 +9,5 @@ export {
   prayerLogSchema,
   type PrayerStatus,
 } from './prayer-log';
-export { calculateLongestStreak, calculateStreak } from './streak';
+export { calculateLongestStreak, calculateStreak, countRunBefore, type Streak } from './streak';
 export { listPrayersToMakeUp } from './make-up';

@@ -1,28 +1,55 @@
-import { addDays, getLocalDate, listDates } from '@/lib/time';
+import { addDays, getLocalDate, getMonth, listDates, type LocalDate } from '@/lib/time';
 
 import { createDayClassifier, type StreakInput } from './day-outcome';
 
-type Streak = {
+export type Streak = {
   dayCount: number;
   /** True when today is complete but yesterday holds a missed prayer: `dayCount` is 0 now and 1 tomorrow. */
   startsTomorrow: boolean;
 };
 
-/** Returns the current run of complete days, or null when the run reaches a date that is not loaded. */
-export function calculateStreak(input: StreakInput): Streak | null {
-  const today = getLocalDate(input.now, input.schedule.tz);
-  const yesterday = addDays(today, -1);
-  const classifyDay = createDayClassifier(input, today);
+/** Exceeds the days that can be logged or still be pending. */
+const RECENT_DAY_COUNT = 10;
 
+/** `endDate` and `endOutcome` are those of the day that ended the run, and undefined if none did. */
+type Run = { dayCount: number; endDate?: LocalDate; endOutcome?: 'missed' | 'incomplete' | 'notLoaded' };
+
+/** Counts the complete days from `lastDate` back to `firstDate`, or to the first day that ends the run. */
+function scanRun(input: StreakInput, firstDate: LocalDate, lastDate: LocalDate): Run {
+  const classifyDay = createDayClassifier(
+    { ...input, firstDate },
+    getLocalDate(input.now, input.schedule.tz),
+  );
   let dayCount = 0;
-  for (let date = today; date >= input.firstDate; date = addDays(date, -1)) {
+  for (let date = lastDate; date >= firstDate; date = addDays(date, -1)) {
     const outcome = classifyDay(date);
-    if (outcome === 'notLoaded') return null;
-    if (outcome === 'missed' && date === yesterday) return { dayCount: 0, startsTomorrow: dayCount > 0 };
-    if (outcome === 'missed' || outcome === 'incomplete') break;
     if (outcome === 'complete') dayCount += 1;
+    else if (outcome !== 'neutral') return { dayCount, endDate: date, endOutcome: outcome };
   }
-  return { dayCount, startsTomorrow: false };
+  return { dayCount };
+}
+
+/** Returns the length of the run that ends on the day before `date`, or null when it reaches an unloaded date. */
+export function countRunBefore(input: StreakInput, date: LocalDate): number | null {
+  const { dayCount, endOutcome } = scanRun(input, input.firstDate, addDays(date, -1));
+  return endOutcome === 'notLoaded' ? null : dayCount;
+}
+
+/**
+ * Returns the current run of complete days, or null when the run reaches a date that is not loaded.
+ * `countEarlierRun` covers the months that can no longer be logged, so a caller can pass a cached version.
+ */
+export function calculateStreak(input: StreakInput, countEarlierRun = countRunBefore): Streak | null {
+  const today = getLocalDate(input.now, input.schedule.tz);
+  const monthStart = `${getMonth(addDays(today, -RECENT_DAY_COUNT))}-01`;
+  const firstRecentDate = monthStart > input.firstDate ? monthStart : input.firstDate;
+  const { dayCount, endDate, endOutcome } = scanRun(input, firstRecentDate, today);
+  if (endOutcome === 'notLoaded') return null;
+  if (endOutcome === 'missed' && endDate === addDays(today, -1))
+    return { dayCount: 0, startsTomorrow: dayCount > 0 };
+
+  const earlierDayCount = endOutcome ? 0 : countEarlierRun(input, monthStart);
+  return earlierDayCount === null ? null : { dayCount: dayCount + earlierDayCount, startsTomorrow: false };
 }
 
 /** Returns the length in days of the longest run, or null when any date since `firstDate` is not loaded. */

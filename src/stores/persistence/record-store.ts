@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z, type ZodType } from 'zod';
 import { create } from 'zustand';
 
 import { getNextUpdatedAt, isNewerRecord, type Partition, type StoredRecord } from '@/lib/records';
@@ -18,7 +18,7 @@ import { registerStore } from './store-registry';
 export function createRecordStore<T extends StoredRecord>(options: RecordStoreOptions<T>): RecordStore<T> {
   const { name, schema, getKey, getPartitionId } = options;
   const keyPrefix = `${name}/`;
-  const partitionSchema = z.array(schema);
+  let partitionSchema: ZodType<T[]> | undefined;
   const useStore = create<RecordStoreState<T>>(() => ({
     partitions: {},
     loadStates: {},
@@ -28,6 +28,8 @@ export function createRecordStore<T extends StoredRecord>(options: RecordStoreOp
   const activeReads = new Map<string, Promise<void>>();
 
   async function readPartitions(ids: readonly string[]): Promise<void> {
+    // Compiled at the first read, so that a launch pays only for the record types that it loads.
+    partitionSchema ??= z.compile(z.array(schema));
     const values = await readValues(
       ids.map((id) => keyPrefix + id),
       partitionSchema,
