@@ -27,17 +27,23 @@ export type StreakInput = {
 type DayOutcome = 'complete' | 'missed' | 'incomplete' | 'neutral' | 'notLoaded';
 
 /** A date is pending until the next day's Isha begins, so the oldest one is the latest whose own Isha has begun. */
-function findOldestPendingDate({ schedule, now, skippedDates }: StreakInput, today: LocalDate): LocalDate {
+export function findOldestPendingDate(
+  { schedule, now, skippedDates }: StreakInput,
+  today: LocalDate,
+): LocalDate {
   let date = today;
   while (skippedDates.includes(date) || schedule.getTimes(date).isha > now) date = addDays(date, -1);
   return date;
 }
 
-/** Returns a function that gives the outcome of a date from `input.firstDate` to `today`. */
-export function createDayClassifier(input: StreakInput, today: LocalDate): (date: LocalDate) => DayOutcome {
+/** Returns a function that gives the outcome of a date from `input.firstDate` to `lastDate`. */
+export function createDayClassifier(
+  input: StreakInput,
+  lastDate: LocalDate,
+  oldestPendingDate: LocalDate,
+): (date: LocalDate) => DayOutcome {
   const { getStatus, isDateLoaded, skippedDates } = input;
-  let oldestPendingDate: LocalDate | undefined;
-  const periodsByDate = groupPeriodsByDate(input.excusedPeriods, input.firstDate, today);
+  const periodsByDate = groupPeriodsByDate(input.excusedPeriods, input.firstDate, lastDate);
 
   return (date) => {
     if (!isDateLoaded(date)) return 'notLoaded';
@@ -54,7 +60,6 @@ export function createDayClassifier(input: StreakInput, today: LocalDate): (date
       if (status === undefined) isComplete = false;
     }
     if (isComplete) return 'complete';
-    oldestPendingDate ??= findOldestPendingDate(input, today);
     return date >= oldestPendingDate || skippedDates.includes(date) ? 'neutral' : 'incomplete';
   };
 }

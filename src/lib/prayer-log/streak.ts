@@ -1,6 +1,6 @@
 import { addDays, getLocalDate, getMonth, listDates, type LocalDate } from '@/lib/time';
 
-import { createDayClassifier, type StreakInput } from './day-outcome';
+import { createDayClassifier, findOldestPendingDate, type StreakInput } from './day-outcome';
 
 export type Streak = {
   dayCount: number;
@@ -14,14 +14,11 @@ const RECENT_DAY_COUNT = 10;
 /** `endDate` and `endOutcome` are those of the day that ended the run, and undefined if none did. */
 type Run = { dayCount: number; endDate?: LocalDate; endOutcome?: 'missed' | 'incomplete' | 'notLoaded' };
 
-/** Counts the complete days from `lastDate` back to `firstDate`, or to the first day that ends the run. */
-function scanRun(input: StreakInput, firstDate: LocalDate, lastDate: LocalDate): Run {
-  const classifyDay = createDayClassifier(
-    { ...input, firstDate },
-    getLocalDate(input.now, input.schedule.tz),
-  );
+/** Counts the complete days from `lastDate` back to `input.firstDate`, or to the first day that ends the run. */
+function scanRun(input: StreakInput, lastDate: LocalDate, oldestPendingDate: LocalDate): Run {
+  const classifyDay = createDayClassifier(input, lastDate, oldestPendingDate);
   let dayCount = 0;
-  for (let date = lastDate; date >= firstDate; date = addDays(date, -1)) {
+  for (let date = lastDate; date >= input.firstDate; date = addDays(date, -1)) {
     const outcome = classifyDay(date);
     if (outcome === 'complete') dayCount += 1;
     else if (outcome !== 'neutral') return { dayCount, endDate: date, endOutcome: outcome };
@@ -29,9 +26,12 @@ function scanRun(input: StreakInput, firstDate: LocalDate, lastDate: LocalDate):
   return { dayCount };
 }
 
-/** Returns the length of the run that ends on the day before `date`, or null when it reaches an unloaded date. */
+/**
+ * Returns the length of the run that ends on the day before `date`, or null when it reaches an unloaded date.
+ * No day before `date` may be pending.
+ */
 export function countRunBefore(input: StreakInput, date: LocalDate): number | null {
-  const { dayCount, endOutcome } = scanRun(input, input.firstDate, addDays(date, -1));
+  const { dayCount, endOutcome } = scanRun(input, addDays(date, -1), date);
   return endOutcome === 'notLoaded' ? null : dayCount;
 }
 
@@ -42,8 +42,12 @@ export function countRunBefore(input: StreakInput, date: LocalDate): number | nu
 export function calculateStreak(input: StreakInput, countEarlierRun = countRunBefore): Streak | null {
   const today = getLocalDate(input.now, input.schedule.tz);
   const monthStart = `${getMonth(addDays(today, -RECENT_DAY_COUNT))}-01`;
-  const firstRecentDate = monthStart > input.firstDate ? monthStart : input.firstDate;
-  const { dayCount, endDate, endOutcome } = scanRun(input, firstRecentDate, today);
+  const firstDate = monthStart > input.firstDate ? monthStart : input.firstDate;
+  const { dayCount, endDate, endOutcome } = scanRun(
+    { ...input, firstDate },
+    today,
+    findOldestPendingDate(input, today),
+  );
   if (endOutcome === 'notLoaded') return null;
   if (endOutcome === 'missed' && endDate === addDays(today, -1))
     return { dayCount: 0, startsTomorrow: dayCount > 0 };
@@ -55,7 +59,7 @@ export function calculateStreak(input: StreakInput, countEarlierRun = countRunBe
 /** Returns the length in days of the longest run, or null when any date since `firstDate` is not loaded. */
 export function calculateLongestStreak(input: StreakInput): number | null {
   const today = getLocalDate(input.now, input.schedule.tz);
-  const classifyDay = createDayClassifier(input, today);
+  const classifyDay = createDayClassifier(input, today, findOldestPendingDate(input, today));
 
   let dayCount = 0;
   let longestDayCount = 0;
