@@ -5,7 +5,7 @@ import { localDateSchema } from '@/lib/time';
 export const usageSchema = z.object({
   /** Null until onboarding is complete. */
   firstUseDate: localDateSchema.nullable(),
-  /** Dates that a time-zone change jumped over. They neither count toward a streak nor break it. */
+  /** Dates that a time-zone change jumped over. Their unlogged prayers break no streak; their logs still count. */
   skippedDates: z.array(localDateSchema),
 });
 
