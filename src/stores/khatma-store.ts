@@ -4,6 +4,7 @@ import { listActiveRecords } from '@/lib/records';
 import type { LocalDate } from '@/lib/time';
 
 import { getExcusedPeriods } from './excused-period-store';
+import { getSavedTimeZone } from './location-store';
 import { createRecordStore, getLoadState, SINGLE_PARTITION_ID } from './persistence';
 
 export const khatmaPlanStore = createRecordStore<KhatmaPlan>({
@@ -63,7 +64,14 @@ export function listKhatmaCatchUpDates(today: LocalDate, dayCount: number): Loca
   const plan = findActivePlan(getPlans());
   if (!plan || !areEntriesLoaded(plan.id)) return [];
   const entries = getEntries(plan.id);
-  return listCatchUpDates({ plan, entries, excusedPeriods: getExcusedPeriods(), today, dayCount });
+  return listCatchUpDates({
+    plan,
+    entries,
+    excusedPeriods: getExcusedPeriods(),
+    today,
+    dayCount,
+    tz: getSavedTimeZone(),
+  });
 }
 
 /** Makes every plan match its entries and leaves at most one active. Changes nothing if a read fails. */

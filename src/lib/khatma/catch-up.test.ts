@@ -9,6 +9,7 @@ function listReminderDates(overrides) {
     excusedPeriods: [],
     today: '2027-01-05',
     dayCount: 3,
+    tz: 'Asia/Riyadh',
     ...overrides,
   });
 }
@@ -35,4 +36,9 @@ it('omits dates with an excused prayer', () => {
 it('includes overdue dates when less than a day of reading is left', () => {
   const entries = [createEntry('2027-01-04', 603)];
   expect(listReminderDates({ entries, today: '2027-01-29' })).toEqual(['2027-01-31']);
+});
+
+it('omits the date on which the plan was extended', () => {
+  const plan = createPlan({ updatedAt: Date.parse('2027-01-05T01:00+03:00') });
+  expect(listReminderDates({ plan })).toEqual(['2027-01-06', '2027-01-07']);
 });

@@ -19,6 +19,7 @@ export {
 export {
   calculatePace,
   extendSchedule,
+  getBaselineDate,
   getEndDate,
   type Pace,
   type PlanSchedule,

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { addDays } from '@/lib/time';
 
-import { calculatePace, extendSchedule, getEndDate } from './pace';
+import { calculatePace, extendSchedule, getBaselineDate, getEndDate } from './pace';
 
 const plan = createPlan();
 
@@ -101,5 +101,23 @@ describe('extendSchedule', () => {
 
   it('counts the days from today when the plan is overdue', () => {
     expect(getEndDate(extendSchedule(plan, 7, '2027-03-01'))).toBe('2027-03-07');
+  });
+});
+
+describe('an overdue plan with 100 pages read that is extended by 7 days on 1 March', () => {
+  const extendedPlan = {
+    ...extendSchedule(plan, 7, '2027-03-01'),
+    updatedAt: Date.parse('2027-03-01T01:00+03:00'),
+  };
+
+  it.each([
+    ['2027-03-01', 0, 0],
+    ['2027-03-02', 72, 0],
+    ['2027-03-02', 0, 1],
+    ['2027-03-04', 72, 2],
+  ])('on %s with %i more pages read is %i days behind', (today, pages, expected) => {
+    const entries = [createEntry('2027-01-01', 100), createEntry('2027-03-01', pages)];
+    const baselineDate = getBaselineDate(extendedPlan, 'Asia/Riyadh');
+    expect(calculatePace(extendedPlan, entries, today, baselineDate).daysBehind).toBe(expected);
   });
 });
