@@ -91,14 +91,20 @@ it('resumes after the last prayer of an excused period', () => {
   expect(listIds({ excusedPeriods: [period] })[0]).toBe('adhan/2027-01-12/asr');
 });
 
-it('keeps only the other reminders during an ongoing excused period', () => {
+it('keeps only the other reminders and their renewal notice during an ongoing excused period', () => {
   const ids = listIds({
     excusedPeriods: [{ start: { date: '2027-01-09', prayer: 'asr' }, end: null }],
     reminderLeadMinutes: mapPrayersTo(10),
     reminderDates: { eveningAdhkar: ['2027-01-10'] },
   });
 
-  expect(ids).toEqual(['eveningAdhkar/2027-01-10']);
+  expect(ids).toEqual(['eveningAdhkar/2027-01-10', 'renewal']);
+});
+
+it('plans no renewal notice when the alerts end only because an excused period begins', () => {
+  const excusedPeriods = [{ start: { date: '2027-01-10', prayer: 'maghrib' }, end: null }];
+
+  expect(listIds({ excusedPeriods })).toEqual(['adhan/2027-01-10/asr']);
 });
 
 it.each([

@@ -1,4 +1,4 @@
-import { isPrayerExcused, type ExcusedPeriod } from '@/lib/excused';
+import { findOngoingPeriod, isPrayerExcused, type ExcusedPeriod } from '@/lib/excused';
 import { getPrayerLogKey } from '@/lib/prayer-log';
 import { listUpcomingPrayers, type PrayerOccurrence, type PrayerSchedule } from '@/lib/prayer-times';
 import type { Settings } from '@/lib/settings';
@@ -76,7 +76,7 @@ function listDailyReminders({ reminderDates, schedule }: PlannerInput): PlannedN
 /**
  * Returns every local notification that should be pending at `input.now`, in chronological order. Capacity
  * goes to the adhan alerts of `PRIORITY_DAY_COUNT` days, then to the nearest reminders, then to later adhan
- * alerts. A renewal notice follows the last one, unless an ongoing excused period has paused the alerts.
+ * alerts. A renewal notice follows the last one, unless that is the last prayer before an ongoing excused period.
  */
 export function planNotifications(input: PlannerInput): PlannedNotification[] {
   const { schedule, now, excusedPeriods } = input;
@@ -95,7 +95,7 @@ export function planNotifications(input: PlannerInput): PlannedNotification[] {
   );
 
   const lastAlert = plan.at(-1);
-  if (!lastAlert || excusedPeriods.some(({ end }) => end === null)) return plan;
+  if (!lastAlert || ('ref' in lastAlert && findOngoingPeriod(excusedPeriods))) return plan;
   return [...plan, { id: 'renewal', kind: 'renewal', instant: lastAlert.instant + RENEWAL_DELAY_MS }];
 }
 
