@@ -41,6 +41,8 @@ export const backupMessages = {
         newerVersion: 'صُدّرت هذه النسخة من إصدار أحدث من ديمة. حدّث التطبيق ثم أعد المحاولة.',
         invalidDate: 'في الملف تاريخ غير صحيح، وموضعه: {{path}}',
         invalidField: 'في الملف قيمة ناقصة أو غير صحيحة، وموضعها: {{path}}',
+        instantInSeconds:
+          'في الملف وقت مكتوب بالثواني بدل الملّي ثانية. استورد النسخة كما صدّرتها ديمة. موضعه: {{path}}',
       },
       failures: {
         unread: 'تعذّرت قراءة بعض سجلاتك الحالية، فلم نغيّر شيئًا. أعد المحاولة.',
@@ -100,6 +102,8 @@ export const backupMessages = {
         newerVersion: 'This backup comes from a newer version of Deemah. Update the app and try again.',
         invalidDate: 'The file has an invalid date at {{path}}',
         invalidField: 'The file has a missing or invalid value at {{path}}',
+        instantInSeconds:
+          'The file has a time in seconds instead of milliseconds, at {{path}}. Import the backup as Deemah exported it.',
       },
       failures: {
         unread: 'Some of your current records could not be read, so nothing was changed. Try again.',

@@ -33,6 +33,21 @@ it.each([
     { cause: 'invalidField', path: 'prayerLogs[0].loggedAt' },
   ],
   [
+    'a file with every instant in seconds',
+    text.replaceAll('1799400000000', '1799400000'),
+    { cause: 'instantInSeconds', path: 'exportedAt' },
+  ],
+  [
+    'settings with an instant in seconds',
+    text.replace('"updatedAt":1799400000000', '"updatedAt":1799400000'),
+    { cause: 'instantInSeconds', path: 'settings.updatedAt' },
+  ],
+  [
+    'one record with an instant in seconds',
+    text.replace('"savedAt":1799400000000', '"savedAt":1799400000'),
+    { cause: 'instantInSeconds', path: 'weeklyReviews[0].savedAt' },
+  ],
+  [
     'an impossible date',
     text.replace('2026-12-31', '2027-02-30'),
     { cause: 'invalidDate', path: 'prayerLogs[0].date' },
