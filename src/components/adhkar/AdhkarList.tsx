@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ReminderGroup } from '@/components/notifications/ReminderGroup';
 import { Button, ListGroup, ProgressBar, Screen, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
 import { listAdhkar, type AdhkarCategory } from '@/lib/adhkar';
@@ -10,7 +11,6 @@ import { SPACING } from '@/theme';
 import { DhikrRow } from './DhikrRow';
 import { formatSetStatus } from './format-set';
 import { openCounter } from './navigation';
-import { ReminderSwitch } from './ReminderSwitch';
 import { SessionLoader } from './SessionLoader';
 import { useCurrentSet, useSetProgress } from './use-adhkar-set';
 
@@ -39,7 +39,17 @@ export function AdhkarList({ category }: { category: AdhkarCategory }): ReactNod
             color={progress.isComplete ? 'success' : 'primary'}
           />
         </View>
-        {(category === 'morning' || category === 'evening') && <ReminderSwitch category={category} />}
+        {(category === 'morning' || category === 'evening') && (
+          <ReminderGroup
+            rows={[
+              {
+                kind: `${category}Adhkar`,
+                title: t(`adhkar.reminders.${category}`),
+                subtitle: t('adhkar.reminders.note'),
+              },
+            ]}
+          />
+        )}
         <ListGroup>
           {listAdhkar(set).map((dhikr) => (
             <DhikrRow key={dhikr.id} set={set} dhikr={dhikr} />

@@ -1,29 +1,29 @@
 import { useState, type ReactNode } from 'react';
 
-import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
-import { ConfirmSheet, ListGroup, ListRow, Section, SwitchRow } from '@/components/ui';
+import { ReminderGroup } from '@/components/notifications/ReminderGroup';
+import { ConfirmSheet, ListRow, Section } from '@/components/ui';
 import { useToday } from '@/hooks/use-clock';
 import { useFormatter } from '@/hooks/use-formatter';
 import { getEndDate, type KhatmaPlan } from '@/lib/khatma';
 import { abandonPlan } from '@/stores/khatma-actions';
-import { updateSettingsGroup, useSettingsStore } from '@/stores/settings-store';
 
 /** The active plan's reminder, extension and abandonment. */
 export function PlanSection({ plan, onExtend }: { plan: KhatmaPlan; onExtend: () => void }): ReactNode {
   const { t, formatDate } = useFormatter();
   const today = useToday();
-  const isReminderOn = useSettingsStore(({ reminders }) => reminders.khatmaCatchUp);
   const [isConfirmingAbandon, setIsConfirmingAbandon] = useState(false);
 
   return (
     <Section title={t('khatma.plan.title')}>
-      <ListGroup>
-        <SwitchRow
-          title={t('khatma.plan.reminder')}
-          subtitle={t('khatma.plan.reminderDescription')}
-          isOn={isReminderOn}
-          onChange={(khatmaCatchUp) => updateSettingsGroup('reminders', { khatmaCatchUp })}
-        />
+      <ReminderGroup
+        rows={[
+          {
+            kind: 'khatmaCatchUp',
+            title: t('khatma.plan.reminder'),
+            subtitle: t('khatma.plan.reminderDescription'),
+          },
+        ]}
+      >
         <ListRow
           title={t('khatma.plan.extend')}
           subtitle={t('khatma.plan.endsOn', { date: formatDate(getEndDate(plan), 'full') })}
@@ -35,8 +35,7 @@ export function PlanSection({ plan, onExtend }: { plan: KhatmaPlan; onExtend: ()
           hasChevron={false}
           onPress={() => setIsConfirmingAbandon(true)}
         />
-      </ListGroup>
-      {isReminderOn && <NotificationPrompt />}
+      </ReminderGroup>
       {isConfirmingAbandon && (
         <ConfirmSheet
           title={t('khatma.plan.abandonTitle')}

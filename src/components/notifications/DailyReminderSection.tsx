@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, ListGroup, Section, SwitchRow, type IconName } from '@/components/ui';
+import { Icon, Section, type IconName } from '@/components/ui';
 import { useToday } from '@/hooks/use-clock';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePrayerSchedule } from '@/hooks/use-saved-location';
 import { getReminderInstant, REMINDER_KINDS, type ReminderKind } from '@/lib/notifications';
-import { updateSettingsGroup, useSettingsStore } from '@/stores/settings-store';
 
-import { NotificationPrompt } from './NotificationPrompt';
+import { ReminderGroup } from './ReminderGroup';
 
 const REMINDER_ICONS: Record<ReminderKind, IconName> = {
   morningAdhkar: 'sun',
@@ -28,30 +27,23 @@ type DailyReminderSectionProps = {
 export function DailyReminderSection({
   title,
   kinds = REMINDER_KINDS,
-  hasPrompt = true,
+  hasPrompt,
 }: DailyReminderSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const schedule = usePrayerSchedule();
   const today = useToday();
-  const reminders = useSettingsStore((settings) => settings.reminders);
+  const rows = kinds.map((kind) => ({
+    kind,
+    title: t(`notifications.alerts.${kind}.title`),
+    subtitle: t(`notifications.reminders.hints.${kind}`, {
+      time: formatTime(getReminderInstant(kind, today, schedule)),
+    }),
+    leading: <Icon name={REMINDER_ICONS[kind]} />,
+  }));
   return (
     <Section title={title} footer={t('notifications.reminders.footer')}>
-      <ListGroup>
-        {kinds.map((kind) => (
-          <SwitchRow
-            key={kind}
-            title={t(`notifications.alerts.${kind}.title`)}
-            subtitle={t(`notifications.reminders.hints.${kind}`, {
-              time: formatTime(getReminderInstant(kind, today, schedule)),
-            })}
-            leading={<Icon name={REMINDER_ICONS[kind]} />}
-            isOn={reminders[kind]}
-            onChange={(isOn) => updateSettingsGroup('reminders', { [kind]: isOn })}
-          />
-        ))}
-      </ListGroup>
-      {hasPrompt && kinds.some((kind) => reminders[kind]) && <NotificationPrompt />}
+      <ReminderGroup rows={rows} hasPrompt={hasPrompt} />
     </Section>
   );
 }
