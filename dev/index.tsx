@@ -10,6 +10,7 @@ import { createBackendLoader } from '@/services/device/companions-services';
 import { startApp } from '@/sync/start-app';
 
 import { EMULATOR_OPTIONS } from './emulators/emulator-config';
+import { registerSampleMenu } from './register-sample-menu';
 import { routeContext } from './route-context';
 import { createPushStandIn } from './stand-ins/push';
 
@@ -27,5 +28,6 @@ function PhoneApp(): ReactElement {
   return <ExpoRoot context={routeContext} />;
 }
 
-startApp(createServices(process.env.EXPO_PUBLIC_EMULATOR_HOST));
+const stopApp = startApp(createServices(process.env.EXPO_PUBLIC_EMULATOR_HOST));
+void registerSampleMenu(stopApp);
 registerRootComponent(PhoneApp);
