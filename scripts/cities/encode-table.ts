@@ -1,5 +1,11 @@
 import { RECORD_FIELDS, RECORD_RADIX, type CityTableFile, type RecordField } from '@/content/cities/format';
-import { createKeyLine, hasArabicLetter, removeArticles, splitSearchWords } from '@/lib/cities/search-keys';
+import {
+  createDefaultKeyLine,
+  createKeyLine,
+  hasArabicLetter,
+  removeArticles,
+  splitSearchWords,
+} from '@/lib/cities/search-keys';
 
 import { createCountry } from './countries';
 import searchAliases from './data/search-aliases.json';
@@ -8,21 +14,27 @@ import { isArabCountry } from './read-cities';
 import { createTimeZoneAliases, getPortableTimeZone } from './time-zones';
 
 export function encodeTable(cities: LabelledCity[]): CityTableFile {
-  const areas = [...new Set(cities.map(encodeArea))];
+  const timeZones = [...new Set(cities.map(getPortableTimeZone))];
+  const areas = [...new Set(cities.map((city) => encodeArea(city, timeZones)))];
   const countryCodes = [...new Set(cities.map((city) => city.countryCode))].sort();
   const encodeColumn = (encodeLine: (city: LabelledCity) => string): string =>
     cities.map(encodeLine).join('\n');
 
   return {
-    records: cities.map((city) => encodeRecord(city, areas.indexOf(encodeArea(city)))).join(''),
+    records: cities.map((city) => encodeRecord(city, areas.indexOf(encodeArea(city, timeZones)))).join(''),
     latinNames: encodeColumn((city) => encodeAsAscii(city.latinName)),
     arabicNames: encodeColumn((city) => city.arabicName),
     regionNames: encodeColumn((city) => encodeAsAscii(city.regionLabel)),
-    latinKeys: encodeColumn((city) => createKeyLine(listSearchNames(city).filter(isLatinName))),
-    arabicKeys: encodeColumn((city) => createKeyLine(listSearchNames(city).filter(hasArabicLetter))),
+    latinKeys: encodeColumn((city) =>
+      encodeKeyLine(encodeAsAscii(city.latinName), listSearchNames(city).filter(isLatinName)),
+    ),
+    arabicKeys: encodeColumn((city) =>
+      encodeKeyLine(city.arabicName, listSearchNames(city).filter(hasArabicLetter)),
+    ),
     areas: areas.join('\n'),
+    timeZones,
     countries: Object.fromEntries(countryCodes.map((code) => [code, createCountry(code)])),
-    timeZoneAliases: createTimeZoneAliases(new Set(cities.map(getPortableTimeZone))),
+    timeZoneAliases: createTimeZoneAliases(new Set(timeZones)),
   };
 }
 
@@ -40,10 +52,17 @@ function encodeField(field: RecordField, value: number): string {
   return digits.padStart(width, '0');
 }
 
-function encodeArea(city: LabelledCity): string {
+function encodeKeyLine(storedName: string, searchNames: string[]): string {
+  const keyLine = createKeyLine(searchNames);
+  return keyLine === createDefaultKeyLine(storedName) ? '' : keyLine;
+}
+
+function encodeArea(city: LabelledCity, timeZones: string[]): string {
   // In the United States the region code is the postal abbreviation, as in "Austin, TX".
   const regionNames = city.countryCode === 'US' ? [city.regionName, city.regionCode] : [city.regionName];
-  return [city.countryCode, getPortableTimeZone(city), createKeyLine(regionNames)].join(',');
+  return [city.countryCode, timeZones.indexOf(getPortableTimeZone(city)), createKeyLine(regionNames)].join(
+    ',',
+  );
 }
 
 function encodeAsAscii(text: string): string {

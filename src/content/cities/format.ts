@@ -13,14 +13,16 @@ export type CityTableFile = {
   arabicNames: string;
   /** Column of percent-encoded region names; a line is empty unless the name recurs in the country. */
   regionNames: string;
-  /** Column of search keys for Latin queries. */
+  /** Column of search keys for Latin queries; a line is empty if `createDefaultKeyLine` derives it. */
   latinKeys: string;
-  /** Column of search keys for Arabic queries. */
+  /** Column of search keys for Arabic queries, likewise. */
   arabicKeys: string;
-  /** One `countryCode,timeZone,regionKeys` line per area: the part of a region that is in one time zone. */
+  /** One `countryCode,timeZoneIndex,regionKeys` line per area: the part of a region in one time zone. */
   areas: string;
+  /** IANA names. */
+  timeZones: string[];
   countries: Record<string, { name: { ar: string; en: string }; keys: string }>;
-  /** Maps other IANA names of a time zone to the one in `areas`. */
+  /** Maps other IANA names of a time zone to the one in `timeZones`. */
   timeZoneAliases: Record<string, string>;
 };
 

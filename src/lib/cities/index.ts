@@ -1,4 +1,4 @@
 export { findNearestCity } from './find-nearest-city';
 export { listSuggestedCities } from './list-suggested-cities';
-export { searchCities } from './search-cities';
-export { preloadCities, type City } from './table';
+export { preloadCities, searchCities } from './search-cities';
+export type { City } from './table';

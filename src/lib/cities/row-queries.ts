@@ -1,4 +1,5 @@
-import { loadAreaIndexes, loadColumn, loadLineEnds, loadTableFile, type ColumnName } from './table';
+import type { SearchIndex } from './search-index';
+import { loadAreaIndexes } from './table';
 
 /** Returns the rows whose area is one of `areaIndexes`, in table order. */
 export function listRowsInAreas(areaIndexes: Set<number>): number[] {
@@ -9,20 +10,16 @@ export function listRowsInAreas(areaIndexes: Set<number>): number[] {
   return rowIndexes;
 }
 
-/** Returns those of `rowIndexes` whose line in the column contains `pattern`. */
-export function filterRows(columnName: ColumnName, pattern: string, rowIndexes: number[]): number[] {
-  const lines = loadColumn(columnName);
+/** Returns those of `rowIndexes` whose line of keys contains `pattern`. */
+export function filterRows({ lines }: SearchIndex, pattern: string, rowIndexes: number[]): number[] {
   return rowIndexes.filter((rowIndex) => lines[rowIndex]?.includes(pattern));
 }
 
 /**
- * Returns the first `limit` rows whose line in the column contains `pattern`. Without a JIT, one native
- * search of the column's text is several times faster than `filterRows` over all rows.
+ * Returns the first `limit` rows whose line of keys contains `pattern`. Without a JIT, one native
+ * search of the index's text is several times faster than `filterRows` over all rows.
  */
-export function scanColumn(columnName: ColumnName, pattern: string, limit: number): number[] {
-  const text = loadTableFile()[columnName];
-  const lineEnds = loadLineEnds(columnName);
-
+export function scanRows({ text, lineEnds }: SearchIndex, pattern: string, limit: number): number[] {
   const rowIndexes: number[] = [];
   let rowIndex = 0;
   let offset = text.indexOf(pattern);

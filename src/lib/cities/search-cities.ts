@@ -1,6 +1,7 @@
-import { filterRows, listRowsInAreas, scanColumn } from './row-queries';
+import { filterRows, listRowsInAreas, scanRows } from './row-queries';
+import { loadSearchIndex } from './search-index';
 import { hasArabicLetter, NAME_MARKER, removeArticles, splitSearchWords, WORD_MARKER } from './search-keys';
-import { loadAreas, loadColumn, loadTableFile, readCity, type City } from './table';
+import { loadAreaIndexes, loadAreas, loadColumn, loadTableFile, readCity, type City } from './table';
 
 /** Longer than any city name followed by its country. */
 const MAX_QUERY_LENGTH = 100;
@@ -9,6 +10,15 @@ const MAX_QUALIFIER_WORD_COUNT = 3;
 const COMMA = /[,،]/;
 /** The table gives a city one country. This city is also found by the name of a second one. */
 const DISPUTED_CITY = { latinName: 'Jerusalem', secondCountryCode: 'PS' };
+
+/** Decodes the table now, so that the first search does not. Call it when a search field appears. */
+export function preloadCities(): void {
+  loadSearchIndex('latin');
+  loadSearchIndex('arabic');
+  loadColumn('regionNames');
+  loadAreas();
+  loadAreaIndexes();
+}
 
 /**
  * Returns up to `limit` cities that match `query`, written in Arabic or Latin letters: exact matches, then
@@ -59,15 +69,15 @@ function findQualifierRows(words: string[]): number[] | null {
 function findRows(words: string[], qualifierRows: number[] | null, limit: number): number[] {
   const fullKey = words.join('');
   const bareKey = removeArticles(words).join('');
-  const columnName = hasArabicLetter(fullKey) ? 'arabicKeys' : 'latinKeys';
+  const searchIndex = loadSearchIndex(hasArabicLetter(fullKey) ? 'arabic' : 'latin');
 
   const rowIndexes = new Set<number>();
   for (const pattern of listPatternsByRank(fullKey, bareKey)) {
     if (rowIndexes.size >= limit) break;
 
     const matchingRows = qualifierRows
-      ? filterRows(columnName, pattern, qualifierRows)
-      : scanColumn(columnName, pattern, limit);
+      ? filterRows(searchIndex, pattern, qualifierRows)
+      : scanRows(searchIndex, pattern, limit);
     matchingRows.forEach((rowIndex) => rowIndexes.add(rowIndex));
   }
   return [...rowIndexes].slice(0, limit);

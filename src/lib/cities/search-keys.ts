@@ -39,3 +39,16 @@ export function createKeyLine(names: string[]): string {
   const laterWords = new Set(wordLists.flatMap((words) => removeArticles(words).slice(1)));
   return ['', ...nameKeys, ['', ...laterWords].join(WORD_MARKER)].join(NAME_MARKER);
 }
+
+/**
+ * Equals `createKeyLine([name])` if `name` has no diacritics, articles or punctuation, as most do. It is fast
+ * enough to run on the whole table, which therefore stores only the lines that differ.
+ */
+export function createDefaultKeyLine(name: string): string {
+  if (name === '') return '';
+
+  const key = name.toLowerCase();
+  const spaceIndex = key.indexOf(WORD_MARKER);
+  if (spaceIndex === -1) return NAME_MARKER + key + NAME_MARKER;
+  return NAME_MARKER + key.replaceAll(WORD_MARKER, '') + NAME_MARKER + key.slice(spaceIndex);
+}

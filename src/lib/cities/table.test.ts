@@ -1,3 +1,4 @@
+import { loadSearchIndex } from './search-index';
 import { createKeyLine } from './search-keys';
 import { countRows, loadColumn, loadTableFile, readCity, readField } from './table';
 
@@ -36,7 +37,7 @@ describe('the city table', () => {
   });
 
   it('has search keys that match the current normalization', () => {
-    const arabicKeys = loadColumn('arabicKeys');
+    const arabicKeys = loadSearchIndex('arabic').lines;
     const staleNames = loadColumn('arabicNames').filter(
       (name, rowIndex) => name && !arabicKeys[rowIndex]?.includes(`|${createKeyLine([name]).split('|')[1]}|`),
     );

@@ -23,9 +23,7 @@ export type City = Coordinates & {
 };
 
 type Area = { countryCode: string; tz: string; regionKeys: string };
-export type ColumnName = (typeof COLUMN_NAMES)[number];
-
-const COLUMN_NAMES = ['latinNames', 'arabicNames', 'regionNames', 'latinKeys', 'arabicKeys'] as const;
+type ColumnName = 'latinNames' | 'arabicNames' | 'regionNames';
 
 /** Their sovereignty is disputed, so they are shown without a country, as map apps show them. */
 const CITY_NAMES_WITHOUT_COUNTRY = ['Jerusalem', 'East Jerusalem', 'West Jerusalem'];
@@ -33,17 +31,7 @@ const CITY_NAMES_WITHOUT_COUNTRY = ['Jerusalem', 'East Jerusalem', 'West Jerusal
 let cachedFile: CityTableFile | undefined;
 let cachedAreas: Area[] | undefined;
 let cachedAreaIndexes: number[] | undefined;
-const cachedLineEnds: Partial<Record<ColumnName, number[]>> = {};
 const cachedColumns: Partial<Record<ColumnName, string[]>> = {};
-
-/** Decodes the table now, so that the first search does not. Call it when a search field appears. */
-export function preloadCities(): void {
-  COLUMN_NAMES.forEach(loadColumn);
-  loadLineEnds('latinKeys');
-  loadLineEnds('arabicKeys');
-  loadAreas();
-  loadAreaIndexes();
-}
 
 export function loadTableFile(): CityTableFile {
   // An import would evaluate the table at launch.
@@ -55,19 +43,12 @@ export function loadColumn(columnName: ColumnName): string[] {
   return (cachedColumns[columnName] ??= loadTableFile()[columnName].split('\n'));
 }
 
-/** Returns the offset in the column's text at which each line ends. */
-export function loadLineEnds(columnName: ColumnName): number[] {
-  let lineEnd = -1;
-  return (cachedLineEnds[columnName] ??= loadColumn(columnName).map((line) => (lineEnd += line.length + 1)));
-}
-
 export function loadAreas(): Area[] {
-  cachedAreas ??= loadTableFile()
-    .areas.split('\n')
-    .map((line) => {
-      const fields = line.split(',') as [string, string, string];
-      return { countryCode: fields[0], tz: fields[1], regionKeys: fields[2] };
-    });
+  const { areas, timeZones } = loadTableFile();
+  cachedAreas ??= areas.split('\n').map((line) => {
+    const fields = line.split(',') as [string, string, string];
+    return { countryCode: fields[0], tz: timeZones[Number(fields[1])] as string, regionKeys: fields[2] };
+  });
   return cachedAreas;
 }
 
