@@ -4,6 +4,7 @@ import path from 'node:path';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const OUTPUT_DIRECTORY = 'dist';
+const MAX_IOS_BUNDLE_MEGABYTES = 9.1;
 /** Matches a source map entry, which is relative to the repository root, of a file that must not ship. */
 const NON_PRODUCTION_SOURCE = /^\/(dev|e2e|benchmarks|test-support)\/|^\/(src|contract)\/.*\.test\.tsx?$/;
 
@@ -40,4 +41,7 @@ for (const platform of PLATFORMS) {
   assertProductionSources(bundlePath);
   const megabytes = statSync(bundlePath).size / 1e6;
   console.log(`${platform}: ${megabytes.toFixed(2)} MB of Hermes bytecode, production files only`);
+  if (platform === 'ios' && megabytes > MAX_IOS_BUNDLE_MEGABYTES) {
+    throw new Error(`${bundlePath} exceeds the limit of ${MAX_IOS_BUNDLE_MEGABYTES} MB.`);
+  }
 }
