@@ -1,6 +1,6 @@
 import type { StandIns } from '@dev/stand-ins';
 import { router } from 'expo-router';
-import { act } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { advanceTime, press } from './render-app';
 
@@ -17,6 +17,25 @@ export async function logAllPrayers(status = 'Mosque') {
   for (const prayer of ['Fajr', 'Dhuhr', 'Asr', 'Maghrib', 'Isha']) {
     await press(`${prayer}: ${status}`, 'checkbox');
   }
+}
+
+export async function typeText(label: string, text: string) {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export async function searchCity(query: string) {
+  await typeText('Search for a city', query);
+  await advanceTime();
+}
+
+/** Searches for `query` and presses the first result, which must be Cairo. */
+export async function selectCairo(query = 'Cairo') {
+  await searchCity(query);
+  await fireEvent.press(screen.getAllByRole('button', { name: /^Cairo/ })[0]);
+}
+
+export function getStreakButton() {
+  return screen.getByRole('button', { name: /^Streak/ });
 }
 
 export function waitForSync() {

@@ -3,13 +3,9 @@ import { createPrayerSchedule, DEFAULT_PRAYER_SETTINGS } from '@/lib/prayer-time
 import { createWidgetTimeline, listLiveCountdowns } from '@/lib/widget-timeline';
 import { createWidgetLocalizer } from '@/sync/widget-localizer';
 
-export const RIYADH = {
-  lat: 24.7136,
-  lng: 46.6753,
-  tz: 'Asia/Riyadh',
-  city: { ar: 'الرياض', en: 'Riyadh' },
-  countryCode: 'SA',
-};
+import { RIYADH } from './locations';
+
+export { RIYADH };
 export const RIYADH_SCHEDULE = createPrayerSchedule(RIYADH, DEFAULT_PRAYER_SETTINGS);
 /** 14:30 on Sunday in Riyadh, about half an hour before Asr. */
 export const BEFORE_ASR = Date.parse('2027-01-10T14:30:00+03:00');

@@ -1,5 +1,4 @@
-import { createEntry, createPlan } from '@test-support/khatma-fixtures';
-import { saveCompleteDays } from '@test-support/prayer-logs';
+import { savePrayerAndReadingDays } from '@test-support/prayer-logs';
 import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import {
   listUpcomingNotifications,
@@ -9,10 +8,7 @@ import {
 } from '@test-support/user-actions';
 import { act, screen } from 'expo-router/testing-library';
 
-import { listDates } from '@/lib/time';
-import { khatmaPlanStore, pageEntryStore } from '@/stores/khatma-store';
 import { updateSettings, updateSettingsGroup, useSettingsStore } from '@/stores/settings-store';
-import { usageStore } from '@/stores/usage-store';
 
 const TOAST_TIMEOUT_MS = 10_000;
 
@@ -21,12 +17,7 @@ describe('an excused week from 5 to 11 January, after three days of prayer and r
     const standIns = await renderApp({
       now: '2027-01-05 06:00',
       settings: { liveCountdown: true },
-      prepare: () => {
-        usageStore.save({ firstUseDate: '2027-01-02' });
-        saveCompleteDays('2027-01-02', '2027-01-04');
-        khatmaPlanStore.merge([createPlan({ startDate: '2027-01-02' })]);
-        pageEntryStore.merge(listDates('2027-01-02', '2027-01-04').map((date) => createEntry(date, 21)));
-      },
+      prepare: () => savePrayerAndReadingDays('2027-01-02', '2027-01-04'),
     });
     await press(/^Excused days/);
     await press('Start an excused period');
@@ -86,27 +77,33 @@ describe('an excused week from 5 to 11 January, after three days of prayer and r
   });
 });
 
+/** Exports a backup from the running app and imports it on a newly onboarded phone. Returns that phone's stand-ins. */
+async function transferBackup(oldPhone) {
+  await navigateTo('/settings');
+  await press('Export a backup');
+  await press(/^Include muhasaba/, 'switch');
+  await press('Export');
+  await screen.unmount();
+
+  const newPhone = await renderApp({ sample: 'first-use', now: '2027-01-10 13:45' });
+  for (const name of ['Continue', 'Use my location', 'Continue', 'Allow alerts']) await press(name);
+  newPhone.files.pickedText = oldPhone.files.sharedFiles[0].text;
+  await navigateTo('/settings');
+  await press('Import a backup');
+  await press('Merge records');
+  return newPhone;
+}
+
 describe('a change of phones after a month of use', () => {
-  /** Exports from one phone and imports on another. Returns the results of `readState` on both. */
-  async function changePhones(readState) {
+  /** Returns the results of `readState` before the export and after the import. */
+  async function readStateOnBothPhones(readState) {
     const oldPhone = await renderApp({ sample: 'one-month', now: '2027-01-10 13:30' });
     await act(() => {
       updateSettings({ asrSchool: 'hanafi', countsHomeInFull: true });
       updateSettingsGroup('adhanOn', { fajr: false });
     });
     const oldState = await readState(oldPhone);
-    await navigateTo('/settings');
-    await press('Export a backup');
-    await press(/^Include muhasaba/, 'switch');
-    await press('Export');
-    await screen.unmount();
-
-    const newPhone = await renderApp({ sample: 'first-use', now: '2027-01-10 13:45' });
-    for (const name of ['Continue', 'Use my location', 'Continue', 'Allow alerts']) await press(name);
-    newPhone.files.pickedText = oldPhone.files.sharedFiles[0].text;
-    await navigateTo('/settings');
-    await press('Import a backup');
-    await press('Merge records');
+    const newPhone = await transferBackup(oldPhone);
     await press('Back');
     await advanceTime(TOAST_TIMEOUT_MS);
     return { oldState, newState: await readState(newPhone) };
@@ -124,28 +121,20 @@ describe('a change of phones after a month of use', () => {
     ['khatma', '/khatma', 'reading streak'],
     ['muhasaba', '/muhasaba', 'Friday review'],
   ])('shows the same %s', async (_, path, expectedText) => {
-    const { oldState, newState } = await changePhones(() => readScreenText(path));
+    const { oldState, newState } = await readStateOnBothPhones(() => readScreenText(path));
     expect(newState).toContain(expectedText);
     expect(newState).toEqual(oldState);
   });
 
   it('schedules the same alerts, by the restored settings', async () => {
-    const { oldState, newState } = await changePhones(listUpcomingNotifications);
+    const { oldState, newState } = await readStateOnBothPhones(listUpcomingNotifications);
     expect(newState).toEqual(oldState);
     expect(newState.map(({ id }) => id)).not.toContain('adhan/2027-01-11/fajr');
   });
 });
 
 it('restores an Asr school that was chosen in the old phone’s onboarding', async () => {
-  const oldPhone = await renderApp({ path: '/settings', settings: { asrSchool: 'hanafi' } });
-  await press('Export a backup');
-  await press('Export');
-  await screen.unmount();
-  const newPhone = await renderApp({ sample: 'first-use', now: '2027-01-10 13:45' });
-  for (const name of ['Continue', 'Use my location', 'Continue', 'Allow alerts']) await press(name);
-  newPhone.files.pickedText = oldPhone.files.sharedFiles[0].text;
-  await navigateTo('/settings');
-  await press('Import a backup');
-  await press('Merge records');
+  const oldPhone = await renderApp({ settings: { asrSchool: 'hanafi' } });
+  await transferBackup(oldPhone);
   expect(useSettingsStore.getState().asrSchool).toBe('hanafi');
 });

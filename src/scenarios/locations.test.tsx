@@ -1,24 +1,28 @@
-import { createEntry, createPlan } from '@test-support/khatma-fixtures';
-import { saveCompleteDays } from '@test-support/prayer-logs';
+import { AUCKLAND, HONOLULU, LOS_ANGELES, MAKKAH, SYDNEY, TROMSO } from '@test-support/locations';
+import { saveCompleteDays, savePrayerAndReadingDays } from '@test-support/prayer-logs';
 import { press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import {
+  getStreakButton,
   listUpcomingNotifications,
   logAllPrayers,
   navigateTo,
   waitForSync,
 } from '@test-support/user-actions';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { listDates } from '@/lib/time';
-import { khatmaPlanStore, pageEntryStore } from '@/stores/khatma-store';
-import { usageStore } from '@/stores/usage-store';
 
-const MAKKAH = { lat: 21.4225, lng: 39.8262, tz: 'Asia/Riyadh', city: null, countryCode: 'SA' };
-const TROMSO = { lat: 69.6492, lng: 18.9553, tz: 'Europe/Oslo', city: null, countryCode: 'NO' };
-const LOS_ANGELES = { lat: 34.05, lng: -118.24, tz: 'America/Los_Angeles', city: null, countryCode: 'US' };
-const SYDNEY = { lat: -33.87, lng: 151.21, tz: 'Australia/Sydney', city: null, countryCode: 'AU' };
+function resumeAppAt(isoTime) {
+  jest.setSystemTime(Date.parse(isoTime));
+  return resumeApp();
+}
 
-const getStreak = () => screen.getByRole('button', { name: /^Streak/ });
+async function acceptTravelBanner(standIns, destination, isoTime) {
+  Object.assign(standIns.location, { isGranted: true, result: { coordinates: destination } });
+  standIns.system.timeZone = destination.tz;
+  await resumeAppAt(isoTime);
+  await press('Update');
+}
 
 describe('Ramadan 1448 in Makkah, from 8 February to 8 March 2027', () => {
   const renderMakkah = (now, options) => renderApp({ location: MAKKAH, now, ...options });
@@ -72,7 +76,7 @@ describe('Ramadan 1448 in Makkah, from 8 February to 8 March 2027', () => {
     await resumeApp('2027-03-01 21:00');
     await logAllPrayers();
     await restartApp();
-    expect(getStreak()).toHaveTextContent(/22 days$/);
+    expect(getStreakButton()).toHaveTextContent(/22 days$/);
   });
 });
 
@@ -127,53 +131,42 @@ describe('midsummer in Tromsø, where Isha is at 00:23 and Fajr at 01:07', () =>
 });
 
 describe('a trip across the date line after three days of prayer and reading, 9 to 11 January', () => {
-  async function travel(origin, departureTime, destination, arrivalTime) {
+  async function simulateTrip(origin, departureTime, destination, arrivalTime) {
     const standIns = await renderApp({
       location: origin,
       now: departureTime,
       prepare: ({ system }) => {
         system.timeZone = origin.tz;
-        usageStore.save({ firstUseDate: '2027-01-09' });
-        saveCompleteDays('2027-01-09', '2027-01-11');
-        khatmaPlanStore.merge([createPlan({ startDate: '2027-01-09' })]);
-        pageEntryStore.merge(listDates('2027-01-09', '2027-01-11').map((date) => createEntry(date, 21)));
+        savePrayerAndReadingDays('2027-01-09', '2027-01-11');
       },
     });
-    Object.assign(standIns.location, { isGranted: true, result: { coordinates: destination } });
-    standIns.system.timeZone = destination.tz;
-    await resumeAppAt(arrivalTime);
-    await press('Update');
+    await acceptTravelBanner(standIns, destination, arrivalTime);
     return standIns;
-  }
-
-  function resumeAppAt(isoTime) {
-    jest.setSystemTime(Date.parse(isoTime));
-    return resumeApp();
   }
 
   describe.each([
     {
       direction: 'westward, skipping 12 January',
-      arrive: () => travel(LOS_ANGELES, '2027-01-11 22:00', SYDNEY, '2027-01-13T08:00+11:00'),
-      nextNight: '2027-01-13T22:00+11:00',
+      completeTrip: () => simulateTrip(LOS_ANGELES, '2027-01-11 22:00', SYDNEY, '2027-01-13T08:00+11:00'),
+      nextEveningTime: '2027-01-13T22:00+11:00',
       expectedAlert: { id: 'adhan/2027-01-13/dhuhr', instant: Date.parse('2027-01-13T13:05+11:00') },
     },
     {
       direction: 'eastward, returning from 12 to 11 January',
-      arrive: () => travel(SYDNEY, '2027-01-12 01:00', LOS_ANGELES, '2027-01-11T21:00-08:00'),
-      nextNight: '2027-01-12T22:00-08:00',
+      completeTrip: () => simulateTrip(SYDNEY, '2027-01-12 01:00', LOS_ANGELES, '2027-01-11T21:00-08:00'),
+      nextEveningTime: '2027-01-12T22:00-08:00',
       expectedAlert: { id: 'adhan/2027-01-12/fajr', instant: Date.parse('2027-01-12T05:31-08:00') },
     },
-  ])('$direction', ({ arrive, nextNight, expectedAlert }) => {
+  ])('$direction', ({ completeTrip, nextEveningTime, expectedAlert }) => {
     async function logNextDay() {
-      await arrive();
-      await resumeAppAt(nextNight);
+      await completeTrip();
+      await resumeAppAt(nextEveningTime);
       await logAllPrayers();
     }
 
     it('continues the streak', async () => {
       await logNextDay();
-      expect(getStreak()).toHaveTextContent(/4 days$/);
+      expect(getStreakButton()).toHaveTextContent(/4 days$/);
     });
 
     it('keeps the full grade', async () => {
@@ -183,32 +176,21 @@ describe('a trip across the date line after three days of prayer and reading, 9 
     });
 
     it('continues the reading streak', async () => {
-      await arrive();
-      await resumeAppAt(nextNight);
+      await completeTrip();
+      await resumeAppAt(nextEveningTime);
       await navigateTo('/khatma');
       await press(/^I read it/);
       expect(screen.getByLabelText('4 days reading streak')).toBeOnTheScreen();
     });
 
     it('moves the alerts to the destination', async () => {
-      const [nextAlert] = await listUpcomingNotifications(await arrive());
+      const [nextAlert] = await listUpcomingNotifications(await completeTrip());
       expect(nextAlert).toMatchObject(expectedAlert);
     });
   });
 });
 
 describe('a trip between Auckland and Honolulu', () => {
-  const AUCKLAND = { lat: -36.85, lng: 174.76, tz: 'Pacific/Auckland', city: null, countryCode: 'NZ' };
-  const HONOLULU = { lat: 21.31, lng: -157.86, tz: 'Pacific/Honolulu', city: null, countryCode: 'US' };
-
-  async function acceptTravelBanner(standIns, destination, isoTime) {
-    Object.assign(standIns.location, { isGranted: true, result: { coordinates: destination } });
-    standIns.system.timeZone = destination.tz;
-    jest.setSystemTime(Date.parse(isoTime));
-    await resumeApp();
-    await press('Update');
-  }
-
   it('alerts for the Fajr of a date that repeats after an eastward flight', async () => {
     const standIns = await renderApp({ location: AUCKLAND, now: '2027-01-12 06:00' });
     await press('Fajr: Mosque', 'checkbox');
@@ -223,9 +205,8 @@ describe('a trip between Auckland and Honolulu', () => {
       prepare: () => saveCompleteDays('2027-01-09', '2027-01-11'),
     });
     await acceptTravelBanner(standIns, AUCKLAND, '2027-01-14T08:00+13:00');
-    saveCompleteDays('2027-01-13');
-    jest.setSystemTime(Date.parse('2027-01-14T23:00+13:00'));
-    await resumeApp();
-    expect(screen.getByRole('button', { name: /^Streak/ })).toHaveTextContent(/4 days$/);
+    await act(() => saveCompleteDays('2027-01-13'));
+    await resumeAppAt('2027-01-14T23:00+13:00');
+    expect(getStreakButton()).toHaveTextContent(/4 days$/);
   });
 });

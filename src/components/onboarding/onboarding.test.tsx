@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import { searchCity, selectCairo } from '@test-support/user-actions';
+import { screen } from 'expo-router/testing-library';
 
 import { useLocationStore } from '@/stores/location-store';
 import { updateSettings, useSettingsStore } from '@/stores/settings-store';
@@ -11,11 +12,6 @@ async function requestLocation(result) {
   await press('Continue');
   await press('Use my location');
   return standIns;
-}
-
-async function searchCity(query) {
-  await fireEvent.changeText(screen.getByLabelText('Search for a city'), query);
-  await advanceTime();
 }
 
 async function finishOnboarding() {
@@ -58,8 +54,7 @@ it.each([
 
 it.each(['cairo', ' القاهره '])('takes the time zone of a city found by "%s"', async (query) => {
   await requestLocation({ failure: 'denied' });
-  await searchCity(query);
-  await fireEvent.press(screen.getAllByRole('button', { name: /^Cairo/ })[0]);
+  await selectCairo(query);
   await finishOnboarding();
   expect(useLocationStore.getState().location.tz).toBe('Africa/Cairo');
 });
@@ -70,7 +65,7 @@ it('says when no city matches', async () => {
   expect(screen.getByText('No city found')).toBeOnTheScreen();
 });
 
-it('works at a position far from any city', async () => {
+it('shows a generic location name at a position far from any city', async () => {
   await requestLocation({ coordinates: { lat: -48.9, lng: 45 } });
   await finishOnboarding();
   expect(screen.getByText('10 January 2027 · Your location')).toBeOnTheScreen();

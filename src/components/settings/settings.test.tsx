@@ -1,13 +1,14 @@
 import { RIYADH } from '@dev/sample-data/locations';
-import { advanceTime, press, renderApp, restartApp } from '@test-support/render-app';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { press, renderApp, restartApp } from '@test-support/render-app';
+import { selectCairo } from '@test-support/user-actions';
+import { act, screen } from 'expo-router/testing-library';
 
 import { DEFAULT_SETTINGS } from '@/lib/settings';
 import { useLocationStore } from '@/stores/location-store';
 import { useSettingsStore } from '@/stores/settings-store';
 import { COLORS } from '@/theme';
 
-const TIMES = [
+const DEFAULT_TIME_LABELS = [
   'Fajr 5:17 AM',
   'Sunrise 6:39 AM',
   'Dhuhr 12:01 PM',
@@ -20,25 +21,19 @@ function listShownTimes() {
   return screen.getAllByLabelText(/^\w+ \d+:\d\d [AP]M$/).map(({ props }) => props['aria-label']);
 }
 
-async function selectCairo() {
-  await fireEvent.changeText(screen.getByLabelText('Search for a city'), 'Cairo');
-  await advanceTime();
-  await fireEvent.press(screen.getAllByRole('button', { name: /^Cairo/ })[0]);
-}
-
 describe('Prayer Settings', () => {
   it('acceptance check 2: Hanafi moves Asr later and no other time', async () => {
     await renderApp({ path: '/settings/prayer' });
-    expect(listShownTimes()).toEqual(TIMES);
+    expect(listShownTimes()).toEqual(DEFAULT_TIME_LABELS);
     await press(/^Asr time/);
     await press(/^Hanafi/, 'radio');
-    expect(listShownTimes()).toEqual(TIMES.with(3, 'Asr 3:47 PM'));
+    expect(listShownTimes()).toEqual(DEFAULT_TIME_LABELS.with(3, 'Asr 3:47 PM'));
   });
 
-  it('acceptance check 3: an offset of +3 moves Fajr 3 minutes later and no other time', async () => {
+  it('moves Fajr 3 minutes later, and no other time, for an offset of +3', async () => {
     await renderApp({ path: '/settings/prayer' });
     for (let index = 0; index < 3; index += 1) await press('Increase Fajr minutes');
-    expect(listShownTimes()).toEqual(TIMES.with(0, 'Fajr 5:20 AM'));
+    expect(listShownTimes()).toEqual(DEFAULT_TIME_LABELS.with(0, 'Fajr 5:20 AM'));
   });
 
   it('stops an offset at 30 minutes', async () => {

@@ -10,36 +10,31 @@ import {
   resumeApp,
 } from '@test-support/render-app';
 import { failReads } from '@test-support/storage-faults';
+import { getStreakButton, logAllPrayers } from '@test-support/user-actions';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { changeLocation } from '@/stores/location-actions';
 
 const AFTER_ISHA = '2027-01-10 20:00';
 const getStatusButton = (name) => screen.getByRole('checkbox', { name });
-const getStreak = () => screen.getByRole('button', { name: /^Streak/ });
-
-async function logAllAtHome() {
-  for (const prayer of ['Fajr', 'Dhuhr', 'Asr', 'Maghrib', 'Isha'])
-    await press(`${prayer}: Home`, 'checkbox');
-}
 
 async function reachStreakOfTwo() {
   await renderApp({ now: AFTER_ISHA, prepare: () => saveCompleteDays('2027-01-09') });
-  expect(getStreak()).toHaveTextContent(/1 day$/);
-  await logAllAtHome();
+  expect(getStreakButton()).toHaveTextContent(/1 day$/);
+  await logAllPrayers('Home');
 }
 
 describe('the streak', () => {
   it('acceptance check 4: rises from 1 to 2 when all five are logged at home', async () => {
     await reachStreakOfTwo();
-    expect(getStreak()).toHaveTextContent(/2 days$/);
+    expect(getStreakButton()).toHaveTextContent(/2 days$/);
   });
 
-  it.each(['Yesterday', 'Today'])('acceptance check 5: is 0 after a missed Dhuhr on %s', async (day) => {
+  it.each(['Yesterday', 'Today'])('is 0 after a missed Dhuhr on %s', async (day) => {
     await reachStreakOfTwo();
     await press(new RegExp(`^${day}:`), 'radio');
     await press('Dhuhr: Missed', 'checkbox');
-    expect(getStreak()).toHaveTextContent(/0 days$/);
+    expect(getStreakButton()).toHaveTextContent(/0 days$/);
   });
 
   it('starts tomorrow when today is complete and yesterday has a missed prayer', async () => {
@@ -47,20 +42,20 @@ describe('the streak', () => {
       now: AFTER_ISHA,
       prepare: () => saveCompleteDays('2027-01-09', '2027-01-09', 'missed'),
     });
-    await logAllAtHome();
+    await logAllPrayers('Home');
     expect(screen.getByText('Today is complete. Your new streak starts tomorrow.')).toBeOnTheScreen();
   });
 
-  it('follows a change to an earlier month, as an import makes', async () => {
+  it('follows a change to an earlier month, as in an import', async () => {
     await renderApp({ prepare: () => saveCompleteDays('2026-11-01', '2027-01-09') });
     await act(() => saveCompleteDays('2026-11-10', '2026-11-10', 'missed'));
-    expect(getStreak()).toHaveTextContent(/60 days$/);
+    expect(getStreakButton()).toHaveTextContent(/60 days$/);
   });
 
   it('survives a restart', async () => {
     await reachStreakOfTwo();
     await restartApp();
-    expect(getStreak()).toHaveTextContent(/2 days$/);
+    expect(getStreakButton()).toHaveTextContent(/2 days$/);
   });
 
   it('shows no partial number while older months load', async () => {
@@ -68,7 +63,7 @@ describe('the streak', () => {
     await launchApp();
     expect(screen.queryByRole('button', { name: /^Streak/ })).toBeNull();
     await advanceTime();
-    expect(getStreak()).toHaveTextContent(/70 days$/);
+    expect(getStreakButton()).toHaveTextContent(/70 days$/);
   });
 });
 
@@ -154,10 +149,10 @@ describe('the passage of time', () => {
     failReads('prayer-logs/2026-06');
     await restartApp();
     await advanceTime(60_000);
-    expect(getStreak()).toHaveTextContent(/1 day$/);
+    expect(getStreakButton()).toHaveTextContent(/1 day$/);
   });
 
-  it('catches up on returning to the foreground', async () => {
+  it('shows the next prayer on returning to the foreground', async () => {
     await renderApp();
     await resumeApp('2027-01-12 18:00');
     expect(screen.getByText('Isha in')).toBeOnTheScreen();

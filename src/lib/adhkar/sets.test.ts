@@ -1,12 +1,11 @@
+import { RIYADH } from '@test-support/locations';
+
 import { createPrayerSchedule, DEFAULT_PRAYER_SETTINGS } from '@/lib/prayer-times';
 import { MINUTE_MS } from '@/lib/time';
 
 import { getCurrentSet, hasSetExpired, listAdhkar, parseCategory, suggestCategory } from './sets';
 
-const schedule = createPrayerSchedule(
-  { lat: 24.7136, lng: 46.6753, tz: 'Asia/Riyadh' },
-  DEFAULT_PRAYER_SETTINGS,
-);
+const schedule = createPrayerSchedule(RIYADH, DEFAULT_PRAYER_SETTINGS);
 const parseLocalTime = (localTime) => Date.parse(`${localTime}:00+03:00`);
 
 describe('getCurrentSet', () => {

@@ -1,11 +1,10 @@
+import { RIYADH } from '@test-support/locations';
+
 import { createPrayerSchedule, DEFAULT_PRAYER_SETTINGS } from '@/lib/prayer-times';
 
 import { getEditableWeekStart, getReviewStatus, parseWeekStart } from './review';
 
-const schedule = createPrayerSchedule(
-  { lat: 24.7136, lng: 46.6753, tz: 'Asia/Riyadh' },
-  DEFAULT_PRAYER_SETTINGS,
-);
+const schedule = createPrayerSchedule(RIYADH, DEFAULT_PRAYER_SETTINGS);
 const fridayFajr = schedule.getTimes('2027-01-15').fajr;
 
 it.each([

@@ -1,11 +1,10 @@
+import { MAKKAH } from '@test-support/locations';
+
 import { createPrayerSchedule, DEFAULT_PRAYER_SETTINGS } from '@/lib/prayer-times';
 
 import { canLogPrayer, getPrayerLogKey, prayerLogSchema } from './prayer-log';
 
-const schedule = createPrayerSchedule(
-  { lat: 21.4225, lng: 39.8262, tz: 'Asia/Riyadh' },
-  DEFAULT_PRAYER_SETTINGS,
-);
+const schedule = createPrayerSchedule(MAKKAH, DEFAULT_PRAYER_SETTINGS);
 const { asr } = schedule.getTimes('2027-01-15');
 
 describe('canLogPrayer', () => {

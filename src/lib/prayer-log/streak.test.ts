@@ -1,3 +1,5 @@
+import { MAKKAH } from '@test-support/locations';
+
 import { createPrayerSchedule, DEFAULT_PRAYER_SETTINGS, PRAYERS } from '@/lib/prayer-times';
 import { addDays, countDaysBetween } from '@/lib/time';
 
@@ -5,10 +7,7 @@ import { calculateLongestStreak, calculateStreak } from './streak';
 
 const TODAY = '2027-01-15';
 const YESTERDAY = '2027-01-14';
-const schedule = createPrayerSchedule(
-  { lat: 21.4225, lng: 39.8262, tz: 'Asia/Riyadh' },
-  DEFAULT_PRAYER_SETTINGS,
-);
+const schedule = createPrayerSchedule(MAKKAH, DEFAULT_PRAYER_SETTINGS);
 const ISHA_TODAY = schedule.getTimes(TODAY).isha;
 const BEFORE_ISHA_TODAY = ISHA_TODAY - 1;
 

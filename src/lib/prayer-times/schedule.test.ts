@@ -1,7 +1,9 @@
+import { LONDON } from '@test-support/locations';
+
 import { createPrayerSchedule, findCurrentPrayer, findNextPrayer, listUpcomingPrayers } from './schedule';
 import { DEFAULT_PRAYER_SETTINGS as MWL } from './settings';
 
-const london = createPrayerSchedule({ lat: 51.5074, lng: -0.1278, tz: 'Europe/London' }, MWL);
+const london = createPrayerSchedule(LONDON, MWL);
 const reykjavik = createPrayerSchedule({ lat: 64.1466, lng: -21.9426, tz: 'Atlantic/Reykjavik' }, MWL);
 
 describe('createPrayerSchedule', () => {

@@ -1,12 +1,10 @@
+import { RIYADH, TROMSO } from '@test-support/locations';
+
+import { getSkyInstant, getSkyPeriod, getSkyPoint } from '.';
 import { calculatePrayerTimes, DEFAULT_PRAYER_SETTINGS } from '../prayer-times';
 import { listDates } from '../time';
-import { getSkyInstant, getSkyPeriod, getSkyPoint } from '.';
 
-const times = calculatePrayerTimes(
-  '2027-01-10',
-  { lat: 24.71, lng: 46.68, tz: 'Asia/Riyadh' },
-  DEFAULT_PRAYER_SETTINGS,
-);
+const times = calculatePrayerTimes('2027-01-10', RIYADH, DEFAULT_PRAYER_SETTINGS);
 
 it.each([
   ['fajr', 'dawn'],
@@ -25,11 +23,7 @@ it.each(['sunrise', 'maghrib'])('puts the sun on the horizon at %s', (timeName) 
 
 it('keeps the path within its bounds through a year in Tromsø', () => {
   const heights = listDates('2027-01-01', '2027-12-31').flatMap((date) => {
-    const dayTimes = calculatePrayerTimes(
-      date,
-      { lat: 69.65, lng: 18.96, tz: 'Europe/Oslo' },
-      DEFAULT_PRAYER_SETTINGS,
-    );
+    const dayTimes = calculatePrayerTimes(date, TROMSO, DEFAULT_PRAYER_SETTINGS);
     return [0, 0.05, 0.5, 0.95, 1].map((x) => getSkyPoint(dayTimes, getSkyInstant(dayTimes, x)).height);
   });
   expect(heights.filter((height) => !(Math.abs(height) <= 1))).toEqual([]);

@@ -36,7 +36,7 @@ const createPeriod = (firstDate, lastDate, firstPrayer = 'fajr') => ({
   start: { date: firstDate, prayer: firstPrayer },
   end: { date: lastDate, prayer: 'isha' },
 });
-const during = (prayer) => ({ today: WEEK_START, currentPrayer: { date: WEEK_START, prayer } });
+const getFirstDayOverrides = (prayer) => ({ today: WEEK_START, currentPrayer: { date: WEEK_START, prayer } });
 const gradeWeek = (logs, overrides) => summarizeWeek(createInput(logs, overrides), WEEK_START, false);
 const listDays = (logs, overrides) => summarizeDays(createInput(logs, overrides), WEEK_START, WEEK_END);
 
@@ -101,15 +101,15 @@ describe('summarizeWeek', () => {
     ['the current prayer is logged', 'MM', 'dhuhr', 2],
     ['the prayer after an unlogged one has begun', 'M', 'asr', 2],
   ])('counts the prayers due so far when %s', (_, logs, prayer, expectedDueCount) => {
-    expect(gradeWeek(logs, during(prayer)).counts.due).toBe(expectedDueCount);
+    expect(gradeWeek(logs, getFirstDayOverrides(prayer)).counts.due).toBe(expectedDueCount);
   });
 
   it('keeps an unlogged Isha pending after midnight', () => {
-    expect(gradeWeek('MMMM', { ...during('isha'), today: '2027-01-03' }).counts.due).toBe(4);
+    expect(gradeWeek('MMMM', { ...getFirstDayOverrides('isha'), today: '2027-01-03' }).counts.due).toBe(4);
   });
 
   it('has no result before a prayer is due', () => {
-    expect(gradeWeek('', during('fajr')).result).toBeNull();
+    expect(gradeWeek('', getFirstDayOverrides('fajr')).result).toBeNull();
   });
 
   it('leaves out unlogged prayers before firstUseDate', () => {
@@ -117,12 +117,14 @@ describe('summarizeWeek', () => {
   });
 
   it('leaves out the prayers of firstUseDate that precede its first log', () => {
-    const { result } = gradeWeek('----M', { ...during('isha'), firstUseDate: WEEK_START });
+    const { result } = gradeWeek('----M', { ...getFirstDayOverrides('isha'), firstUseDate: WEEK_START });
     expect(result).toEqual({ grade: 'A', percent: 100 });
   });
 
   it('counts the unlogged prayers of firstUseDate that follow its first log', () => {
-    expect(gradeWeek('-M', { ...during('isha'), firstUseDate: WEEK_START }).counts.unlogged).toBe(2);
+    expect(
+      gradeWeek('-M', { ...getFirstDayOverrides('isha'), firstUseDate: WEEK_START }).counts.unlogged,
+    ).toBe(2);
   });
 
   it('counts prayers that were backfilled before firstUseDate', () => {
@@ -149,8 +151,8 @@ describe('calculateDayValue', () => {
     ['a partly prayed day', 'MHx--', {}, 0.4],
     ['an unlogged day', '', {}, 0],
     ['a day before first use', '', { firstUseDate: WEEK_END }, 'untracked'],
-    ['a day in progress with no log', '', during('asr'), 'untracked'],
-    ['a day in progress with a log', 'M', during('asr'), 0.5],
+    ['a day in progress with no log', '', getFirstDayOverrides('asr'), 'untracked'],
+    ['a day in progress with a log', 'M', getFirstDayOverrides('asr'), 0.5],
     ['an excused day', '', { excusedPeriods: [createPeriod(WEEK_START, WEEK_START)] }, 'excused'],
     ['a partly excused day', 'MM', { excusedPeriods: [createPeriod(WEEK_START, WEEK_START, 'asr')] }, 1],
   ])('gives the value of %s', (_, logs, overrides, expected) => {

@@ -1,3 +1,4 @@
+import { CHICAGO } from '@test-support/locations';
 import { BEFORE_ASR, createLocalizer, createTimeline, RIYADH_SCHEDULE } from '@test-support/widget-fixtures';
 import fc from 'fast-check';
 
@@ -47,12 +48,11 @@ it('is right to left with Arabic-Indic digits in Arabic', () => {
 });
 
 it('follows a daylight saving change', () => {
-  const chicago = { lat: 41.7924, lng: -87.5999, tz: 'America/Chicago' };
-  const schedule = createPrayerSchedule(chicago, DEFAULT_PRAYER_SETTINGS);
+  const schedule = createPrayerSchedule(CHICAGO, DEFAULT_PRAYER_SETTINGS);
   const timeline = createWidgetTimeline(
     schedule,
     Date.parse('2022-11-04T12:00:00Z'),
-    createLocalizer('en', chicago.tz),
+    createLocalizer('en', CHICAGO.tz),
   );
 
   expect(findEntry(timeline, '2022-11-05T15:00:00Z').summary).toMatch(/^Dhuhr at 12:3\d$/);
