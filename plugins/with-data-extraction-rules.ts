@@ -5,17 +5,17 @@ import { AndroidConfig, withAndroidManifest, withDangerousMod, type ConfigPlugin
 
 const RESOURCE_NAME = 'data_extraction_rules';
 
-const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
+const EXCLUDE_ELEMENTS = ['root', 'file', 'database', 'sharedpref', 'external']
   .map((domain) => `    <exclude domain="${domain}" path="." />`)
   .join('\n');
 
-const RULES = `<?xml version="1.0" encoding="utf-8"?>
+const RULES_XML = `<?xml version="1.0" encoding="utf-8"?>
 <data-extraction-rules>
   <cloud-backup>
-${EXCLUSIONS}
+${EXCLUDE_ELEMENTS}
   </cloud-backup>
   <device-transfer>
-${EXCLUSIONS}
+${EXCLUDE_ELEMENTS}
   </device-transfer>
 </data-extraction-rules>
 `;
@@ -32,7 +32,7 @@ const withDataExtractionRules: ConfigPlugin = (config) => {
     async (projectConfig) => {
       const xmlDirectory = path.join(projectConfig.modRequest.platformProjectRoot, 'app/src/main/res/xml');
       await mkdir(xmlDirectory, { recursive: true });
-      await writeFile(path.join(xmlDirectory, `${RESOURCE_NAME}.xml`), RULES);
+      await writeFile(path.join(xmlDirectory, `${RESOURCE_NAME}.xml`), RULES_XML);
       return projectConfig;
     },
   ]);

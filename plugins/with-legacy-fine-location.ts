@@ -1,6 +1,6 @@
 import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
-const PERMISSION = 'android.permission.ACCESS_FINE_LOCATION';
+const FINE_LOCATION_PERMISSION = 'android.permission.ACCESS_FINE_LOCATION';
 const ANDROID_11_API_LEVEL = '30';
 
 /**
@@ -10,9 +10,14 @@ const ANDROID_11_API_LEVEL = '30';
 const withLegacyFineLocation: ConfigPlugin = (config) =>
   withAndroidManifest(config, (manifestConfig) => {
     const { manifest } = manifestConfig.modResults;
-    const attributes = { 'android:name': PERMISSION, 'android:maxSdkVersion': ANDROID_11_API_LEVEL };
+    const attributes = {
+      'android:name': FINE_LOCATION_PERMISSION,
+      'android:maxSdkVersion': ANDROID_11_API_LEVEL,
+    };
     manifest['uses-permission'] = [
-      ...(manifest['uses-permission'] ?? []).filter(({ $ }) => $['android:name'] !== PERMISSION),
+      ...(manifest['uses-permission'] ?? []).filter(
+        ({ $ }) => $['android:name'] !== FINE_LOCATION_PERMISSION,
+      ),
       { $: attributes },
     ];
     return manifestConfig;

@@ -27,7 +27,7 @@ function CountdownLayout(props: ActivityProps, activity: LiveActivityEnvironment
       {text}
     </Text>
   );
-  const renderDrop = (size: number): JSX.Element => (
+  const renderDropIcon = (size: number): JSX.Element => (
     <Image
       key="drop"
       systemName="drop.fill"
@@ -64,7 +64,7 @@ function CountdownLayout(props: ActivityProps, activity: LiveActivityEnvironment
       {renderLine(props.summary, { textStyle: 'footnote' })}
     </VStack>,
     <Spacer key="spacer" />,
-    hasBegun ? renderDrop(28) : renderTimer(36),
+    hasBegun ? renderDropIcon(28) : renderTimer(36),
   ];
   const row = isReversed ? children.reverse() : children;
 
@@ -74,8 +74,8 @@ function CountdownLayout(props: ActivityProps, activity: LiveActivityEnvironment
     ),
     expandedBottom: <HStack modifiers={[padding({ horizontal: 8 })]}>{row}</HStack>,
     compactLeading: renderLine(props.prayerName, { size: 14, weight: 'semibold' }),
-    compactTrailing: hasBegun ? renderDrop(14) : renderTimer(14),
-    minimal: renderDrop(14),
+    compactTrailing: hasBegun ? renderDropIcon(14) : renderTimer(14),
+    minimal: renderDropIcon(14),
   };
 }
 

@@ -36,7 +36,7 @@ function HomeScreenLayout(props: WidgetProps | undefined, widget: WidgetEnvironm
     containerBackground(palette.surface, 'widget'),
     dynamicTypeSize({ max: 'xLarge' }),
   ];
-  const drop = (
+  const dropIcon = (
     <Image
       systemName="drop.fill"
       size={entry ? 14 : 26}
@@ -48,7 +48,7 @@ function HomeScreenLayout(props: WidgetProps | undefined, widget: WidgetEnvironm
   if (!entry) {
     return (
       <VStack spacing={8} modifiers={rootModifiers}>
-        {drop}
+        {dropIcon}
         <Text
           modifiers={[
             font({ textStyle: 'footnote' }),
@@ -62,8 +62,8 @@ function HomeScreenLayout(props: WidgetProps | undefined, widget: WidgetEnvironm
     );
   }
 
-  const start = isReversed ? 'trailing' : 'leading';
-  const end = isReversed ? 'leading' : 'trailing';
+  const startAlignment = isReversed ? 'trailing' : 'leading';
+  const endAlignment = isReversed ? 'leading' : 'trailing';
   const orderRow = (children: JSX.Element[]): JSX.Element[] => (isReversed ? children.reverse() : children);
   const renderLine = (text: string, color: string, style: Parameters<typeof font>[0]): JSX.Element => (
     <Text modifiers={[font(style), foregroundStyle(color), lineLimit(1), minimumScaleFactor(0.6)]}>
@@ -81,7 +81,7 @@ function HomeScreenLayout(props: WidgetProps | undefined, widget: WidgetEnvironm
         font({ size: isSmall ? 28 : 32, weight: 'medium' }),
         monospacedDigit(),
         foregroundStyle(palette.textPrimary),
-        multilineTextAlignment(isSmall ? 'center' : start),
+        multilineTextAlignment(isSmall ? 'center' : startAlignment),
         environment('locale', props.timerLocale),
       ]}
     />
@@ -90,7 +90,7 @@ function HomeScreenLayout(props: WidgetProps | undefined, widget: WidgetEnvironm
   if (isSmall) {
     return (
       <VStack spacing={2} modifiers={rootModifiers}>
-        {drop}
+        {dropIcon}
         <Spacer minLength={0} />
         {title}
         {timer}
@@ -127,12 +127,12 @@ function HomeScreenLayout(props: WidgetProps | undefined, widget: WidgetEnvironm
     <VStack spacing={0} modifiers={rootModifiers}>
       <HStack spacing={8}>
         {orderRow([
-          <VStack key="countdown" alignment={start} spacing={0}>
+          <VStack key="countdown" alignment={startAlignment} spacing={0}>
             {title}
             {timer}
           </VStack>,
-          <VStack key="date" alignment={end} spacing={3}>
-            {drop}
+          <VStack key="date" alignment={endAlignment} spacing={3}>
+            {dropIcon}
             {renderCaption(entry.dateLabel)}
             {renderCaption(props.city)}
           </VStack>,

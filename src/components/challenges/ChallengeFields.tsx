@@ -8,7 +8,12 @@ import { EqualColumns, FormTextField, IconBadge, ListGroup, OptionRow, Section }
 import { useToday } from '@/hooks/use-clock';
 import { useFieldErrorTranslator } from '@/hooks/use-field-error';
 import { useFormatter } from '@/hooks/use-formatter';
-import { dayCountSchema, getEndDate, type ChallengeDraft, type ChallengeFormValues } from '@/lib/companions';
+import {
+  challengeDayCountSchema,
+  calculateChallengeEndDate,
+  type ChallengeDraft,
+  type ChallengeFormValues,
+} from '@/lib/companions';
 
 import { TEMPLATE_ICONS } from './challenge-icons';
 import { InviteePicker } from './InviteePicker';
@@ -25,8 +30,8 @@ export function ChallengeFields({ control, onSelectTemplate }: ChallengeFieldsPr
   const fieldProps = { control, translateError: useFieldErrorTranslator() };
   const [selectedTemplate, dayCountText] = useWatch({ control, name: ['template', 'dayCount'] });
   const { field: inviteesField } = useController({ control, name: 'inviteeIds' });
-  const dayCount = dayCountSchema.safeParse(dayCountText).data;
-  const endDate = dayCount === undefined ? undefined : getEndDate(today, dayCount);
+  const dayCount = challengeDayCountSchema.safeParse(dayCountText).data;
+  const endDate = dayCount === undefined ? undefined : calculateChallengeEndDate(today, dayCount);
 
   return (
     <>

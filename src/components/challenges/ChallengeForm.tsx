@@ -12,7 +12,7 @@ import { useFieldErrorTranslator } from '@/hooks/use-field-error';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRequest } from '@/hooks/use-request';
 import type { Formatter } from '@/i18n/formatter';
-import { challengeFormSchema, getEndDate, type ChallengeFormValues } from '@/lib/companions';
+import { challengeFormSchema, calculateChallengeEndDate, type ChallengeFormValues } from '@/lib/companions';
 import { getServices } from '@/services';
 import { callBackend } from '@/stores/companions-status-store';
 
@@ -47,9 +47,9 @@ export function ChallengeForm(): ReactNode {
   const allowRemoval = usePreventRemove(isDirty, setBlockedNavigation);
   const inviteesError = errors.inviteeIds?.message;
 
-  const submit = handleSubmit(({ dayCount, ...details }) =>
+  const submitForm = handleSubmit(({ dayCount, ...details }) =>
     request.run(async () => {
-      const endDate = getEndDate(today, dayCount);
+      const endDate = calculateChallengeEndDate(today, dayCount);
       await callBackend((backend) => backend.createChallenge({ ...details, challengeId, endDate }));
       reset();
       allowRemoval();
@@ -63,7 +63,7 @@ export function ChallengeForm(): ReactNode {
       footer={
         <>
           <RequestError error={inviteesError ? translateError(inviteesError) : request.error} />
-          <Button label={t('challenges.form.create')} isBusy={request.isBusy} onPress={submit} />
+          <Button label={t('challenges.form.create')} isBusy={request.isBusy} onPress={submitForm} />
         </>
       }
     >

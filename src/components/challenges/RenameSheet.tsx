@@ -30,7 +30,7 @@ export function RenameSheet({
     resolver: zodResolver(formSchema),
     defaultValues: { title: challenge.title },
   });
-  const submit = handleSubmit(({ title }) =>
+  const submitForm = handleSubmit(({ title }) =>
     request.run(() => callBackend((backend) => backend.renameChallenge(challenge.id, title)).then(onClose)),
   );
 
@@ -38,7 +38,7 @@ export function RenameSheet({
     <Sheet
       title={t('challenges.detail.rename')}
       onClose={() => (getValues('title') === challenge.title ? onClose() : setIsDiscarding(true))}
-      footer={<Button label={t('common.save')} isBusy={request.isBusy} onPress={submit} />}
+      footer={<Button label={t('common.save')} isBusy={request.isBusy} onPress={submitForm} />}
     >
       <FormTextField
         control={control}
@@ -47,7 +47,7 @@ export function RenameSheet({
         lengthLimit={CHALLENGE_TITLE_MAX_LENGTH}
         translateError={translateError}
         autoFocus
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       <RequestError error={request.error} />
       {isDiscarding && <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}

@@ -53,7 +53,7 @@ export function useChallengeProgress(
 
   const { count, reportedCount } = taps ?? { count: 0, reportedCount: 0 };
   if (!confirmedMembers) return { members: null, total: challenge.total + count - reportedCount };
-  // Summing one listener's rows keeps a reported tap from counting twice while the other listener catches up.
+  // Summing one listener's rows keeps a reported tap from counting twice while the other listener is outdated.
   const members = addLocalTaps(confirmedMembers, { userId, installationId, count });
   return { members, total: members.reduce((sum, member) => sum + member.count, 0) };
 }

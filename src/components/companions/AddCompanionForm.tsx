@@ -26,7 +26,7 @@ export function AddCompanionForm({ linkedCode }: { linkedCode: string | undefine
     resolver: zodResolver(formSchema),
     values: { codeOrUsername: linkedCode ? formatPairCode(linkedCode) : '' },
   });
-  const submit = handleSubmit(
+  const submitForm = handleSubmit(
     ({ codeOrUsername }) =>
       request.run(async () => {
         await requestCompanionship(codeOrUsername);
@@ -38,7 +38,7 @@ export function AddCompanionForm({ linkedCode }: { linkedCode: string | undefine
   function submitScannedCode(pairCode: string): void {
     setIsScanning(false);
     setValue('codeOrUsername', formatPairCode(pairCode));
-    void submit();
+    void submitForm();
   }
 
   return (
@@ -50,10 +50,10 @@ export function AddCompanionForm({ linkedCode }: { linkedCode: string | undefine
         keyboardType="ascii-capable"
         autoComplete="off"
         returnKeyType="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       <RequestError error={request.error} />
-      <Button label={t('companions.addCompanion.send')} isBusy={request.isBusy} onPress={submit} />
+      <Button label={t('companions.addCompanion.send')} isBusy={request.isBusy} onPress={submitForm} />
       <Button
         label={t('companions.addCompanion.scan')}
         icon="qrCode"

@@ -9,7 +9,7 @@ import {
   useCompanionsStatusStore,
 } from '@/stores/companions-status-store';
 
-/** Reports a lost connection and the changes that wait for it. A change that is merely in flight is not reported. */
+/** Reports a lost connection and the unsent changes. A change whose request is in progress is not reported. */
 export function ConnectionNotices({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
   const status = useCompanionsStatusStore();

@@ -35,7 +35,7 @@ export function MessageSheet({ type, recipientId, onClose }: MessageSheetProps):
     resolver: zodResolver(formSchema),
     defaultValues: { note: '' },
   });
-  const submit = handleSubmit(({ note }) =>
+  const submitForm = handleSubmit(({ note }) =>
     request.run(() => sendMessage({ messageId, recipientId, presetId, note }).then(onClose)),
   );
 
@@ -58,7 +58,7 @@ export function MessageSheet({ type, recipientId, onClose }: MessageSheetProps):
         <>
           {!isStacked && noteField}
           <RequestError error={request.error} />
-          <Button label={t('companions.send.action')} isBusy={request.isBusy} onPress={submit} />
+          <Button label={t('companions.send.action')} isBusy={request.isBusy} onPress={submitForm} />
         </>
       }
     >

@@ -15,7 +15,7 @@ export function ScannerSheet({ onPairCode, onClose }: ScannerSheetProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   const isPermitted = useCameraPermission();
-  const [hasSeenForeignCode, setHasSeenForeignCode] = useState(false);
+  const [hasScannedInvalidCode, setHasScannedInvalidCode] = useState(false);
   // The camera reports a code several times before the next render.
   const hasReportedCode = useRef(false);
   const { qrScanner, haptics, system } = getServices();
@@ -23,7 +23,7 @@ export function ScannerSheet({ onPairCode, onClose }: ScannerSheetProps): ReactN
   function handleScan(text: string): void {
     const pairCode = parsePairLink(text);
     if (pairCode === null) {
-      setHasSeenForeignCode(true);
+      setHasScannedInvalidCode(true);
     } else if (!hasReportedCode.current) {
       hasReportedCode.current = true;
       haptics.play('confirm');
@@ -51,7 +51,7 @@ export function ScannerSheet({ onPairCode, onClose }: ScannerSheetProps): ReactN
             {isPermitted && <qrScanner.Preview onScan={handleScan} />}
             <View style={styles.frame} />
           </View>
-          {hasSeenForeignCode ? (
+          {hasScannedInvalidCode ? (
             <Notice tone="negative" message={t('companions.addCompanion.foreignCode')} />
           ) : (
             <Notice icon="qrCode" message={t('companions.addCompanion.scanHint')} />

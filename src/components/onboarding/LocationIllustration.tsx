@@ -5,8 +5,8 @@ import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { Gradient } from '@/components/ui';
 import { RADIUS, SKY_GRADIENTS, useTheme } from '@/theme';
 
-const WIDTH = 360;
-const HEIGHT = 260;
+const VIEW_BOX_WIDTH = 360;
+const VIEW_BOX_HEIGHT = 260;
 const [GROUND_COLOR, DISTANT_COLOR] = SKY_GRADIENTS.dawn;
 const HORIZON_Y = 196;
 
@@ -49,7 +49,7 @@ export function LocationIllustration(): ReactNode {
         <Gradient stops={SKY_GRADIENTS.dawn} />
       </View>
       <View style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}>
           {STARS.map(({ x, y, radius }) => (
             <Circle key={x} cx={x} cy={y} r={radius} fill={colors.onSky} opacity={0.7} />
           ))}
@@ -61,7 +61,7 @@ export function LocationIllustration(): ReactNode {
           {RIPPLES.map(({ radius, opacity }) => (
             <Ellipse
               key={radius}
-              cx={WIDTH / 2}
+              cx={VIEW_BOX_WIDTH / 2}
               cy={226}
               rx={radius}
               ry={radius / 5}
@@ -80,10 +80,10 @@ export function LocationIllustration(): ReactNode {
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: WIDTH / HEIGHT,
+    aspectRatio: VIEW_BOX_WIDTH / VIEW_BOX_HEIGHT,
     overflow: 'hidden',
     borderRadius: RADIUS.sheet,
     backgroundColor: GROUND_COLOR,
   },
-  sky: { height: `${(100 * HORIZON_Y) / HEIGHT}%` },
+  sky: { height: `${(100 * HORIZON_Y) / VIEW_BOX_HEIGHT}%` },
 });

@@ -29,7 +29,7 @@ export function QiblaCompass(): ReactNode {
 
   return (
     <>
-      <View style={styles.instrument}>
+      <View style={styles.compassArea}>
         <CompassStatus bearing={qibla.bearing} isFromDevicePosition={position !== null} compass={compass} />
         <QiblaDial bearing={qibla.bearing} compass={compass} />
       </View>
@@ -42,4 +42,4 @@ export function QiblaCompass(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ instrument: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm } });
+const styles = StyleSheet.create({ compassArea: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm } });

@@ -11,7 +11,7 @@ import { formatBearing, formatDistance } from './format-qibla';
 
 type QiblaFactsProps = { qibla: Qibla; isFromDevicePosition: boolean };
 
-function Fact({ value, label }: { value: string; label: string }): ReactNode {
+function LabeledValue({ value, label }: { value: string; label: string }): ReactNode {
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
   return (
@@ -42,11 +42,11 @@ export function QiblaFacts({ qibla, isFromDevicePosition }: QiblaFactsProps): Re
       <View style={[styles.facts, !isStacked && styles.row]}>
         {qibla.bearing !== null && (
           <>
-            <Fact value={formatBearing(qibla.bearing, formatter)} label={t('qibla.bearing')} />
+            <LabeledValue value={formatBearing(qibla.bearing, formatter)} label={t('qibla.bearing')} />
             <View style={styles.divider} />
           </>
         )}
-        <Fact value={formatDistance(qibla.distanceKm, formatter)} label={t('qibla.distance')} />
+        <LabeledValue value={formatDistance(qibla.distanceKm, formatter)} label={t('qibla.distance')} />
       </View>
       <View style={styles.origin}>
         <Icon name={isFromDevicePosition ? 'location' : 'pin'} size={16} />

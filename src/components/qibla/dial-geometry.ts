@@ -1,10 +1,12 @@
+import { RADIANS_PER_DEGREE } from '@/lib/geo';
+
 /** The side of the dial's square coordinate system. Its origin is the centre, and north is up. */
 export const DIAL_UNITS = 344;
 export const DIAL_VIEW_BOX = `${-DIAL_UNITS / 2} ${-DIAL_UNITS / 2} ${DIAL_UNITS} ${DIAL_UNITS}`;
 export const FACE_RADIUS = 140;
 
 function formatPoint(radius: number, degrees: number): string {
-  const radians = (degrees * Math.PI) / 180;
+  const radians = degrees * RADIANS_PER_DEGREE;
   return `${(radius * Math.sin(radians)).toFixed(2)} ${(-radius * Math.cos(radians)).toFixed(2)}`;
 }
 

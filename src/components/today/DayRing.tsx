@@ -15,9 +15,9 @@ import type { LocalDate } from '@/lib/time';
 import { selectPrayerLog, usePrayerLogStore } from '@/stores/prayer-log-store';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from '@/theme';
 
-const SIZE = 26;
+const RING_SIZE = 26;
 const STROKE_WIDTH = 3.5;
-const RING_RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const RING_RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 const SEGMENT_PITCH = CIRCUMFERENCE / PRAYERS.length;
 const SEGMENT_GAP = 2.5;
@@ -56,16 +56,16 @@ export function DayRing({ date, today, isSelected, onSelect }: DayRingProps): Re
       style={[styles.day, isSelected && { backgroundColor: colors.primaryContainer }]}
     >
       {isExcused ? (
-        <Icon name="pause" size={SIZE} color="outline" />
+        <Icon name="pause" size={RING_SIZE} color="outline" />
       ) : (
         <View aria-hidden>
-          <Svg width={SIZE} height={SIZE}>
-            <G transform={getRingTransform(SIZE, direction)}>
+          <Svg width={RING_SIZE} height={RING_SIZE}>
+            <G transform={getRingTransform(RING_SIZE, direction)}>
               {statuses.map((status, index) => (
                 <Circle
                   key={PRAYERS[index]}
-                  cx={SIZE / 2}
-                  cy={SIZE / 2}
+                  cx={RING_SIZE / 2}
+                  cy={RING_SIZE / 2}
                   r={RING_RADIUS}
                   fill="none"
                   stroke={status ? colors[STATUS_TONES[status]] : colors.outline}

@@ -20,7 +20,7 @@ export function PrayerLogSection({ today }: { today: LocalDate }): ReactNode {
   const { isEstimated } = usePrayerSchedule().getTimes(selectedDate);
   const isTodaySelected = selectedDate === today;
 
-  // A tap meant for the current prayer must not land on a day that was selected hours ago.
+  // Resets `selectedDate`, so that a tap after resuming does not log a previously selected day.
   useEffect(() => subscribeToForeground(() => setSelectedDate(today)), [today]);
 
   return (

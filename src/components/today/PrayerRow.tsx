@@ -23,7 +23,7 @@ type PrayerRowProps = PrayerRef & {
   onLogged?: () => void;
 };
 
-/** Below this scaled width the icon leaves too little room for the name beside the buttons. */
+/** Below this scaled width the icon leaves too little width for the name beside the buttons. */
 const MIN_ICON_LAYOUT_WIDTH = 345;
 
 export function PrayerRow({ date, prayer, title, onLogged }: PrayerRowProps): ReactNode {

@@ -9,7 +9,7 @@ import { PRAYERS, type PrayerTimes } from '@/lib/prayer-times';
 import { getSkyInstant, getSkyPoint } from '@/lib/sky';
 import { useTheme } from '@/theme';
 
-const HEIGHT = 98;
+const CHART_HEIGHT = 98;
 const HORIZON_Y = 56;
 const NOON_Y = 16;
 const LOWEST_Y = 86;
@@ -44,8 +44,8 @@ export function SunPath({ times, now }: { times: PrayerTimes; now: number }): Re
   return (
     <View style={styles.container}>
       <View aria-hidden>
-        <Svg width={width} height={HEIGHT}>
-          <Rect y={HORIZON_Y} width={width} height={HEIGHT - HORIZON_Y} fill="#0b1026" opacity={0.5} />
+        <Svg width={width} height={CHART_HEIGHT}>
+          <Rect y={HORIZON_Y} width={width} height={CHART_HEIGHT - HORIZON_Y} fill="#0b1026" opacity={0.5} />
           <Polyline
             points={getPoints(instants)}
             fill="none"
@@ -81,6 +81,6 @@ export function SunPath({ times, now }: { times: PrayerTimes; now: number }): Re
 }
 
 const styles = StyleSheet.create({
-  container: { height: HEIGHT },
+  container: { height: CHART_HEIGHT },
   sunrise: { position: 'absolute', top: HORIZON_Y + 10, start: 0, end: 0 },
 });

@@ -33,7 +33,11 @@ export function calculateSetProgress(set: AdhkarSet, counts: DhikrCounts): SetPr
 }
 
 /** Returns the first incomplete dhikr at or after `startIndex`, wrapping around; undefined if `set` is complete. */
-export function findIncompleteDhikr(set: AdhkarSet, counts: DhikrCounts, startIndex = 0): Dhikr | undefined {
+export function findIncompleteDhikr(
+  set: AdhkarSet,
+  counts: DhikrCounts,
+  startIndex: number = 0,
+): Dhikr | undefined {
   const adhkar = listAdhkar(set);
   return [...adhkar.slice(startIndex), ...adhkar].find((dhikr) => !isDhikrComplete(counts, dhikr));
 }

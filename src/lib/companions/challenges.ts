@@ -32,7 +32,7 @@ export function countRemainingDays(challenge: Challenge, now: number): number {
 }
 
 /** The end date of a challenge that lasts `dayCount` days including `startDate`. */
-export function getEndDate(startDate: LocalDate, dayCount: number): LocalDate {
+export function calculateChallengeEndDate(startDate: LocalDate, dayCount: number): LocalDate {
   return addDays(startDate, dayCount - 1);
 }
 
@@ -57,7 +57,7 @@ const typedIntegerSchema = z.string().transform((text) => {
 
 const DAY_COUNT_ERROR: { error: FieldErrorCode } = { error: 'endDateInvalid' };
 
-export const dayCountSchema = typedIntegerSchema.pipe(
+export const challengeDayCountSchema = typedIntegerSchema.pipe(
   z.int(DAY_COUNT_ERROR).min(1, DAY_COUNT_ERROR).max(CHALLENGE_MAX_DURATION_DAYS, DAY_COUNT_ERROR),
 );
 
@@ -65,7 +65,7 @@ export const challengeFormSchema = z.object({
   template: z.enum(CHALLENGE_TEMPLATES),
   title: challengeTitleSchema,
   target: typedIntegerSchema.pipe(challengeTargetSchema),
-  dayCount: dayCountSchema,
+  dayCount: challengeDayCountSchema,
   inviteeIds: inviteeIdsSchema,
 });
 export type ChallengeFormValues = z.input<typeof challengeFormSchema>;

@@ -9,7 +9,7 @@ export type HijriDate = { year: number; month: number; day: number };
  * Returns the Hijri date of `date`, or null outside the converter's range of 1343 to 1500 AH.
  * A positive `adjustmentDays` gives a later Hijri date.
  */
-export function toHijriDate(date: LocalDate, adjustmentDays = 0): HijriDate | null {
+export function toHijriDate(date: LocalDate, adjustmentDays: number = 0): HijriDate | null {
   const gregorianDate = getDateParts(addDays(date, adjustmentDays));
   try {
     return gregorianToHijri(gregorianDate);
@@ -19,7 +19,7 @@ export function toHijriDate(date: LocalDate, adjustmentDays = 0): HijriDate | nu
 }
 
 /** The inverse of `toHijriDate`. Returns null when `hijriDate` is out of range or its month has no such day. */
-export function fromHijriDate(hijriDate: HijriDate, adjustmentDays = 0): LocalDate | null {
+export function fromHijriDate(hijriDate: HijriDate, adjustmentDays: number = 0): LocalDate | null {
   try {
     const { year, month, day } = hijriToGregorian(hijriDate);
     return getUtcDate(Date.UTC(year, month - 1, day - adjustmentDays));

@@ -1,7 +1,7 @@
 import { PRAYERS } from '@/lib/prayer-times';
-import { addDays, DAYS_PER_WEEK, getWeekStart, listDates, type LocalDate } from '@/lib/time';
+import { addDays, DAYS_PER_WEEK, getWeekEnd, getWeekStart, listDates, type LocalDate } from '@/lib/time';
 
-import { summarizeDays, type StatsInput } from './day-summary';
+import { type StatsInput, summarizeDays } from './day-summary';
 import { calculatePercent, countOutcomes, type OutcomeCounts } from './outcome-counts';
 
 export const WEEK_PRAYER_COUNT = DAYS_PER_WEEK * PRAYERS.length;
@@ -35,7 +35,7 @@ function calculateResult(score: number, dueCount: number): WeekSummary['result']
 /** Grades the week, Saturday to Friday, that contains `date`. */
 export function summarizeWeek(input: StatsInput, date: LocalDate, countsHomeInFull: boolean): WeekSummary {
   const startDate = getWeekStart(date);
-  const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
+  const endDate = getWeekEnd(startDate);
   const isCurrent = endDate >= input.today;
   const counts = countOutcomes(summarizeDays(input, startDate, isCurrent ? input.today : endDate));
   const homeScore = countsHomeInFull ? SCORE_PER_POINT : WEIGHTED_HOME_SCORE;

@@ -6,14 +6,14 @@ import {
 } from '@/lib/prayer-times';
 
 /** Eight days of prayers cover at least seven days from any instant. */
-const DAY_COUNT = 8;
+const TIMELINE_DAY_COUNT = 8;
 
 type PrayerInterval = PrayerOccurrence & { previousInstant: number };
 
 /** Lists the prayers after `now`, each with the instant of the prayer before it. */
 export function listPrayerIntervals(schedule: PrayerSchedule, now: number): PrayerInterval[] {
   const currentPrayer = findCurrentPrayer(schedule, now);
-  return listUpcomingPrayers(schedule, now, DAY_COUNT).map((occurrence, index, occurrences) => ({
+  return listUpcomingPrayers(schedule, now, TIMELINE_DAY_COUNT).map((occurrence, index, occurrences) => ({
     ...occurrence,
     previousInstant: (occurrences[index - 1] ?? currentPrayer).instant,
   }));

@@ -1,4 +1,4 @@
-/** The app's half of push delivery. The Cloud Functions hold the other half, `send`. */
+/** The client side of push delivery. The Cloud Functions implement `send`. */
 export interface PushSender {
   /**
    * Returns this installation's push token, or null if notification permission is denied. The token is

@@ -52,7 +52,7 @@ export const deviceFiles: FileService = {
     return {
       byteCount: file.size,
       readText: () => file.text(),
-      // iOS hands over a copy. Android hands over the user's own file.
+      // iOS returns a copy, and Android the user's original file.
       release: () => {
         if (Platform.OS === 'ios') deleteTemporaryEntry(file);
       },

@@ -30,7 +30,7 @@ export async function runRequest<Result>(
   }
 }
 
-/** Validates `input` before sending it, so that invalid input costs no request. */
+/** Validates `input` before sending it, so that invalid input causes no request. */
 export function callFunction<Name extends CallableName>(
   connection: Connection,
   name: Name,

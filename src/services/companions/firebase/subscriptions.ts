@@ -18,17 +18,18 @@ function reportError(observer: Observer<never>, error: FirestoreError): void {
   if (error.code !== 'aborted') observer.onError(toCompanionsError(error));
 }
 
-/** Reports `toValue` of the documents that match `query`, whose stored type is `Stored`. */
+/** Reports the result of `mapDocuments` for the documents that match `query`, whose stored type is `Stored`. */
 export function watchQuery<Stored, Value>(
   query: Query,
-  toValue: (documents: QueryDocumentSnapshot<Stored>[]) => Value,
+  mapDocuments: (documents: QueryDocumentSnapshot<Stored>[]) => Value,
   observer: Observer<Value>,
 ): Unsubscribe {
   return onSnapshot(
     query as Query<Stored>,
     LISTEN_OPTIONS,
     ({ docs, metadata }) => {
-      if (!metadata.hasPendingWrites) observer.onValue(toValue(docs), { isFromCache: metadata.fromCache });
+      if (!metadata.hasPendingWrites)
+        observer.onValue(mapDocuments(docs), { isFromCache: metadata.fromCache });
     },
     (error) => reportError(observer, error),
   );
