@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { REQUEST_SCHEMAS } from '@contract/callables';
 import { getApp } from 'firebase/app';
 import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
@@ -5,6 +7,7 @@ import { getFunctions, httpsCallable } from 'firebase/functions';
 
 import { CompanionsError } from '@/services/companions/companions-error';
 
+import { sharePrayer, watchPrayers } from '../support/user-actions';
 import {
   buildProfileInput,
   createAccount,
@@ -12,10 +15,11 @@ import {
   createCompanions,
   createUser,
   PASSWORD,
-  sharePrayer,
-  watchPrayers,
 } from '../support/users';
 import { observeValue, readOnce, waitUntil } from '../support/wait';
+
+/** A refused sign-in emits no event, so the tests wait this long for the emulator's two responses. */
+const AUTH_RESPONSE_WAIT_MS = 1_000;
 
 function failNextRequest() {
   jest.mocked(fetch).mockRejectedValueOnce(new TypeError('Network request failed'));
@@ -118,6 +122,66 @@ describe('without a connection', () => {
     await user.backend.signOut();
 
     expect(await new Promise(user.backend.watchAccount)).toBeNull();
+  });
+});
+
+describe('a sign-in whose response arrives after the timeout', () => {
+  const sendRequest = jest.mocked(fetch).getMockImplementation();
+
+  /** Holds back the next request. The returned function sends it and resolves once Auth has handled it. */
+  function deferNextRequest() {
+    let resumeRequest;
+    const resumed = new Promise((resolve) => (resumeRequest = resolve));
+    jest.mocked(fetch).mockImplementationOnce((...request) => resumed.then(() => sendRequest(...request)));
+    return async () => {
+      resumeRequest();
+      await delay(AUTH_RESPONSE_WAIT_MS);
+    };
+  }
+
+  async function exceedTimeout(signIn) {
+    const completeRequest = deferNextRequest();
+    jest.useFakeTimers();
+    const errorCode = signIn().catch((error) => error.code);
+    await jest.advanceTimersByTimeAsync(15_000);
+    jest.useRealTimers();
+    expect(await errorCode).toBe('timeout');
+    return completeRequest;
+  }
+
+  it('leaves the user signed out', async () => {
+    const { email } = await createAccount();
+    const backend = createBackend();
+    const completeRequest = await exceedTimeout(() => backend.signInWithPassword(email, PASSWORD));
+
+    await completeRequest();
+
+    expect(await new Promise(backend.watchAccount)).toBeNull();
+  });
+
+  it('does not replace an account that signed in meanwhile', async () => {
+    const [first, second] = [await createAccount(), await createAccount()];
+    const backend = createBackend();
+    const completeRequest = await exceedTimeout(() => backend.signInWithPassword(first.email, PASSWORD));
+    await backend.signInWithPassword(second.email, PASSWORD);
+
+    await completeRequest();
+
+    expect(await new Promise(backend.watchAccount)).toMatchObject({ userId: second.userId });
+  });
+
+  it('is undone if it completes during a second attempt that fails', async () => {
+    const { email } = await createAccount();
+    const backend = createBackend();
+    const completeFirstRequest = await exceedTimeout(() => backend.signInWithPassword(email, PASSWORD));
+    const completeSecondRequest = deferNextRequest();
+    const errorCode = backend.signInWithPassword(email, 'wrong-password').catch((error) => error.code);
+
+    await completeFirstRequest();
+    await completeSecondRequest();
+
+    expect(await errorCode).toBe('wrongCredentials');
+    expect(await new Promise(backend.watchAccount)).toBeNull();
   });
 });
 

@@ -17,6 +17,7 @@ jest.mock('firebase/auth', () =>
   mockFirebaseModule('auth', {
     initializeAuth: jest.fn(),
     onAuthStateChanged: jest.fn(),
+    beforeAuthStateChanged: jest.fn(),
     getReactNativePersistence: (storage) => ({ storage }),
   }),
 );

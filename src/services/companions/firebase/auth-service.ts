@@ -15,6 +15,7 @@ import type { Account } from '../companions-types';
 import type { Connection } from './connection';
 import { writeProfile } from './profile-service';
 import { callFunction, runRequest } from './requests';
+import { createSignInRunner } from './sign-in-runner';
 
 const CLEAR_PUSH_TOKEN_TIMEOUT_MS = 3_000;
 
@@ -31,6 +32,7 @@ function parseNewPassword(password: string): string {
 
 export function createAuthService(connection: Connection): AuthService {
   const { auth } = connection;
+  const runSignIn = createSignInRunner(auth);
 
   async function clearPushToken(): Promise<void> {
     try {
@@ -48,7 +50,7 @@ export function createAuthService(connection: Connection): AuthService {
     getCapabilities: () => callFunction(connection, 'getCapabilities', {}),
 
     signUp: (email, password) =>
-      runRequest(async () => {
+      runSignIn(async () => {
         const { user } = await createUserWithEmailAndPassword(
           auth,
           emailSchema.parse(email),
@@ -58,7 +60,7 @@ export function createAuthService(connection: Connection): AuthService {
       }),
 
     signInWithPassword: (email, password) =>
-      runRequest(async () => {
+      runSignIn(async () => {
         const { user } = await signInWithEmailAndPassword(auth, emailSchema.parse(email), password);
         return toAccount(user);
       }),
@@ -66,7 +68,7 @@ export function createAuthService(connection: Connection): AuthService {
     requestSignInCode: (input) => callFunction(connection, 'requestSignInCode', input),
 
     signInWithCode: (input) =>
-      runRequest(async () => {
+      runSignIn(async () => {
         const { customToken, wasPasswordReplaced } = await callFunction(
           connection,
           'verifySignInCode',
