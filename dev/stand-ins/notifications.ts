@@ -30,6 +30,7 @@ export function createNotificationStandIn(): NotificationStandIn {
     permissionAnswer: 'granted',
     canScheduleExactly: true,
     isAdhanChannelOn: true,
+    isReminderChannelOn: true,
     labels: null,
     pending: new Map(),
     dismissedIds: [],
@@ -38,8 +39,8 @@ export function createNotificationStandIn(): NotificationStandIn {
     launchResponse: null,
     getAccess: async () => {
       standIn.permission ??= useUsageStore.getState().firstUseDate === null ? 'requestable' : 'granted';
-      const { permission, canScheduleExactly, isAdhanChannelOn } = standIn;
-      return { permission, canScheduleExactly, isAdhanChannelOn };
+      const { permission, canScheduleExactly, isAdhanChannelOn, isReminderChannelOn } = standIn;
+      return { permission, canScheduleExactly, isAdhanChannelOn, isReminderChannelOn };
     },
     requestPermission: async () => {
       standIn.permission = standIn.permissionAnswer;

@@ -23,6 +23,7 @@ export function createWidgetStandIn(): WidgetStandIn {
       standIn.liveCountdowns = standIn.isLiveCountdownAllowed ? countdowns : [];
       return standIn.isLiveCountdownAllowed;
     },
+    canShowLiveCountdown: async () => standIn.isLiveCountdownAllowed,
   };
   return standIn;
 }

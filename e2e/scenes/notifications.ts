@@ -38,5 +38,15 @@ export const scenes: Scene[] = [
   },
   { name: 'notifications-denied', path: PATH, prepare: setAccess({ permission: 'denied' }) },
   { name: 'notifications-inexact', path: PATH, prepare: setAccess({ canScheduleExactly: false }) },
+  { name: 'notifications-reminder-channel', path: PATH, prepare: setAccess({ isReminderChannelOn: false }) },
+  {
+    name: 'notifications-countdown-blocked',
+    path: '/settings/prayer',
+    prepare: async (page) => {
+      await page.evaluate('standIns.widgets.isLiveCountdownAllowed = false');
+      await page.getByRole('switch', { name: /Lock Screen|شاشة القفل/ }).click();
+      await page.getByRole('button', { name: /phone settings|إعدادات الهاتف/ }).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'notifications-onboarding', path: '/onboarding/alerts', sample: 'first-use' },
 ];

@@ -11,6 +11,8 @@ export type NotificationAccess = {
   canScheduleExactly: boolean;
   /** False only on Android, when the user has turned the adhan channel off. */
   isAdhanChannelOn: boolean;
+  /** False only on Android, when the user has turned the reminder channel off. */
+  isReminderChannelOn: boolean;
 };
 
 export type NotificationRequest = Pick<PlannedNotification, 'id' | 'kind' | 'instant'> & {

@@ -8,4 +8,6 @@ export type WidgetService = {
    * the OS blocks them for now: the permission is denied or, on iOS, the app is in the background.
    */
   setLiveCountdowns: (countdowns: LiveCountdown[]) => Promise<boolean>;
+  /** Resolves to false if the user has turned off Live Activities or, on Android, the countdown's notifications. */
+  canShowLiveCountdown: () => Promise<boolean>;
 };

@@ -8,6 +8,7 @@ import { excusedPeriodStore, getExcusedPeriods } from '@/stores/excused-period-s
 import { getFormatter } from '@/stores/formatter';
 import { useLaunchStore } from '@/stores/launch-store';
 import { useLocationStore } from '@/stores/location-store';
+import { useNotificationStore } from '@/stores/notification-store';
 import { getPrayerSchedule } from '@/stores/prayer-schedule';
 import { useSettingsStore } from '@/stores/settings-store';
 
@@ -20,7 +21,7 @@ const DEBOUNCE_MS = 150;
 /** The values from which the payloads that native code holds were computed; null when unknown. */
 let sentTimelineInputs: unknown[] | null = null;
 let sentCountdownInputs: unknown[] | null = null;
-let isCountdownBlocked = false;
+let wereCountdownsRefused = false;
 let previousUpdate: Promise<void> = Promise.resolve();
 
 async function sendChangedPayloads(): Promise<void> {
@@ -43,12 +44,17 @@ async function sendChangedPayloads(): Promise<void> {
     sentTimelineInputs = timelineInputs;
   }
 
-  const countdownInputs = isCountdownOn ? [...timelineInputs, isCountdownDue, ...excusedPeriods] : [];
+  const isLiveCountdownBlocked = isCountdownOn && !(await widgets.canShowLiveCountdown());
+  useNotificationStore.setState({ isLiveCountdownBlocked });
+
+  const countdownInputs = isCountdownOn
+    ? [...timelineInputs, isCountdownDue, isLiveCountdownBlocked, ...excusedPeriods]
+    : [];
   if (!shallow(countdownInputs, sentCountdownInputs)) {
     sentCountdownInputs = null;
     const countdowns = isCountdownOn ? listLiveCountdowns(schedule, now, excusedPeriods, localizer) : [];
     const isAllowed = await widgets.setLiveCountdowns(countdowns);
-    isCountdownBlocked = !isAllowed && countdowns.length > 0;
+    wereCountdownsRefused = !isAllowed && countdowns.length > 0;
     sentCountdownInputs = countdownInputs;
   }
 }
@@ -74,7 +80,7 @@ export function startWidgetSync(): () => void {
   }
 
   function handleForeground(): void {
-    if (isCountdownBlocked) sentCountdownInputs = null;
+    if (wereCountdownsRefused) sentCountdownInputs = null;
     scheduleUpdate();
   }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import type { Settings } from '@/lib/settings';
 import { getServices } from '@/services';
-import type { NotificationAccess } from '@/services/notifications';
+import type { NotificationAccess, NotificationRequest } from '@/services/notifications';
 import { useNotificationStore } from '@/stores/notification-store';
 import { useSettingsStore } from '@/stores/settings-store';
 import { requestExactScheduling, requestNotificationPermission } from '@/sync/notification-access';
@@ -19,6 +19,7 @@ const REMEDIES = {
   requestable: { labelKey: 'notifications.allow', run: requestNotificationPermission },
   denied: OPEN_SETTINGS,
   adhanChannelOff: OPEN_SETTINGS,
+  reminderChannelOff: OPEN_SETTINGS,
   inexact: { labelKey: 'common.openSettings', run: requestExactScheduling },
   failed: { labelKey: 'common.retry', run: (): Promise<void> => updateNotifications({ isForced: true }) },
 } as const;
@@ -37,10 +38,19 @@ export function isAnyAlertOn(settings: Settings): boolean {
   );
 }
 
-function findAccessProblem(access: NotificationAccess | null, needsAdhanChannel: boolean): Problem | null {
+function isReminder({ kind }: NotificationRequest): boolean {
+  return kind !== 'adhan' && kind !== 'renewal';
+}
+
+function findAccessProblem(
+  access: NotificationAccess | null,
+  needsAdhanChannel: boolean,
+  needsReminderChannel: boolean,
+): Problem | null {
   if (!access) return null;
   if (access.permission !== 'granted') return access.permission;
   if (needsAdhanChannel && !access.isAdhanChannelOn) return 'adhanChannelOff';
+  if (needsReminderChannel && !access.isReminderChannelOn) return 'reminderChannelOff';
   return access.canScheduleExactly ? null : 'inexact';
 }
 
@@ -52,9 +62,12 @@ export function NotificationPrompt({ isAccessRequired = false }: { isAccessRequi
   const { t } = useTranslation();
   const isNeeded = useSettingsStore(isAnyAlertOn) || isAccessRequired;
   const needsAdhanChannel = useSettingsStore(isAnyAdhanOn);
+  // The plan decides and not the settings, since the khatma reminder is on by default, even without a khatma.
+  const needsReminderChannel = useNotificationStore(({ scheduled }) => scheduled?.some(isReminder) ?? false);
   const problem = useNotificationStore(
     ({ access, hasUpdateFailed }) =>
-      findAccessProblem(access, needsAdhanChannel) ?? (hasUpdateFailed ? 'failed' : null),
+      findAccessProblem(access, needsAdhanChannel, needsReminderChannel) ??
+      (hasUpdateFailed ? 'failed' : null),
   );
   if (!isNeeded || !problem) return null;
 

@@ -95,6 +95,31 @@ describe('the prompt', () => {
     expect(screen.queryAllByText('Alerts are blocked on this phone')).toHaveLength(expectedCount);
   });
 
+  it('reports a blocked reminder channel once a reminder is planned', async () => {
+    await renderWithAccess({ isReminderChannelOn: false }, PATH);
+    expect(screen.queryByText('Reminders are blocked on this phone')).toBeNull();
+
+    await press(/Friday review/, 'switch');
+    await advanceTime(DEBOUNCE_MS);
+
+    expect(screen.getByText('Reminders are blocked on this phone')).toBeOnTheScreen();
+  });
+
+  it('reports a blocked Lock Screen countdown until it is allowed in the system settings', async () => {
+    const { widgets } = await renderApp({ path: '/settings/prayer' });
+    widgets.isLiveCountdownAllowed = false;
+    await press(/Lock Screen countdown/, 'switch');
+    await advanceTime(DEBOUNCE_MS);
+    const expectedSetting = Platform.OS === 'android' ? /“Live countdown”/ : /“Live Activities”/;
+    expect(screen.getByText(expectedSetting)).toBeOnTheScreen();
+
+    widgets.isLiveCountdownAllowed = true;
+    await resumeApp();
+    await advanceTime(DEBOUNCE_MS);
+
+    expect(screen.queryByText(expectedSetting)).toBeNull();
+  });
+
   it('asks for exact alarms', async () => {
     await renderWithAccess({ canScheduleExactly: false });
     expect(screen.getByText('Alerts may arrive late')).toBeOnTheScreen();

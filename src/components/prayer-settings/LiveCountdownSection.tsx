@@ -3,8 +3,32 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { isAnyAlertOn, NotificationPrompt } from '@/components/notifications/NotificationPrompt';
-import { ListGroup, Section, SwitchRow } from '@/components/ui';
+import { ListGroup, Notice, Section, SwitchRow } from '@/components/ui';
+import { getServices } from '@/services';
+import { useNotificationStore } from '@/stores/notification-store';
 import { updateSettings, useSettingsStore } from '@/stores/settings-store';
+
+/** Says that the system settings block the countdown, with the remedy. Renders nothing if they do not. */
+function BlockedCountdownNotice(): ReactNode {
+  const { t } = useTranslation();
+  const isBlocked = useNotificationStore((state) => state.isLiveCountdownBlocked);
+  const hasPermission = useNotificationStore(({ access }) => access?.permission === 'granted');
+  const isAndroid = Platform.OS === 'android';
+  // On Android, `NotificationPrompt` reports a missing permission.
+  if (!isBlocked || (isAndroid && !hasPermission)) return null;
+  return (
+    <Notice
+      icon="alertOff"
+      title={t('notifications.countdownBlocked.title')}
+      message={
+        isAndroid
+          ? t('notifications.countdownBlocked.android', { channel: t('widgets.liveCountdown') })
+          : t('notifications.countdownBlocked.ios')
+      }
+      actions={[{ label: t('common.openSettings'), onPress: () => getServices().system.openSettings() }]}
+    />
+  );
+}
 
 export function LiveCountdownSection(): ReactNode {
   const { t } = useTranslation();
@@ -22,6 +46,7 @@ export function LiveCountdownSection(): ReactNode {
           onChange={(liveCountdown) => updateSettings({ liveCountdown })}
         />
       </ListGroup>
+      {isOn && <BlockedCountdownNotice />}
       {hasPrompt && <NotificationPrompt isAccessRequired />}
     </Section>
   );

@@ -17,11 +17,20 @@ export const notificationsMessages = {
         title: 'تنبيه الأذان معطّل في هاتفك',
         message: 'فعّل فئة «الأذان» من إشعارات ديمة في إعدادات الهاتف.',
       },
+      reminderChannelOff: {
+        title: 'التذكيرات معطّلة في هاتفك',
+        message: 'فعّل فئة «التذكيرات» من إشعارات ديمة في إعدادات الهاتف.',
+      },
       inexact: {
         title: 'قد تتأخر التنبيهات',
         message: 'اسمح لديمة بضبط «المنبّهات والتذكيرات» ليصلك الأذان في وقته تمامًا.',
       },
       failed: { title: 'تعذّر ضبط التنبيهات', message: 'قد لا يصلك بعضها في وقته.' },
+    },
+    countdownBlocked: {
+      title: 'العدّ التنازلي معطّل في هاتفك',
+      ios: 'فعّل «الأنشطة المباشرة» لديمة في إعدادات الهاتف.',
+      android: 'فعّل فئة «{{channel}}» من إشعارات ديمة في إعدادات الهاتف.',
     },
     next: {
       title: 'التنبيه القادم',
@@ -103,11 +112,20 @@ export const notificationsMessages = {
         title: 'Adhan alerts are blocked on this phone',
         message: 'Turn on “Adhan” among Deemah’s notifications in your phone’s settings.',
       },
+      reminderChannelOff: {
+        title: 'Reminders are blocked on this phone',
+        message: 'Turn on “Reminders” among Deemah’s notifications in your phone’s settings.',
+      },
       inexact: {
         title: 'Alerts may arrive late',
         message: 'Allow “Alarms & reminders” for Deemah so that the adhan arrives on the minute.',
       },
       failed: { title: 'Alerts could not be set', message: 'Some of them may not arrive on time.' },
+    },
+    countdownBlocked: {
+      title: 'The countdown is blocked on this phone',
+      ios: 'Turn on “Live Activities” for Deemah in your phone’s settings.',
+      android: 'Turn on “{{channel}}” among Deemah’s notifications in your phone’s settings.',
     },
     next: {
       title: 'Next alert',

@@ -145,6 +145,22 @@ it.each([
     permission,
     canScheduleExactly: false,
     isAdhanChannelOn: false,
+    isReminderChannelOn: false,
+  });
+});
+
+it('reports the reminder channel as off while the adhan channel is on', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  Notifications.getExactAlarmPermissionsAsync.mockResolvedValue({ granted: true });
+  const { NONE, HIGH } = Notifications.AndroidImportance;
+  Notifications.getNotificationChannelAsync.mockImplementation(async (channelId) => ({
+    importance: channelId === 'reminders' ? NONE : HIGH,
+  }));
+
+  expect(await deviceNotifications.getAccess()).toMatchObject({
+    isAdhanChannelOn: true,
+    isReminderChannelOn: false,
   });
 });
 

@@ -23,17 +23,25 @@ const ADHAN_CATEGORY_ID = 'adhan';
  */
 const idsScheduledByProcess = new Set<string>();
 
+async function isChannelOn(channelId: string): Promise<boolean> {
+  if (Platform.OS !== 'android') return true;
+  const channel = await Notifications.getNotificationChannelAsync(channelId);
+  return channel?.importance !== Notifications.AndroidImportance.NONE;
+}
+
 async function getAccess(): Promise<NotificationAccess> {
-  const [{ status, canAskAgain }, exactAlarms, adhanChannel] = await Promise.all([
+  const [{ status, canAskAgain }, exactAlarms, isAdhanChannelOn, isReminderChannelOn] = await Promise.all([
     Notifications.getPermissionsAsync(),
     Notifications.getExactAlarmPermissionsAsync(),
-    Platform.OS === 'android' ? Notifications.getNotificationChannelAsync(ADHAN_CHANNEL_ID) : null,
+    isChannelOn(ADHAN_CHANNEL_ID),
+    isChannelOn(REMINDER_CHANNEL_ID),
   ]);
   const missingPermission = canAskAgain ? 'requestable' : 'denied';
   return {
     permission: status === 'granted' ? 'granted' : missingPermission,
     canScheduleExactly: exactAlarms.granted,
-    isAdhanChannelOn: adhanChannel?.importance !== Notifications.AndroidImportance.NONE,
+    isAdhanChannelOn,
+    isReminderChannelOn,
   };
 }
 

@@ -9,7 +9,9 @@ import { COLORS } from '@/theme/tokens';
 import { deviceWidgets } from './widgets';
 
 jest.mock('expo', () => {
-  const modules = { NextPrayer: { setTimeline: jest.fn(), setLiveCountdowns: jest.fn() } };
+  const modules = {
+    NextPrayer: { setTimeline: jest.fn(), setLiveCountdowns: jest.fn(), canShowLiveCountdown: jest.fn() },
+  };
   return { requireNativeModule: (name) => modules[name] };
 });
 
@@ -24,7 +26,10 @@ function listMatches(filePath, pattern) {
 beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
 
 it('calls the functions that the Kotlin module defines', () => {
-  const names = listMatches(`${KOTLIN_DIRECTORY}/NextPrayerModule.kt`, /(?:Name|AsyncFunction)\("(\w+)"\)/g);
+  const names = listMatches(
+    `${KOTLIN_DIRECTORY}/NextPrayerModule.kt`,
+    /(?:Name|AsyncFunction(?:<\w+>)?)\("(\w+)"\)/g,
+  );
 
   expect(names.flat()).toEqual(['NextPrayer', ...Object.keys(nativeModule)]);
 });

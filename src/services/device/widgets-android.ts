@@ -6,6 +6,7 @@ import type { WidgetService } from '../widgets';
 type NextPrayerModule = {
   setTimeline: (timelineJson: string) => Promise<void>;
   setLiveCountdowns: (countdownsJson: string) => Promise<boolean>;
+  canShowLiveCountdown: () => Promise<boolean>;
 };
 
 const nativeModule = requireNativeModule<NextPrayerModule>('NextPrayer');
@@ -13,4 +14,5 @@ const nativeModule = requireNativeModule<NextPrayerModule>('NextPrayer');
 export const androidWidgets: WidgetService = {
   setTimeline: (timeline) => nativeModule.setTimeline(JSON.stringify(timeline)),
   setLiveCountdowns: (countdowns) => nativeModule.setLiveCountdowns(JSON.stringify(countdowns)),
+  canShowLiveCountdown: () => nativeModule.canShowLiveCountdown(),
 };

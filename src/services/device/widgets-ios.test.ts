@@ -9,6 +9,7 @@ import { deviceWidgets } from './widgets';
 jest.mock('expo-widgets', () => ({
   createWidget: (name) => ({ name, updateTimeline: jest.fn() }),
   createLiveActivity: () => ({}),
+  areActivitiesEnabled: () => false,
 }));
 
 function listLeafValues(value) {
@@ -24,6 +25,10 @@ it('names the widgets as the app config does', () => {
   const [, { widgets }] = appConfig.plugins.find(([name]) => name === 'expo-widgets');
 
   expect(widgets.map(({ name }) => name)).toEqual([homeScreenWidget.name, lockScreenWidget.name]);
+});
+
+it('reports that Live Activities are turned off', async () => {
+  expect(await deviceWidgets.canShowLiveCountdown()).toBe(false);
 });
 
 describe.each([

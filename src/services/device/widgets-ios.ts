@@ -1,4 +1,4 @@
-import type { WidgetTimelineEntry } from 'expo-widgets';
+import { areActivitiesEnabled, type WidgetTimelineEntry } from 'expo-widgets';
 
 import type { WidgetTimeline } from '@/lib/widget-timeline';
 import { homeScreenWidget } from '@/widgets/HomeScreenWidget';
@@ -24,4 +24,5 @@ export const iosWidgets: WidgetService = {
     lockScreenWidget.updateTimeline(entries);
   },
   setLiveCountdowns: reconcileLiveActivities,
+  canShowLiveCountdown: async () => areActivitiesEnabled(),
 };

@@ -11,4 +11,5 @@ async function loadPlatformWidgets(): Promise<WidgetService> {
 export const deviceWidgets: WidgetService = {
   setTimeline: async (timeline) => (await loadPlatformWidgets()).setTimeline(timeline),
   setLiveCountdowns: async (countdowns) => (await loadPlatformWidgets()).setLiveCountdowns(countdowns),
+  canShowLiveCountdown: async () => (await loadPlatformWidgets()).canShowLiveCountdown(),
 };
