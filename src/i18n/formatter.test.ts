@@ -20,7 +20,7 @@ it('formats a time on the 24-hour clock', () => {
 });
 
 it('uses Arabic-Indic digits in Arabic', () => {
-  expect(arabic.formatDate('2027-01-10', 'full')).toBe('١٠ يناير ٢٠٢٧');
+  expect(arabic.formatDate('2027-01-10', 'full')).toBe('١٠\u00a0يناير ٢٠٢٧');
 });
 
 it('uses Western digits in Arabic messages when they are chosen', () => {
@@ -38,15 +38,15 @@ it('rounds a countdown up, so that it reaches zero at the prayer', () => {
 
 it('applies the Hijri adjustment', () => {
   expect(createFormatter({ ...OPTIONS, hijriAdjust: 1 }).formatHijriDate('2025-12-07')).toBe(
-    '17 Jumada II 1447',
+    '17\u00a0Jumada II 1447',
   );
 });
 
 it.each([
   ['2027-01-09', 'Yesterday'],
   ['2027-01-04', 'Monday'],
-  ['2027-01-03', '3 January'],
-  ['2026-12-31', '31 December 2026'],
+  ['2027-01-03', '3\u00a0January'],
+  ['2026-12-31', '31\u00a0December 2026'],
 ])('names %s relative to 2027-01-10', (date, expectedText) => {
   expect(english.formatRelativeDate(date, '2027-01-10')).toBe(expectedText);
 });

@@ -46,6 +46,11 @@ function padNumber(value: number): string {
   return String(value).padStart(2, '0');
 }
 
+/** Joins with a no-break space, so that a line never ends between a day and its month. */
+function joinDayAndMonth(day: number, monthName: string): string {
+  return `${day}\u00a0${monthName}`;
+}
+
 export function createFormatter(options: FormatterOptions): Formatter {
   const { language } = options;
   const locale = getLocale(language, options.digits);
@@ -63,7 +68,7 @@ export function createFormatter(options: FormatterOptions): Formatter {
       Number(date.slice(5, 7)),
       style === 'short' ? 'gregorianShort' : 'gregorian',
     );
-    const dayMonth = `${Number(date.slice(8))} ${monthName}`;
+    const dayMonth = joinDayAndMonth(Number(date.slice(8)), monthName);
     return formatNumber(style === 'full' ? `${dayMonth} ${date.slice(0, 4)}` : dayMonth);
   };
 
@@ -97,7 +102,10 @@ export function createFormatter(options: FormatterOptions): Formatter {
     },
     formatHijriDate: (date) => {
       const hijri = toHijriDate(date, options.hijriAdjust);
-      return hijri ? formatNumber(`${hijri.day} ${formatMonthName(hijri.month, 'hijri')} ${hijri.year}`) : '';
+      if (!hijri) return '';
+      return formatNumber(
+        `${joinDayAndMonth(hijri.day, formatMonthName(hijri.month, 'hijri'))} ${hijri.year}`,
+      );
     },
     formatPrayerName: ({ date, prayer }) =>
       t(prayer === 'dhuhr' && isFriday(date) ? 'prayers.jumuah' : `prayers.names.${prayer}`),

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/companions/Avatar';
 import { ConnectionNotices } from '@/components/companions/ConnectionNotices';
 import { IconBadge, ListGroup, ListRow, Notice, Screen } from '@/components/ui';
-import { isolateDirection } from '@/i18n/bidi';
+import { formatEmail, isolateDirection } from '@/i18n/bidi';
 import type { Account } from '@/services/companions/companions-types';
 
 import { AccountActions } from './AccountActions';
@@ -26,7 +26,7 @@ export function AccountOverview({ account, username }: AccountOverviewProps): Re
           <ListRow
             leading={<Avatar username={username} />}
             title={isolateDirection(username)}
-            subtitle={isolateDirection(account.email)}
+            subtitle={formatEmail(account.email)}
           />
           <ListRow
             leading={<IconBadge icon="people" />}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconBadge, ListGroup, ListRow } from '@/components/ui';
-import { isolateDirection } from '@/i18n/bidi';
+import { formatEmail, isolateDirection } from '@/i18n/bidi';
 import { useAccountStore } from '@/stores/account-store';
 import { isCompanionsAvailable } from '@/stores/companions-status-store';
 
@@ -14,7 +14,8 @@ export function AccountSection(): ReactNode {
   function getSubtitle(): string {
     if (!isCompanionsAvailable()) return t('account.unavailable.title');
     if (!account) return t('account.optional');
-    return needsProfile ? t('account.unfinished') : isolateDirection(profile?.username ?? account.email);
+    if (needsProfile) return t('account.unfinished');
+    return profile ? isolateDirection(profile.username) : formatEmail(account.email);
   }
 
   return (

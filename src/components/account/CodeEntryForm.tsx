@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 import { Button, EqualColumns, Screen } from '@/components/ui';
 import { useRequest } from '@/hooks/use-request';
-import { isolateDirection } from '@/i18n/bidi';
+import { formatEmail } from '@/i18n/bidi';
 import { requestSignInCode, signInWithCode } from '@/stores/account-store';
 import { showToast } from '@/stores/toast-store';
 
@@ -61,7 +61,7 @@ export function CodeEntryForm({ email, onChangeEmail }: CodeEntryFormProps): Rea
       <FormIntro
         icon="mail"
         message={t('account.code.sent', {
-          email: isolateDirection(email),
+          email: formatEmail(email),
           minutes: SIGN_IN_CODE_LIFETIME_MINUTES,
         })}
       />

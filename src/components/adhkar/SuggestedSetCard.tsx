@@ -19,6 +19,7 @@ export function SuggestedSetCard({ set }: { set: AdhkarSet }): ReactNode {
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
   const progress = useSetProgress(set);
+  const isFooterRow = !isStacked || progress.isComplete;
   const { icon, gradient } = CATEGORY_APPEARANCE[set.category];
 
   return (
@@ -38,8 +39,8 @@ export function SuggestedSetCard({ set }: { set: AdhkarSet }): ReactNode {
           {formatSetStatus(set, progress, formatter)}
         </Text>
       </Touchable>
-      <View style={[styles.footer, !isStacked && styles.footerRow]}>
-        <View style={!isStacked && styles.flexible}>
+      <View style={[styles.footer, isFooterRow && styles.footerRow]}>
+        <View style={isFooterRow && styles.flexible}>
           <ProgressBar
             progress={progress.completedCount / progress.totalCount}
             color="onSkyAccent"

@@ -15,11 +15,12 @@ export function PortionCard({ portion, onLog }: { portion: Portion; onLog: () =>
   const isStacked = useIsStackedLayout();
   const { firstPage, lastPage, unreadPageCount } = portion;
   const isDone = unreadPageCount === 0;
+  const isHorizontal = !isStacked || isDone;
   const isPartlyRead = !isDone && unreadPageCount <= lastPage - firstPage;
 
   return (
-    <View style={[styles.card, isDone && styles.done, !isStacked && styles.horizontal]}>
-      <View style={!isStacked && styles.text}>
+    <View style={[styles.card, isDone && styles.done, isHorizontal && styles.horizontal]}>
+      <View style={isHorizontal && styles.text}>
         <Text variant="label" color={isDone ? 'success' : 'current'}>
           {t(isDone ? 'khatma.portion.done' : 'khatma.portion.title')}
         </Text>

@@ -8,7 +8,7 @@ import { EmptyState, Screen } from '@/components/ui';
 export function UnavailableState({ title, message }: { title: string; message: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen title="">
+    <Screen title={t('common.tabs.muhasaba')}>
       <EmptyState
         icon="calendar"
         tone="neutral"

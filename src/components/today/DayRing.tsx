@@ -83,6 +83,7 @@ export function DayRing({ date, today, isSelected, onSelect }: DayRingProps): Re
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={isSelected ? 'primary' : 'textSecondary'}
         align="center"
+        maxFontSizeMultiplier={1.5}
       >
         {date === today ? t('dates.today') : formatWeekday(date, 'short')}
       </Text>

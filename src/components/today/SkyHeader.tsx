@@ -16,6 +16,9 @@ import { Countdown } from './Countdown';
 import { SunPath } from './SunPath';
 import { useSkyGradient } from './use-sky-gradient';
 
+/** Larger text would push the day's prayers off the first screen. */
+const MAX_FONT_SCALE = 1.5;
+
 export function SkyHeader(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -31,10 +34,10 @@ export function SkyHeader(): ReactNode {
       <Gradient stops={gradient} />
       <View style={styles.topRow}>
         <View style={styles.dates}>
-          <Text role="heading" variant="bodyStrong" color="onSky">
+          <Text role="heading" variant="bodyStrong" color="onSky" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {`${formatter.formatWeekday(today)} ${formatter.formatHijriDate(today)}`}
           </Text>
-          <Text variant="secondary" color="onSky">
+          <Text variant="secondary" color="onSky" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('common.joined', {
               first: formatter.formatDate(today, 'full'),
               second: formatLocationName(location, formatter),
@@ -54,7 +57,7 @@ export function SkyHeader(): ReactNode {
         variant="heading"
         color="onSky"
         align="center"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.nextPrayer}
       >
         {t('today.nextPrayer', { prayer: formatter.formatPrayerName(nextPrayer) })}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TARGET_SIZE, RADIUS, SPACING, useTheme, type ColorName } from '@/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, useIsStackedLayout, useTheme, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,6 +19,7 @@ type ButtonProps = {
   onPress: () => void;
   /** A surface has at most one `filled` button. */
   variant?: keyof typeof VARIANT_COLORS;
+  /** Omitted with large text, where the label needs the full width. */
   icon?: IconName;
   isCompact?: boolean;
   isDisabled?: boolean;
@@ -40,6 +41,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const isStacked = useIsStackedLayout();
   const { foreground, background } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -57,7 +59,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={foreground} />
+        icon && !isStacked && <Icon name={icon} size={20} color={foreground} />
       )}
       <Text
         variant={isCompact ? 'label' : 'bodyStrong'}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme';
+import { SPACING, useIsStackedLayout } from '@/theme';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -18,8 +18,9 @@ type EmptyStateProps = {
 
 /** An empty, finished or failed state, with what to do next. */
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
+  const isStacked = useIsStackedLayout();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isStacked && styles.inset]}>
       <IconBadge icon={icon} tone={tone} size={72} />
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
@@ -27,7 +28,12 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       <Text color="textSecondary" align="center">
         {message}
       </Text>
-      {action && <Button {...action} style={styles.action} />}
+      {action && (
+        <Button
+          {...action}
+          style={[styles.action, isStacked ? styles.fullWidthAction : styles.paddedAction]}
+        />
+      )}
     </View>
   );
 }
@@ -37,9 +43,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
+  inset: { paddingHorizontal: SPACING.lg },
   title: { marginTop: SPACING.lg, marginBottom: SPACING.xs },
-  action: { marginTop: SPACING.xl, paddingHorizontal: SPACING.xxl },
+  action: { marginTop: SPACING.xl },
+  paddedAction: { paddingHorizontal: SPACING.xxl },
+  fullWidthAction: { alignSelf: 'stretch' },
 });

@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE, RADIUS, SPACING, TONE_COLORS, useTheme, type Tone } from '@/theme';
+import {
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  TONE_COLORS,
+  useIsStackedLayout,
+  useTheme,
+  type Tone,
+} from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -20,6 +28,7 @@ type NoticeProps = {
 export function Notice({ message, title, tone = 'primary', icon, actions = [] }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const isStacked = useIsStackedLayout();
   const isError = tone === 'negative';
   useAnnouncement(isError ? message : undefined);
   return (
@@ -30,7 +39,7 @@ export function Notice({ message, title, tone = 'primary', icon, actions = [] }:
         { backgroundColor: colors[background] },
       ]}
     >
-      <Icon name={icon ?? (isError ? 'error' : 'info')} color={foreground} />
+      {!isStacked && <Icon name={icon ?? (isError ? 'error' : 'info')} color={foreground} />}
       <View style={styles.body}>
         {title ? <Text variant="label">{title}</Text> : null}
         <Text role={isError ? 'alert' : undefined} variant="secondary">

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },

@@ -19,6 +19,8 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"
+      // The placeholder cannot wrap.
+      maxFontSizeMultiplier={1.7}
       leading={<Icon name="search" />}
       trailing={
         value !== '' && (

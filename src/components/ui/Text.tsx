@@ -14,6 +14,8 @@ export type TextProps = NativeTextProps & {
 };
 
 const MAX_FONT_SCALE = 2;
+/** Headings start large, so they scale less than body text and still end up larger than it. */
+const MAX_HEADING_FONT_SCALE = 1.6;
 
 export function Text({
   variant = 'body',
@@ -34,5 +36,6 @@ export function Text({
     style,
   ];
   const clearance = typeof props.children === 'string' && getMarkClearance(props.children, textStyle);
-  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} style={[textStyle, clearance]} />;
+  const maxFontScale = variant === 'heading' ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE;
+  return <NativeText maxFontSizeMultiplier={maxFontScale} {...props} style={[textStyle, clearance]} />;
 }

@@ -12,7 +12,7 @@ export const adhkarMessages = {
     continue: 'تابِع',
     progress: 'أتممت {{value}} من {{total}}',
     completed: 'أتممتها',
-    completedDhikr: 'تمّ',
+    completedDhikr: 'تم',
     dhikrCount_zero: '{{count}} ذكر',
     dhikrCount_one: 'ذكر واحد',
     dhikrCount_two: 'ذكران',
@@ -28,7 +28,7 @@ export const adhkarMessages = {
     reminders: {
       morning: 'ذكّرني كل صباح',
       evening: 'ذكّرني كل مساء',
-      note: 'لا يصلك التذكير إن أتممتها قبله.',
+      note: 'لا يصلك التذكير إن أتممتها قبله',
     },
     counter: {
       countLabel: 'عُدّ: {{value}} من {{total}}',
@@ -62,7 +62,7 @@ export const adhkarMessages = {
       phrase: 'الذكر',
       target: 'العدد في كل دورة',
       round: 'الدورة {{number}}',
-      total: 'المجموع {{total}}',
+      total: 'المجموع\u00a0{{total}}',
     },
   },
   en: {
@@ -120,7 +120,7 @@ export const adhkarMessages = {
       phrase: 'Phrase',
       target: 'Per round',
       round: 'Round {{number}}',
-      total: 'Total {{total}}',
+      total: 'Total\u00a0{{total}}',
     },
   },
 };

@@ -39,7 +39,7 @@ export const challengesMessages = {
       membersFooter: 'حتى {{max}} رفيقًا. لا يُحتسب أحد ولا يظهر حتى ينضم.',
       create: 'ابدأ التحدي',
       noCompanionsTitle: 'التحدي يحتاج إلى رفيق',
-      noCompanionsMessage: 'أضف رفيقًا واحدًا على الأقل، ثم ادعه إلى تحديك.',
+      noCompanionsMessage: 'أضف رفيقًا واحدًا على الأقل، ثم ادعُه إلى تحديك.',
     },
     detail: {
       title: 'التحدي',
@@ -75,7 +75,7 @@ export const challengesMessages = {
     new: 'New challenge',
     emptyTitle: 'No challenges yet',
     emptyMessage:
-      'Work toward one goal with your companions, such as 40 Fajr prayers in congregation or istighfar together.',
+      'Work towards one goal with your companions, such as 40 Fajr prayers in congregation or istighfar together.',
     groups: { invited: 'Invitations', open: 'In progress', ended: 'Ended' },
     statuses: { invited: 'Invited', done: 'Done', expired: 'Expired' },
     invitedBy: 'Invited by {{username}}',

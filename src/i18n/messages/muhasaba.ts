@@ -1,6 +1,7 @@
 export const muhasabaMessages = {
   ar: {
     private: 'على هاتفك فقط',
+    privateShort: 'لك وحدك',
     covenant: {
       section: 'المشارطة',
       title: 'عهد الصباح',
@@ -9,7 +10,7 @@ export const muhasabaMessages = {
       useSuggestion: 'استخدم النص المقترح',
       edit: 'تعديل العهد',
       confirm: 'أؤكد عهد اليوم',
-      confirmedAt: 'أُكِّد الساعة {{time}}',
+      confirmedAt: 'أكّدته الساعة {{time}}',
     },
     log: {
       section: 'المراقبة',
@@ -102,6 +103,7 @@ export const muhasabaMessages = {
   },
   en: {
     private: 'Only on this phone',
+    privateShort: 'Private',
     covenant: {
       section: 'Commitment',
       title: 'Morning covenant',

@@ -1,7 +1,7 @@
 export const todayMessages = {
   ar: {
     nextPrayer: '{{prayer}} بعد',
-    countdownLabel: '{{prayer}} في {{time}}، والمتبقي {{duration}}',
+    countdownLabel: '{{prayer}} عند {{time}}، والمتبقي {{duration}}',
     sunrise: 'الشروق {{time}}',
     days: 'اختر اليوم',
     dayLabel: '{{day}}: صلّيت {{prayedCount}} من {{total}}',

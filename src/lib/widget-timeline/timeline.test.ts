@@ -29,7 +29,7 @@ it('shows today at 05:00 when it was created at 21:00 the day before', () => {
   expect(findEntry(timeline, '2027-01-11T05:00:00+03:00')).toMatchObject({
     prayerName: 'Fajr',
     endsAt: RIYADH_SCHEDULE.getTimes('2027-01-11').fajr,
-    dateLabel: '3 Sha‘ban 1448',
+    dateLabel: '3\u00a0Sha‘ban 1448',
   });
 });
 

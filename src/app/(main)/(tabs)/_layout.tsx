@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '@/components/ui';
@@ -13,18 +14,25 @@ const TABS = [
   { name: 'stats', icon: 'chart' },
 ] as const;
 
-const TAB_BAR_HEIGHT = 56;
+const ICON_AREA_HEIGHT = 38;
+const LABEL_STYLE = { fontSize: 11, lineHeight: 18, marginHorizontal: -4 };
+/** The unscaled width of the longest label in either language, with a gap to its neighbours. */
+const LONGEST_LABEL_WIDTH = 56;
+const MAX_LABEL_SCALE = 1.6;
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const maxLabelScale = Math.min(width / TABS.length / LONGEST_LABEL_WIDTH, MAX_LABEL_SCALE);
+  const labelHeight = LABEL_STYLE.lineHeight * Math.min(fontScale, maxLabelScale);
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: ICON_AREA_HEIGHT + labelHeight + insets.bottom },
       }}
     >
       {TABS.map(({ name, icon }) => (
@@ -38,14 +46,13 @@ export default function TabsLayout(): ReactNode {
               <Icon name={icon} size={25} color={focused ? 'primary' : 'textSecondary'} />
             ),
             tabBarLabel: ({ focused, children }) => (
-              // As in the platforms' own tab bars, labels keep their size and iOS shows the large content viewer.
               <Text
                 variant={focused ? 'captionStrong' : 'caption'}
                 color={focused ? 'primary' : 'textSecondary'}
                 align="center"
-                allowFontScaling={false}
+                maxFontSizeMultiplier={maxLabelScale}
                 numberOfLines={1}
-                style={{ fontSize: 11, marginHorizontal: -4 }}
+                style={LABEL_STYLE}
               >
                 {children}
               </Text>

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HistoryButton } from '@/components/khatma/HistoryButton';
 import { KhatmaOverview } from '@/components/khatma/KhatmaOverview';
-import { Button, LoadFallback, Screen } from '@/components/ui';
+import { LoadFallback, Screen } from '@/components/ui';
 import { useKhatmaPlans } from '@/hooks/use-khatma-plans';
 import { findCurrentPlan } from '@/lib/khatma';
 
@@ -17,16 +17,7 @@ export default function KhatmaScreen(): ReactNode {
       key={plan && `${plan.id}/${plan.state}`}
       isTab
       title={t('common.tabs.khatma')}
-      action={
-        <Button
-          isCompact
-          variant="plain"
-          icon="history"
-          label={t('khatma.history.title')}
-          onPress={() => router.navigate('/khatma/history')}
-          style={{ paddingHorizontal: 0 }}
-        />
-      }
+      action={<HistoryButton />}
     >
       {loadState === 'loaded' ? <KhatmaOverview plan={plan} /> : <LoadFallback loadState={loadState} />}
     </Screen>

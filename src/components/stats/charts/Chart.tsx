@@ -17,6 +17,13 @@ export function useChartWidth(): number {
   return useWindowDimensions().width - 2 * SIDE_INSET;
 }
 
+/** The largest font scale at which an axis label fits `AXIS_WIDTH`. */
+const MAX_LABEL_SCALE = 1.25;
+
+export function useLabelScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+}
+
 /** The props of a chart of consecutive `days`, from `firstDate` to today. */
 export type DayChartProps = {
   firstDate: LocalDate;
@@ -38,6 +45,7 @@ type ChartProps = {
 /** A canvas as wide as a card's content. It mirrors its drawing, labels and touch coordinates for Arabic. */
 export function Chart({ height, summary, labels, onPress, children }: ChartProps): ReactNode {
   const width = useChartWidth();
+  const labelHeight = LABEL_ROW_HEIGHT * useLabelScale();
   const isMirrored = useTheme().direction === 'rtl';
   const touchPointRef = useRef<Point | null>(null);
 
@@ -64,12 +72,9 @@ export function Chart({ height, summary, labels, onPress, children }: ChartProps
             variant="caption"
             color="textSecondary"
             align={label.align}
-            allowFontScaling={false}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
             numberOfLines={1}
-            style={[
-              styles.label,
-              { start: label.x, top: label.y - LABEL_ROW_HEIGHT / 2, width: label.width },
-            ]}
+            style={[styles.label, { start: label.x, top: label.y - labelHeight / 2, width: label.width }]}
           >
             {label.text}
           </Text>

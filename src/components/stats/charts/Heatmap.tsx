@@ -6,7 +6,7 @@ import { calculateDayValue } from '@/lib/stats';
 import { addDays } from '@/lib/time';
 import { useTheme } from '@/theme';
 
-import { Chart, useChartWidth, type DayChartProps } from './Chart';
+import { Chart, useChartWidth, useLabelScale, type DayChartProps } from './Chart';
 import { AXIS_WIDTH } from './geometry';
 import {
   createHeatmapLayout,
@@ -19,8 +19,8 @@ import { Legend } from './Legend';
 import { MarkPath } from './MarkPath';
 import { MARKS, PRAYED_MARKS } from './marks';
 
-/** The width of the longest short month name. */
-const MONTH_TEXT_WIDTHS = { ar: 38, en: 26 };
+/** The unscaled width of the longest short month name, with a gap. */
+const MONTH_TEXT_WIDTHS = { ar: 42, en: 26 };
 const MONTH_LABEL_WIDTH = 44;
 
 export function Heatmap({ firstDate, days, summary, onSelectDate }: DayChartProps): ReactNode {
@@ -28,12 +28,13 @@ export function Heatmap({ firstDate, days, summary, onSelectDate }: DayChartProp
   const { language, formatMonthName, formatWeekday } = useFormatter();
   const { colors } = useTheme();
   const layout = createHeatmapLayout(firstDate, useChartWidth());
+  const labelScale = useLabelScale();
   const labels = [
-    ...listMonthLabels(layout, MONTH_TEXT_WIDTHS[language]).map(({ x, y, month }) => ({
+    ...listMonthLabels(layout, MONTH_TEXT_WIDTHS[language] * labelScale).map(({ x, y, month }) => ({
       text: formatMonthName(month, 'gregorianShort'),
       x,
       y,
-      width: MONTH_LABEL_WIDTH,
+      width: MONTH_LABEL_WIDTH * labelScale,
     })),
     ...listWeekdayLabels(layout).map(({ y, date }) => ({
       text: formatWeekday(date, 'short'),
