@@ -68,6 +68,13 @@ describe('Companion Detail', () => {
     expect(listRequests('sendDua')).toEqual([]);
   });
 
+  it('counts an emoji as one character of the note', async () => {
+    await renderSignedIn('/companions/sharesAll');
+    await press('Send du‘a');
+    await typeText('Note (optional)', '🤲'.repeat(140));
+    expect(screen.getByText('140 of 140')).toBeOnTheScreen();
+  });
+
   it('asks before discarding a note', async () => {
     await renderSignedIn('/companions/sharesAll');
     await press('Send du‘a');

@@ -42,7 +42,8 @@ export function TextField({
   const fieldRef = useRef<HostInstance>(null);
   const scrollToField = useScrollToField(fieldRef, isFocused);
   useAnnouncement(error);
-  const length = inputProps.value?.length ?? 0;
+  // Counts code points, as the schemas' length limits do. `String.length` counts an emoji twice.
+  const characterCount = [...(inputProps.value ?? '')].length;
   const message = error ?? hint;
   // Unlike Text, TextInput resolves `textAlign` physically.
   const inputStyle = {
@@ -84,8 +85,8 @@ export function TextField({
             {message}
           </Text>
           {lengthLimit !== undefined && (
-            <Text variant="caption" color={length > lengthLimit ? 'negative' : 'textSecondary'}>
-              {t('common.countOfTotal', { value: length, total: lengthLimit })}
+            <Text variant="caption" color={characterCount > lengthLimit ? 'negative' : 'textSecondary'}>
+              {t('common.countOfTotal', { value: characterCount, total: lengthLimit })}
             </Text>
           )}
         </View>
