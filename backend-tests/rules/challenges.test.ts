@@ -18,7 +18,7 @@ import { expectAllowedOnlyFor, getClient, setUpRulesFixture, storeDocument } fro
 setUpRulesFixture();
 
 describe('a challenge', () => {
-  it('can be got only by its members', () =>
+  it('can be read only by its members', () =>
     expectAllowedOnlyFor(['owner', 'accepted'], (firestore) => getDoc(doc(firestore, 'challenges/group'))));
 
   it("can be listed only by the caller's own membership", () =>
@@ -65,7 +65,7 @@ describe('a challenge', () => {
 describe('a member document', () => {
   const MEMBER_PATH = 'challenges/group/members/owner';
 
-  it('can be got only by joined members', () =>
+  it('can be read only by joined members', () =>
     expectAllowedOnlyFor(['owner', 'accepted'], (firestore) => getDoc(doc(firestore, MEMBER_PATH))));
 
   it('can be listed only by joined members', () =>

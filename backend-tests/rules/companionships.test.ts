@@ -19,7 +19,7 @@ import {
   getClient,
   getCompanionshipPath,
   setUpRulesFixture,
-  storeDocument,
+  storeUnpurgedCompanionship,
 } from '../support/rules-fixture';
 
 setUpRulesFixture();
@@ -69,7 +69,7 @@ it('lets nobody delete a companionship', () =>
   expectAllowedOnlyFor([], (firestore) => deleteDoc(doc(firestore, getCompanionshipPath('accepted')))));
 
 it('denies a deleted addressee whose request is not purged yet', async () => {
-  await storeDocument(getCompanionshipPath('deleted'), buildCompanionship('owner', 'deleted', 'pending'));
+  await storeUnpurgedCompanionship('pending');
 
   await assertFails(answerRequest(getClient('deleted'), 'deleted', { state: 'accepted' }));
 });

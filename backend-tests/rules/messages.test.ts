@@ -17,12 +17,10 @@ import {
 } from 'firebase/firestore';
 
 import {
-  buildCompanionship,
   expectAllowedOnlyFor,
   getClient,
-  getCompanionshipPath,
   setUpRulesFixture,
-  storeDocument,
+  storeUnpurgedCompanionship,
 } from '../support/rules-fixture';
 
 setUpRulesFixture();
@@ -62,9 +60,7 @@ it('lets nobody delete a message', () =>
   expectAllowedOnlyFor([], (firestore) => deleteDoc(doc(firestore, 'messages/received'))));
 
 describe('while the companionship of a deleted user is not purged yet', () => {
-  beforeEach(() =>
-    storeDocument(getCompanionshipPath('deleted'), buildCompanionship('owner', 'deleted', 'accepted')),
-  );
+  beforeEach(() => storeUnpurgedCompanionship('accepted'));
 
   it("denies a du'a from them", () => assertFails(addDua(getClient('deleted'), { from: 'deleted' })));
 

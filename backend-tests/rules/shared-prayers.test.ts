@@ -25,17 +25,17 @@ import {
 
 setUpRulesFixture();
 
-function getRow(firestore, row = OWNER_ROW) {
+function getRowReference(firestore, row = OWNER_ROW) {
   return doc(firestore, 'sharedPrayers', getSharedPrayerId(row));
 }
 
 function setRow(firestore, overrides: object) {
   const row = { ...OWNER_ROW, ...overrides };
-  return setDoc(getRow(firestore, row), row);
+  return setDoc(getRowReference(firestore, row), row);
 }
 
 it('lets only the owner and an accepted companion get a row', () =>
-  expectAllowedOnlyFor(['owner', 'accepted'], (firestore) => getDoc(getRow(firestore))));
+  expectAllowedOnlyFor(['owner', 'accepted'], (firestore) => getDoc(getRowReference(firestore))));
 
 it('lets only the owner and an accepted companion list the rows of the owner', () =>
   expectAllowedOnlyFor(['owner', 'accepted'], (firestore) =>
@@ -49,32 +49,33 @@ it('lets only the owner create a row', () =>
   expectAllowedOnlyFor(['owner'], (firestore) => setRow(firestore, { prayer: 'asr' })));
 
 it('lets only the owner update a row', () =>
-  expectAllowedOnlyFor(['owner'], (firestore) => updateDoc(getRow(firestore), { status: 'home' })));
+  expectAllowedOnlyFor(['owner'], (firestore) => updateDoc(getRowReference(firestore), { status: 'home' })));
 
 it("lets nobody else overwrite the owner's row with a row of their own", () =>
   expectAllowedOnlyFor(['owner'], (firestore, actor) =>
-    setDoc(getRow(firestore), { ...OWNER_ROW, userId: actor }),
+    setDoc(getRowReference(firestore), { ...OWNER_ROW, userId: actor }),
   ));
 
 it('lets only the owner delete a row', () =>
-  expectAllowedOnlyFor(['owner'], (firestore) => deleteDoc(getRow(firestore))));
+  expectAllowedOnlyFor(['owner'], (firestore) => deleteDoc(getRowReference(firestore))));
 
 it('lets only the owner delete a row that does not exist', () =>
   expectAllowedOnlyFor(['owner'], (firestore) =>
-    deleteDoc(getRow(firestore, { ...OWNER_ROW, prayer: 'isha' })),
+    deleteDoc(getRowReference(firestore, { ...OWNER_ROW, prayer: 'isha' })),
   ));
 
 it('denies a deleted user a row of their own', () =>
   assertFails(setRow(getClient('deleted'), { userId: 'deleted' })));
 
 it('denies a deleted user the deletion of a row of their own', () =>
-  assertFails(deleteDoc(getRow(getClient('deleted'), { ...OWNER_ROW, userId: 'deleted' }))));
+  assertFails(deleteDoc(getRowReference(getClient('deleted'), { ...OWNER_ROW, userId: 'deleted' }))));
 
 describe.each(VISIBILITIES)('with visibility %s', (visibility) => {
+  beforeEach(() => storeDocument('profiles/owner', { ...buildProfile('owner'), visibility }));
+
   it.each(['mosque', 'home', 'missed'] as const)(
     'agrees with isStatusShared about status %s',
     async (status) => {
-      await storeDocument('profiles/owner', { ...buildProfile('owner'), visibility });
       const assertOutcome = isStatusShared(status, visibility) ? assertSucceeds : assertFails;
 
       await assertOutcome(setRow(getClient('owner'), { status }));
@@ -82,9 +83,7 @@ describe.each(VISIBILITIES)('with visibility %s', (visibility) => {
   );
 
   it('allows deleting a row', async () => {
-    await storeDocument('profiles/owner', { ...buildProfile('owner'), visibility });
-
-    await assertSucceeds(deleteDoc(getRow(getClient('owner'))));
+    await assertSucceeds(deleteDoc(getRowReference(getClient('owner'))));
   });
 });
 
@@ -99,4 +98,4 @@ it.each([
 ])('denies a row with %s', (_name, overrides) => assertFails(setRow(getClient('owner'), overrides)));
 
 it('denies a row whose id does not match its fields', () =>
-  assertFails(setDoc(getRow(getClient('owner')), { ...OWNER_ROW, date: '2027-01-09' })));
+  assertFails(setDoc(getRowReference(getClient('owner')), { ...OWNER_ROW, date: '2027-01-09' })));

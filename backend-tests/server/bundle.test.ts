@@ -41,7 +41,7 @@ it('binds the settings secret to every function', () => {
   expect(secrets).toEqual(secrets.map(() => [{ key: 'SERVER_SETTINGS' }]));
 });
 
-it('holds nothing from dev/', () => {
+it('contains no module from dev/', () => {
   const bundle = readFileSync(BUNDLE_PATH, 'utf8');
 
   // esbuild starts each bundled module with a comment that holds its path.

@@ -1,12 +1,6 @@
-import {
-  createCompanions,
-  createUser,
-  getDate,
-  readPairCode,
-  sendReminder,
-  sharePrayer,
-  watchPrayers,
-} from '../support/users';
+import { getDate } from '../support/dates';
+import { sendReminder, sharePrayer, watchPrayers } from '../support/user-actions';
+import { createCompanions, createUser, readPairCode } from '../support/users';
 import { observeValue, readOnce, waitUntil } from '../support/wait';
 
 it("acceptance check 9: A enters B's code and B accepts, so each sees the other", async () => {

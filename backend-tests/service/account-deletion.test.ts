@@ -1,24 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
 import { adminFirestore, findPathsContaining, getPastTimestamp } from '../support/admin';
+import { createChallenge, sendReminder, sharePrayer } from '../support/user-actions';
 import {
   buildProfileInput,
   connectUsers,
   createAccount,
   createBackend,
-  createChallenge,
   createCompanions,
+  createUnrelatedUsers,
   createUser,
   PASSWORD,
-  sendReminder,
-  sharePrayer,
 } from '../support/users';
 import { collectOutcomes, readOnce, waitUntil } from '../support/wait';
 
 /** Returns a user who is named in every collection. */
 async function createActiveUser() {
   const [user, companion] = await createCompanions();
-  const [requester, formerCompanion] = [await createUser(), await createUser()];
+  const [requester, formerCompanion] = await createUnrelatedUsers();
   await requester.backend.requestCompanionship(user.username);
   await connectUsers(formerCompanion, user);
   await user.backend.removeCompanionship(formerCompanion.userId);
@@ -72,7 +71,7 @@ it("finishes an interrupted deletion from the marker's trigger", async () => {
   );
 });
 
-it('frees the address and the username', async () => {
+it('releases the address and the username', async () => {
   const { backend, email, username } = await createUser();
 
   await backend.deleteAccount();
@@ -92,22 +91,22 @@ it('deletes an account that has no profile', async () => {
   });
 });
 
-it("lets the deleted user's other phone, whose token is still valid, write nothing", async () => {
+it("lets the deleted user's other client, whose token is still valid, write nothing", async () => {
   const [user, companion] = await createCompanions();
-  const otherPhone = { ...user, backend: createBackend() };
-  await otherPhone.backend.signInWithPassword(user.email, PASSWORD);
+  const otherClient = { ...user, backend: createBackend() };
+  await otherClient.backend.signInWithPassword(user.email, PASSWORD);
   const challengeId = await createChallenge(companion, [user]);
 
   await user.backend.deleteAccount();
 
-  const { backend } = otherPhone;
+  const { backend } = otherClient;
   await expect(backend.createProfile(buildProfileInput())).rejects.toMatchObject({ code: 'accountDeleted' });
-  await expect(sharePrayer(otherPhone, 'asr', 'home')).rejects.toMatchObject({ code: 'refused' });
+  await expect(sharePrayer(otherClient, 'asr', 'home')).rejects.toMatchObject({ code: 'refused' });
   const outcomes = await collectOutcomes([
     backend.requestCompanionship(companion.username),
     backend.removeCompanionship(companion.userId),
-    sendReminder(otherPhone, companion),
-    createChallenge(otherPhone, [companion]),
+    sendReminder(otherClient, companion),
+    createChallenge(otherClient, [companion]),
     backend.joinChallenge(challengeId),
     backend.leaveChallenge(challengeId),
     backend.reportChallengeCount({ challengeId, installationId: randomUUID(), count: 1 }),

@@ -1,6 +1,6 @@
 import { pairCodeSchema } from '@contract/fields';
 
-import { adminFirestore } from '../support/admin';
+import { readPushToken } from '../support/admin';
 import {
   buildProfileInput,
   closeBackend,
@@ -9,6 +9,7 @@ import {
   createUser,
   generateUsername,
   PASSWORD,
+  readAccount,
 } from '../support/users';
 import { collectOutcomes, observeValue, readOnce, waitUntil } from '../support/wait';
 
@@ -49,7 +50,7 @@ describe('password accounts', () => {
     const { backend, appName, userId, email } = await createAccount();
     await closeBackend(backend);
 
-    expect(await new Promise(createBackend(appName).watchAccount)).toEqual({ userId, email });
+    expect(await readAccount(createBackend(appName))).toEqual({ userId, email });
   });
 });
 
@@ -94,7 +95,7 @@ describe('signOut', () => {
 
     await backend.signOut();
 
-    expect((await adminFirestore.doc(`profiles/${userId}`).get()).get('pushToken')).toBeNull();
+    expect(await readPushToken(userId)).toBeNull();
   });
 
   it('works for an account without a profile', async () => {
@@ -102,7 +103,7 @@ describe('signOut', () => {
 
     await backend.signOut();
 
-    expect(await new Promise(backend.watchAccount)).toBeNull();
+    expect(await readAccount(backend)).toBeNull();
   });
 
   it('ends a subscription without reporting an error', async () => {

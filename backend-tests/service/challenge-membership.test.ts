@@ -1,11 +1,13 @@
 import { CHALLENGE_MAX_DURATION_DAYS, CHALLENGE_MAX_INVITEES, CHALLENGES_PER_DAY } from '@contract/limits';
 
 import { findPathsContaining } from '../support/admin';
-import { connectUsers, createChallenge, createCompanions, createUser, getDate } from '../support/users';
+import { getDate } from '../support/dates';
+import { createChallenge, watchMembers } from '../support/user-actions';
+import { connectUsers, createCompanions, createUser } from '../support/users';
 import { readOnce } from '../support/wait';
 
 function readMembers(user, challengeId: string) {
-  return readOnce((observer) => user.backend.watchChallengeMembers(challengeId, observer));
+  return readOnce(watchMembers(user, challengeId));
 }
 
 describe('createChallenge', () => {

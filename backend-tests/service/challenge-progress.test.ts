@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { INSTALLATIONS_PER_MEMBER } from '@contract/limits';
 
 import { adminFirestore } from '../support/admin';
-import { createChallenge, createCompanions, getDate, sharePrayer } from '../support/users';
+import { getDate } from '../support/dates';
+import { createChallenge, sharePrayer, watchMembers } from '../support/user-actions';
+import { createCompanions } from '../support/users';
 import { observeValue, readOnce, waitUntil } from '../support/wait';
 
 const PHONE_ID = randomUUID();
@@ -20,19 +22,19 @@ async function setUpChallenge(overrides = {}) {
     challengeId,
     reportCount: (user, count, installationId = PHONE_ID) =>
       user.backend.reportChallengeCount({ challengeId, installationId, count }),
-    updateStored: (changes) => adminFirestore.doc(`challenges/${challengeId}`).update(changes),
-    readStored: async () => (await adminFirestore.doc(`challenges/${challengeId}`).get()).data(),
+    updateChallenge: (changes) => adminFirestore.doc(`challenges/${challengeId}`).update(changes),
+    readChallenge: async () => (await adminFirestore.doc(`challenges/${challengeId}`).get()).data(),
     waitForChallenge: (expected) => waitUntil(() => expect(challenges.value).toMatchObject([expected])),
   };
 }
 
 describe('a tap challenge', () => {
   it('keeps the highest count of an installation', async () => {
-    const { creator, reportCount, readStored } = await setUpChallenge();
+    const { creator, reportCount, readChallenge } = await setUpChallenge();
 
     for (const count of [10, 30, 30, 20]) await reportCount(creator, count);
 
-    expect(await readStored()).toMatchObject({ total: 30 });
+    expect(await readChallenge()).toMatchObject({ total: 30 });
   });
 
   it('adds concurrent counts of installations and members', async () => {
@@ -46,9 +48,7 @@ describe('a tap challenge', () => {
     ]);
 
     await waitForChallenge({ total: 48, state: 'open' });
-    expect(
-      await readOnce((observer) => creator.backend.watchChallengeMembers(challengeId, observer)),
-    ).toMatchObject([
+    expect(await readOnce(watchMembers(creator, challengeId))).toMatchObject([
       { userId: invitee.userId, count: 33 },
       { userId: creator.userId, count: 15, countsByInstallation: { [PHONE_ID]: 10, [TABLET_ID]: 5 } },
     ]);
@@ -69,36 +69,58 @@ describe('a tap challenge', () => {
   });
 
   it('subtracts the count of a member who leaves', async () => {
-    const { invitee, challengeId, reportCount, readStored } = await setUpChallenge();
+    const { invitee, challengeId, reportCount, readChallenge } = await setUpChallenge();
     await invitee.backend.joinChallenge(challengeId);
     await reportCount(invitee, 40);
 
     await invitee.backend.leaveChallenge(challengeId);
 
-    expect(await readStored()).toMatchObject({ total: 0 });
+    expect(await readChallenge()).toMatchObject({ total: 0 });
   });
 
-  it('is done at the collective target and stays done when a member leaves', async () => {
-    const { creator, invitee, challengeId, reportCount, readStored } = await setUpChallenge({ target: 100 });
-    await invitee.backend.joinChallenge(challengeId);
-    await reportCount(creator, 60);
-    await reportCount(invitee, 40);
+  describe('at the collective target', () => {
+    async function completeChallenge() {
+      const fixture = await setUpChallenge({ target: 100 });
+      await fixture.invitee.backend.joinChallenge(fixture.challengeId);
+      await fixture.reportCount(fixture.creator, 60);
+      await fixture.reportCount(fixture.invitee, 40);
+      return fixture;
+    }
 
-    await invitee.backend.leaveChallenge(challengeId);
+    it('stays done when a member leaves', async () => {
+      const { invitee, challengeId, readChallenge } = await completeChallenge();
 
-    expect(await readStored()).toMatchObject({ state: 'done', total: 100 });
-    await expect(reportCount(creator, 61)).rejects.toMatchObject({ code: 'challengeClosed' });
-  });
+      await invitee.backend.leaveChallenge(challengeId);
 
-  it('accepts a count on its end date, and neither a count nor a member after it', async () => {
-    const { creator, invitee, challengeId, reportCount, updateStored } = await setUpChallenge({
-      endDate: getDate(),
+      expect(await readChallenge()).toMatchObject({ state: 'done', total: 100 });
     });
+
+    it('refuses a further count', async () => {
+      const { creator, reportCount } = await completeChallenge();
+
+      await expect(reportCount(creator, 61)).rejects.toMatchObject({ code: 'challengeClosed' });
+    });
+  });
+
+  it('accepts a count on its end date', async () => {
+    const { creator, reportCount, readChallenge } = await setUpChallenge({ endDate: getDate() });
+
     await reportCount(creator, 1);
 
-    await updateStored({ endDate: getDate(-1) });
+    expect(await readChallenge()).toMatchObject({ total: 1 });
+  });
 
-    await expect(reportCount(creator, 2)).rejects.toMatchObject({ code: 'challengeClosed' });
+  it('refuses a count after its end date', async () => {
+    const { creator, reportCount, updateChallenge } = await setUpChallenge();
+    await updateChallenge({ endDate: getDate(-1) });
+
+    await expect(reportCount(creator, 1)).rejects.toMatchObject({ code: 'challengeClosed' });
+  });
+
+  it('refuses a new member after its end date', async () => {
+    const { invitee, challengeId, updateChallenge } = await setUpChallenge();
+    await updateChallenge({ endDate: getDate(-1) });
+
     await expect(invitee.backend.joinChallenge(challengeId)).rejects.toMatchObject({
       code: 'challengeClosed',
     });
@@ -106,11 +128,11 @@ describe('a tap challenge', () => {
 });
 
 describe('a Fajr challenge', () => {
-  const FAJR = { template: 'fajrJamaah', target: 40 };
+  const FAJR_FIELDS = { template: 'fajrJamaah', target: 40 };
 
   it('never counts a re-logged Fajr twice', async () => {
-    const { creator, updateStored, waitForChallenge } = await setUpChallenge(FAJR);
-    await updateStored({ startDate: getDate(-1) });
+    const { creator, updateChallenge, waitForChallenge } = await setUpChallenge(FAJR_FIELDS);
+    await updateChallenge({ startDate: getDate(-1) });
 
     for (const status of ['mosque', 'mosque', 'home', 'mosque', 'mosque'])
       await sharePrayer(creator, 'fajr', status);
@@ -131,7 +153,7 @@ describe('a Fajr challenge', () => {
       ({ backend, userId }) => backend.updateProfile(userId, { visibility: 'none' }),
     ],
   ])('stops counting a Fajr that is %s', async (_name, changeLog) => {
-    const { creator, waitForChallenge } = await setUpChallenge(FAJR);
+    const { creator, waitForChallenge } = await setUpChallenge(FAJR_FIELDS);
     await sharePrayer(creator, 'fajr', 'mosque');
     await waitForChallenge({ total: 1 });
 
@@ -141,25 +163,25 @@ describe('a Fajr challenge', () => {
   });
 
   it('counts an invitee only once they join, and only mosque Fajrs within its dates', async () => {
-    const { invitee, challengeId, updateStored, readStored } = await setUpChallenge(FAJR);
-    await updateStored({ startDate: getDate(-1) });
+    const { invitee, challengeId, updateChallenge, readChallenge } = await setUpChallenge(FAJR_FIELDS);
+    await updateChallenge({ startDate: getDate(-1) });
     await sharePrayer(invitee, 'fajr', 'mosque');
     await sharePrayer(invitee, 'dhuhr', 'mosque');
     await sharePrayer(invitee, 'fajr', 'home', getDate(-1));
     await sharePrayer(invitee, 'fajr', 'mosque', getDate(-2));
     await sharePrayer(invitee, 'fajr', 'mosque', getDate(8));
-    expect(await readStored()).toMatchObject({ total: 0 });
+    expect(await readChallenge()).toMatchObject({ total: 0 });
 
     await invitee.backend.joinChallenge(challengeId);
 
-    expect(await readStored()).toMatchObject({ total: 1 });
+    expect(await readChallenge()).toMatchObject({ total: 1 });
   });
 
   it('stays done when a counted Fajr is changed', async () => {
     const [creator, invitee] = await createCompanions();
     await sharePrayer(creator, 'fajr', 'mosque');
-    await createChallenge(creator, [invitee], { ...FAJR, target: 1 });
-    await createChallenge(creator, [invitee], FAJR);
+    await createChallenge(creator, [invitee], { ...FAJR_FIELDS, target: 1 });
+    await createChallenge(creator, [invitee], FAJR_FIELDS);
     const challenges = await observeValue(creator.backend.watchChallenges);
 
     await sharePrayer(creator, 'fajr', 'home');
@@ -173,7 +195,7 @@ describe('a Fajr challenge', () => {
   });
 
   it('refuses a tap count', async () => {
-    const { creator, reportCount } = await setUpChallenge(FAJR);
+    const { creator, reportCount } = await setUpChallenge(FAJR_FIELDS);
 
     await expect(reportCount(creator, 40)).rejects.toMatchObject({ code: 'invalidInput' });
   });

@@ -1,32 +1,27 @@
 import { getCompanionshipId } from '@contract/documents';
 import { LOOKUPS_PER_HOUR, REQUEST_COOLDOWN_DAYS } from '@contract/limits';
 
+import { DAY_MS } from '@/lib/time';
+
 import { adminFirestore, getPastTimestamp } from '../support/admin';
+import { TIME_ZONE } from '../support/dates';
+import { sendReminder, sharePrayer, watchPrayers } from '../support/user-actions';
 import {
   createCompanions,
+  createPendingRequest,
+  createUnrelatedUsers,
   createUser,
-  DAY_MS,
   readPairCode,
-  sendReminder,
-  sharePrayer,
-  TIME_ZONE,
-  watchPrayers,
 } from '../support/users';
 import { collectOutcomes, observeValue, readOnce, waitUntil } from '../support/wait';
 
-function getStoredCompanionship(first, second) {
+function getCompanionshipReference(first, second) {
   return adminFirestore.doc(`companionships/${getCompanionshipId(first.userId, second.userId)}`);
-}
-
-async function createPendingRequest() {
-  const [requester, addressee] = [await createUser(), await createUser()];
-  await requester.backend.requestCompanionship(addressee.username);
-  return [requester, addressee];
 }
 
 describe('requestCompanionship', () => {
   it('finds a pair code typed in lower case with a hyphen', async () => {
-    const [requester, addressee] = [await createUser(), await createUser()];
+    const [requester, addressee] = await createUnrelatedUsers();
     const code = (await readPairCode(addressee)).toLowerCase();
 
     const result = await requester.backend.requestCompanionship(` ${code.slice(0, 4)}-${code.slice(4)} `);
@@ -35,7 +30,7 @@ describe('requestCompanionship', () => {
   });
 
   it('prefers a pair code to a username with the same spelling', async () => {
-    const [requester, addressee] = [await createUser(), await createUser()];
+    const [requester, addressee] = await createUnrelatedUsers();
     const code = await readPairCode(addressee);
     await createUser({ username: code });
 
@@ -71,7 +66,7 @@ describe('requestCompanionship', () => {
   });
 
   it('makes one accepted companionship of two simultaneous mutual requests', async () => {
-    const [first, second] = [await createUser(), await createUser()];
+    const [first, second] = await createUnrelatedUsers();
 
     const results = await Promise.all([
       first.backend.requestCompanionship(second.username),
@@ -104,7 +99,7 @@ describe('a declined request', () => {
       code: 'requestCooldown',
     });
 
-    await getStoredCompanionship(requester, addressee).update({
+    await getCompanionshipReference(requester, addressee).update({
       stateChangedAt: getPastTimestamp(REQUEST_COOLDOWN_DAYS * DAY_MS),
     });
 
@@ -160,7 +155,7 @@ describe('removeCompanionship', () => {
     expect(await readOnce(removed.backend.watchMessages)).toEqual([]);
   });
 
-  it('makes the removed user wait, even if they remove in return', async () => {
+  it('applies the cooldown to the removed user, even if they also call removeCompanionship', async () => {
     const [remover, removed] = await createCompanions();
 
     await remover.backend.removeCompanionship(removed.userId);
@@ -175,12 +170,12 @@ describe('removeCompanionship', () => {
 describe("a companion's time zone", () => {
   it('is copied on acceptance and after each change', async () => {
     const [traveller, viewer] = await createCompanions();
-    const list = await observeValue(viewer.backend.watchCompanionships);
-    await waitUntil(() => expect(list.value).toMatchObject([{ timeZone: TIME_ZONE }]));
+    const companionships = await observeValue(viewer.backend.watchCompanionships);
+    await waitUntil(() => expect(companionships.value).toMatchObject([{ timeZone: TIME_ZONE }]));
 
     await traveller.backend.updateProfile(traveller.userId, { timeZone: 'Asia/Jakarta' });
 
-    await waitUntil(() => expect(list.value).toMatchObject([{ timeZone: 'Asia/Jakarta' }]));
+    await waitUntil(() => expect(companionships.value).toMatchObject([{ timeZone: 'Asia/Jakarta' }]));
   });
 
   it('is copied as UTC when it is not an IANA zone', async () => {
@@ -193,7 +188,8 @@ describe("a companion's time zone", () => {
 
   it('is erased on removal', async () => {
     const [remover, removed] = await createCompanions();
-    const readTimeZones = async () => (await getStoredCompanionship(remover, removed).get()).get('timeZones');
+    const readTimeZones = async () =>
+      (await getCompanionshipReference(remover, removed).get()).get('timeZones');
     await waitUntil(async () => expect(await readTimeZones()).toHaveProperty(remover.userId));
 
     await remover.backend.removeCompanionship(removed.userId);

@@ -3,11 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { DUA_PUSHES_PER_DAY, REMINDERS_PER_DAY } from '@contract/limits';
 import { PRESET_TEXTS } from '@contract/presets';
 
-import { adminFirestore, readOutbox } from '../support/admin';
-import { connectUsers, createCompanions, createUser, getDate, sendReminder } from '../support/users';
+import { readOutbox, readPushToken } from '../support/admin';
+import { getDate } from '../support/dates';
+import { sendReminder } from '../support/user-actions';
+import { connectUsers, createCompanions, createPendingRequest, createUnrelatedUsers } from '../support/users';
 import { collectOutcomes, observeValue, readOnce, waitUntil } from '../support/wait';
 
-const LIMIT_REACHED = { code: 'reminderLimitReached' };
+const LIMIT_REACHED_ERROR = { code: 'reminderLimitReached' };
 
 async function sendAllReminders(sender, recipient) {
   for (let count = 0; count < REMINDERS_PER_DAY; count += 1) await sendReminder(sender, recipient);
@@ -41,7 +43,7 @@ it('delivers messages to the listener, newest first, with the note as plain text
 });
 
 describe('sendReminder', () => {
-  it('passes exactly 3 of 5 concurrent reminders', async () => {
+  it('accepts exactly 3 of 5 concurrent reminders', async () => {
     const [sender, recipient] = await createCompanions();
 
     const outcomes = await collectOutcomes(Array.from({ length: 5 }, () => sendReminder(sender, recipient)));
@@ -83,7 +85,7 @@ describe('sendReminder', () => {
     await sender.backend.removeCompanionship(recipient.userId);
     await connectUsers(sender, recipient);
 
-    await expect(sendReminder(sender, recipient)).rejects.toMatchObject(LIMIT_REACHED);
+    await expect(sendReminder(sender, recipient)).rejects.toMatchObject(LIMIT_REACHED_ERROR);
   });
 
   it("starts a new count with the recipient's date, not with the sender's", async () => {
@@ -92,30 +94,27 @@ describe('sendReminder', () => {
     await sendAllReminders(sender, recipient);
 
     await sender.backend.updateProfile(sender.userId, { timeZone });
-    await expect(sendReminder(sender, recipient)).rejects.toMatchObject(LIMIT_REACHED);
+    await expect(sendReminder(sender, recipient)).rejects.toMatchObject(LIMIT_REACHED_ERROR);
 
     await recipient.backend.updateProfile(recipient.userId, { timeZone });
     expect(await sendReminder(sender, recipient)).toEqual({ remainingCount: 2 });
   });
 
   it('refuses a recipient who has not accepted', async () => {
-    const [sender, recipient] = [await createUser(), await createUser()];
-    await sender.backend.requestCompanionship(recipient.username);
+    const [sender, recipient] = await createPendingRequest();
 
     await expect(sendReminder(sender, recipient)).rejects.toMatchObject({ code: 'notCompanions' });
   });
 });
 
 it('removes a push token from its previous profile when another account registers it', async () => {
-  const [previousUser, nextUser] = [await createUser(), await createUser()];
+  const [previousUser, nextUser] = await createUnrelatedUsers();
   const pushToken = await registerPushToken(previousUser);
-  const readPushToken = async ({ userId }) =>
-    (await adminFirestore.doc(`profiles/${userId}`).get()).get('pushToken');
 
   await nextUser.backend.updateProfile(nextUser.userId, { pushToken });
 
-  await waitUntil(async () => expect(await readPushToken(previousUser)).toBeNull());
-  expect(await readPushToken(nextUser)).toBe(pushToken);
+  await waitUntil(async () => expect(await readPushToken(previousUser.userId)).toBeNull());
+  expect(await readPushToken(nextUser.userId)).toBe(pushToken);
 });
 
 describe('sendMessagePush', () => {

@@ -1,7 +1,9 @@
 import { getSharedPrayerId } from '@contract/documents';
 
 import { findDocuments } from '../support/admin';
-import { createCompanions, createUser, getDate, sharePrayer, watchPrayers } from '../support/users';
+import { getDate } from '../support/dates';
+import { sharePrayer, watchPrayers } from '../support/user-actions';
+import { createCompanions, createUnrelatedUsers, createUser } from '../support/users';
 import { observeValue, readOnce, waitUntil } from '../support/wait';
 
 it('shows a companion each new status of a prayer in one row', async () => {
@@ -35,7 +37,7 @@ it('sends only the four shared fields of a local record', async () => {
 });
 
 it("does not send one account's write as another's", async () => {
-  const [previousUser, { backend }] = [await createUser(), await createUser()];
+  const [previousUser, { backend }] = await createUnrelatedUsers();
   const key = { userId: previousUser.userId, date: getDate(), prayer: 'asr' } as const;
   const expectedError = { code: 'notSignedIn' };
 

@@ -1,10 +1,10 @@
 import { SIGN_IN_CODE_MAX_ATTEMPTS, SIGN_IN_CODES_PER_DAY } from '@contract/limits';
 
-import { adminFirestore, findDocuments, getPastTimestamp, readOutbox } from '../support/admin';
+import { findDocuments, getPastTimestamp, readOutbox, readPushToken } from '../support/admin';
 import { createAccount, createBackend, createUser, generateUsername, PASSWORD } from '../support/users';
 import { collectOutcomes } from '../support/wait';
 
-const REJECTED = { code: 'signInCodeRejected' };
+const CODE_REJECTED_ERROR = { code: 'signInCodeRejected' };
 
 async function requestCode(email: string, language = 'en') {
   await createBackend().requestSignInCode({ email, language });
@@ -18,7 +18,7 @@ function signIn(email: string, code: string) {
 async function enterWrongCodes(email: string, correctCode: string, attemptCount: number) {
   const wrongCode = correctCode === '000000' ? '000001' : '000000';
   for (let attempt = 0; attempt < attemptCount; attempt += 1) {
-    await expect(signIn(email, wrongCode)).rejects.toMatchObject(REJECTED);
+    await expect(signIn(email, wrongCode)).rejects.toMatchObject(CODE_REJECTED_ERROR);
   }
 }
 
@@ -83,7 +83,7 @@ it('rejects the code after five wrong attempts', async () => {
   const code = await requestCode(email);
   await enterWrongCodes(email, code, SIGN_IN_CODE_MAX_ATTEMPTS);
 
-  await expect(signIn(email, code)).rejects.toMatchObject(REJECTED);
+  await expect(signIn(email, code)).rejects.toMatchObject(CODE_REJECTED_ERROR);
 });
 
 it('rejects an expired code', async () => {
@@ -92,7 +92,7 @@ it('rejects an expired code', async () => {
   const [stored] = await findDocuments('signInCodes', 'userId', userId);
   await stored.ref.update({ expiresAt: getPastTimestamp() });
 
-  await expect(signIn(email, code)).rejects.toMatchObject(REJECTED);
+  await expect(signIn(email, code)).rejects.toMatchObject(CODE_REJECTED_ERROR);
 });
 
 it('answers an unknown address like a known one, up to the same limit, and mails nothing', async () => {
@@ -119,7 +119,7 @@ it("revokes the registrant's password and push token at the first code sign-in",
   await expect(createBackend().signInWithPassword(email, PASSWORD)).rejects.toMatchObject({
     code: 'wrongCredentials',
   });
-  expect((await adminFirestore.doc(`profiles/${userId}`).get()).get('pushToken')).toBeNull();
+  expect(await readPushToken(userId)).toBeNull();
 });
 
 it('recovers a forgotten password, which a later code sign-in keeps', async () => {

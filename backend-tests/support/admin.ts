@@ -15,6 +15,10 @@ export async function findDocuments(collectionName: string, field: string, value
   return (await adminFirestore.collection(collectionName).where(field, '==', value).get()).docs;
 }
 
+export async function readPushToken(userId: string) {
+  return (await adminFirestore.doc(`profiles/${userId}`).get()).get('pushToken');
+}
+
 /** Returns what the fake senders sent to an e-mail address or a push token, oldest first. */
 export async function readOutbox(recipient: string) {
   const items = (await findDocuments('devOutbox', 'to', recipient)).map((document) => document.data());

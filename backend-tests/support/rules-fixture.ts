@@ -82,6 +82,11 @@ export function storeDocument(path: string, data: object) {
   return environment.withSecurityRulesDisabled((context) => setDoc(doc(context.firestore(), path), data));
 }
 
+/** Stores a companionship that `owner` requested from `deleted` and that the purge has not removed yet. */
+export function storeUnpurgedCompanionship(state: string) {
+  return storeDocument(getCompanionshipPath('deleted'), buildCompanionship('owner', 'deleted', state));
+}
+
 async function resetDocuments() {
   await environment.clearFirestore();
   await environment.withSecurityRulesDisabled((context) => {
@@ -107,7 +112,7 @@ export function setUpRulesFixture() {
   afterAll(() => environment.cleanup());
 }
 
-/** Runs `operation` as every actor. The denied actors go first, while the documents are unchanged. */
+/** Runs `operation` as every actor. The denied actors run first, while the documents are unchanged. */
 export async function expectAllowedOnlyFor(
   allowedActors: string[],
   operation: (firestore, actor: string) => Promise<unknown>,

@@ -8,23 +8,10 @@ import {
   type FirebaseBackend,
 } from '@/services/companions/firebase/create-firebase-backend';
 
+import { TIME_ZONE } from './dates';
 import { readOnce } from './wait';
 
 export const PASSWORD = 'correct-password';
-export const DAY_MS = 86_400_000;
-
-/** Returns the fixed-offset zone in which it is now `localHour` o'clock, for a `localHour` of 0 to 23. */
-function getZoneAtHour(localHour: number) {
-  const offsetHours = ((localHour - new Date().getUTCHours() + 36) % 24) - 12;
-  return `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
-}
-
-/** The test users' zone. It is noon there, so that no test crosses midnight. */
-export const TIME_ZONE = getZoneAtHour(12);
-
-export function getDate(dayOffset = 0, timeZone = TIME_ZONE) {
-  return new Date(Date.now() + dayOffset * DAY_MS).toLocaleDateString('sv-SE', { timeZone });
-}
 
 const openBackends = new Set<FirebaseBackend>();
 
@@ -72,6 +59,23 @@ export async function createUser(profileOverrides = {}) {
 
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
 
+/** Returns two users who have no companionship. */
+export async function createUnrelatedUsers() {
+  return [await createUser(), await createUser()] as const;
+}
+
+/** Returns the requester and the addressee of an unanswered request. */
+export async function createPendingRequest() {
+  const [requester, addressee] = await createUnrelatedUsers();
+  await requester.backend.requestCompanionship(addressee.username);
+  return [requester, addressee] as const;
+}
+
+/** Resolves to the signed-in account of `backend`, or to null. */
+export function readAccount(backend: FirebaseBackend) {
+  return new Promise((resolve) => backend.watchAccount(resolve));
+}
+
 export async function readPairCode(user: TestUser) {
   return (await readOnce(user.backend.watchProfile))!.pairCode;
 }
@@ -87,35 +91,4 @@ export async function createCompanions(firstProfile = {}, secondProfile = {}) {
   const second = await createUser(secondProfile);
   await connectUsers(first, second);
   return [first, second] as const;
-}
-
-export function sendReminder(sender: TestUser, recipient: TestUser, overrides = {}) {
-  return sender.backend.sendReminder({
-    messageId: randomUUID(),
-    recipientId: recipient.userId,
-    presetId: 'fajr',
-    ...overrides,
-  });
-}
-
-export function sharePrayer(user: TestUser, prayer, status, date = getDate()) {
-  return user.backend.setSharedPrayer({ userId: user.userId, date, prayer, status });
-}
-
-export function watchPrayers(viewer: TestUser, owner: TestUser) {
-  return (observer) => viewer.backend.watchSharedPrayers(owner.userId, getDate(-6), observer);
-}
-
-export async function createChallenge(creator: TestUser, invitees: TestUser[], overrides = {}) {
-  const input = {
-    challengeId: randomUUID(),
-    template: 'istighfar',
-    title: 'Together',
-    target: 100,
-    endDate: getDate(7),
-    inviteeIds: invitees.map((invitee) => invitee.userId),
-    ...overrides,
-  } as const;
-  await creator.backend.createChallenge(input);
-  return input.challengeId;
 }

@@ -23,7 +23,7 @@ function defineProfileTrigger(
 
 /**
  * Events arrive at least once and in any order. Each retried handler therefore reads the current
- * documents instead of the event's. A push is not retried, since a late reminder is worse than none.
+ * documents instead of the event's. A push is not retried, since a delayed reminder is outdated.
  */
 export function defineTriggers(pushSender: PushSender): Triggers {
   return {

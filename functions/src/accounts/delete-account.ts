@@ -7,7 +7,7 @@ import { findProfile } from '../common/profiles';
 import { DAY_MS } from '../common/time';
 import { ignoreUserNotFound } from './auth-errors';
 
-/** Outlasts the user's last ID token (1 hour) and the retries of the purge trigger (24 hours). */
+/** Exceeds the lifetime of the user's last ID token (1 hour) and the retries of the purge trigger (24 hours). */
 const DELETION_MARKER_LIFETIME_MS = 2 * DAY_MS;
 
 /** Deletes everything that names `userId` except the deletion marker, and the auth user last. Idempotent. */

@@ -3,7 +3,7 @@ import { findProfile } from '../common/profiles';
 
 /**
  * Keeps the push token of `userId` only in the profile that was updated last, whatever the order of events.
- * An offline sign-out leaves the token behind, and a phone can receive the same token again, which would
+ * An offline sign-out leaves the token in the profile, and a device can receive the same token again, which would
  * deliver one account's messages to the next.
  */
 export function clearDuplicatePushTokens(userId: string): Promise<void> {

@@ -24,7 +24,7 @@ function computeHmac(key: string, ...parts: string[]): string {
   return createHmac('sha256', key).update(parts.join('\n')).digest('hex');
 }
 
-/** Mails a code that replaces any earlier one. The answer does not depend on whether `email` has an account. */
+/** Mails a code that replaces any earlier one. The response does not depend on whether `email` has an account. */
 export async function requestSignInCode(
   { email, language }: CallableRequest<'requestSignInCode'>,
   hmacKey: string,
@@ -85,7 +85,7 @@ function consumeCode(emailHash: string, codeHash: string): Promise<string | unde
   });
 }
 
-/** Someone else may have registered the address, so their password, sessions and push token are revoked. */
+/** Another person may have registered the address, so their password, sessions and push token are revoked. */
 async function claimUnverifiedAccount(userId: string): Promise<void> {
   await getAuth().updateUser(userId, { password: randomBytes(32).toString('base64'), emailVerified: true });
   await getAuth().revokeRefreshTokens(userId);

@@ -29,12 +29,13 @@ export async function findMembership(
   return { challengeId, challenge, member };
 }
 
-export function isOpen(challenge: ChallengeDocument): boolean {
+export function isChallengeOpen(challenge: ChallengeDocument): boolean {
   return getChallengeState(challenge, getToday(challenge.timeZone)) === 'open';
 }
 
-export function assertOpen({ challengeId, challenge }: Membership): void {
-  if (!isOpen(challenge)) throw createError('challengeClosed', `Challenge ${challengeId} is done or expired`);
+export function assertChallengeOpen({ challengeId, challenge }: Membership): void {
+  if (!isChallengeOpen(challenge))
+    throw createError('challengeClosed', `Challenge ${challengeId} is done or expired`);
 }
 
 export async function countMosqueFajrs(

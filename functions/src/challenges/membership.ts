@@ -5,7 +5,7 @@ import type { ChallengeDocument } from '../../../contract/documents';
 import { getCollection, getMembersCollection, runTransaction } from '../common/database';
 import { createError } from '../common/errors';
 import { requireProfile } from '../common/profiles';
-import { assertOpen, buildMember, findMembership, saveProgress } from './challenge-records';
+import { assertChallengeOpen, buildMember, findMembership, saveProgress } from './challenge-records';
 
 /** Returns the challenges that `userId` is invited to or has joined. */
 export async function findChallenges(userId: string): Promise<QueryDocumentSnapshot<ChallengeDocument>[]> {
@@ -23,7 +23,7 @@ export function joinChallenge(
       throw createError('challengeNotFound', `User ${userId} is not invited to ${challengeId}`);
     if (membership.member) return;
 
-    assertOpen(membership);
+    assertChallengeOpen(membership);
     saveProgress(transaction, membership, await buildMember(transaction, profile, membership.challenge));
   });
 }

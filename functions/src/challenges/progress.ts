@@ -3,7 +3,13 @@ import { INSTALLATIONS_PER_MEMBER } from '../../../contract/limits';
 import { getCollection, runTransaction } from '../common/database';
 import { createError } from '../common/errors';
 import { requireProfile } from '../common/profiles';
-import { assertOpen, countMosqueFajrs, findMembership, isOpen, saveProgress } from './challenge-records';
+import {
+  assertChallengeOpen,
+  countMosqueFajrs,
+  findMembership,
+  isChallengeOpen,
+  saveProgress,
+} from './challenge-records';
 
 /** Keeps the highest `count` of each installation, so that a repeated or late report changes nothing. */
 export function reportChallengeCount(
@@ -20,9 +26,9 @@ export function reportChallengeCount(
     if (challenge.template === 'fajrJamaah') {
       throw createError('invalidInput', `Challenge ${challengeId} is counted from shared prayers`);
     }
-    const increase = count - (member.countsByInstallation[installationId] ?? 0);
-    if (increase <= 0) return;
-    assertOpen(membership);
+    const countDelta = count - (member.countsByInstallation[installationId] ?? 0);
+    if (countDelta <= 0) return;
+    assertChallengeOpen(membership);
 
     const countsByInstallation = { ...member.countsByInstallation, [installationId]: count };
     if (Object.keys(countsByInstallation).length > INSTALLATIONS_PER_MEMBER) {
@@ -30,7 +36,7 @@ export function reportChallengeCount(
     }
     saveProgress(transaction, membership, {
       ...member,
-      count: member.count + increase,
+      count: member.count + countDelta,
       countsByInstallation,
     });
   });
@@ -39,7 +45,7 @@ export function reportChallengeCount(
 function recountMember(challengeId: string, userId: string): Promise<void> {
   return runTransaction(async (transaction) => {
     const membership = await findMembership(transaction, challengeId, userId);
-    if (!membership?.member || !isOpen(membership.challenge)) return;
+    if (!membership?.member || !isChallengeOpen(membership.challenge)) return;
 
     const count = await countMosqueFajrs(transaction, userId, membership.challenge);
     if (count !== membership.member.count)
@@ -55,6 +61,6 @@ export async function recountFajrProgress(userId: string, date: string): Promise
     .where('state', '==', 'open')
     .where('endDate', '>=', date)
     .get();
-  const affected = docs.filter((challenge) => challenge.data().startDate <= date);
-  await Promise.all(affected.map((challenge) => recountMember(challenge.id, userId)));
+  const affectedChallenges = docs.filter((challenge) => challenge.data().startDate <= date);
+  await Promise.all(affectedChallenges.map((challenge) => recountMember(challenge.id, userId)));
 }

@@ -21,7 +21,7 @@ function countLookup(userId: string): Promise<void> {
   });
 }
 
-/** A pair code takes precedence, so that nobody can capture it by registering it as a username. */
+/** A pair code takes precedence, so that registering it as a username cannot redirect its requests. */
 async function findUserId(codeOrUsername: string): Promise<string | undefined> {
   const pairCode = pairCodeSchema.safeParse(codeOrUsername).data;
   const codeReservation = pairCode && (await getCollection('pairCodes').doc(pairCode).get()).data();

@@ -13,7 +13,7 @@ export function getDailyMessageQuota(type: MessageType, senderId: string, recipi
     id: `${type}_${senderId}_${recipient.userId}_${getToday(recipient.timeZone)}`,
     userIds: [senderId, recipient.userId],
     limit: type === 'reminder' ? REMINDERS_PER_DAY : DUA_PUSHES_PER_DAY,
-    // The date in the id ends the quota. The window only has to outlast that date.
+    // The date in the id ends the quota. `windowMs` only has to cover that date.
     windowMs: 2 * DAY_MS,
   };
 }

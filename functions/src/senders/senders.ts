@@ -16,5 +16,5 @@ export interface MailSender {
   send(mail: Mail): Promise<void>;
 }
 
-/** Shorter than the client's 15 s timeout, so that the caller still receives an answer. */
+/** Shorter than the client's 15 s timeout, so that the caller still receives a response. */
 export const SEND_TIMEOUT_MS = 10_000;
