@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { normalizeDigits } from './digits';
 import type { FieldErrorCode } from './error-codes';
 import {
   CHALLENGE_MAX_INVITEES,
@@ -17,21 +18,14 @@ import {
 
 const EMAIL_MAX_LENGTH = 254;
 const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
-const ARABIC_AND_PERSIAN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 
-function withError(code: FieldErrorCode): { error: FieldErrorCode } {
+function createErrorOptions(code: FieldErrorCode): { error: FieldErrorCode } {
   return { error: code };
 }
 
 /** Removes what typing on an Arabic keyboard or copying from right-to-left text adds to an ASCII value. */
 function normalizeIdentifier(text: string): string {
-  return (
-    text
-      .replace(DIRECTION_MARKS, '')
-      // Both digit blocks start at a multiple of 16.
-      .replace(ARABIC_AND_PERSIAN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-      .trim()
-  );
+  return normalizeDigits(text.replace(DIRECTION_MARKS, '')).trim();
 }
 
 const identifierSchema = z.string().overwrite(normalizeIdentifier);
@@ -39,37 +33,42 @@ const codeSchema = identifierSchema.overwrite((text) => text.replace(/[\s-]/g, '
 
 export const emailSchema = identifierSchema
   .toLowerCase()
-  .pipe(z.email(withError('emailInvalid')).max(EMAIL_MAX_LENGTH, withError('emailInvalid')));
+  .pipe(
+    z.email(createErrorOptions('emailInvalid')).max(EMAIL_MAX_LENGTH, createErrorOptions('emailInvalid')),
+  );
 
 export const newPasswordSchema = z
   .string()
-  .min(PASSWORD_MIN_LENGTH, withError('passwordTooShort'))
-  .max(PASSWORD_MAX_LENGTH, withError('passwordTooLong'));
+  .min(PASSWORD_MIN_LENGTH, createErrorOptions('passwordTooShort'))
+  .max(PASSWORD_MAX_LENGTH, createErrorOptions('passwordTooLong'));
 
 export const usernameSchema = identifierSchema
   .toLowerCase()
   .overwrite((text) => text.replace(/^@/, ''))
   .regex(
     new RegExp(`^[a-z0-9_]{${USERNAME_MIN_LENGTH},${USERNAME_MAX_LENGTH}}$`),
-    withError('usernameInvalid'),
+    createErrorOptions('usernameInvalid'),
   );
 
 export const pairCodeSchema = codeSchema
   .toUpperCase()
-  .regex(new RegExp(`^[${PAIR_CODE_ALPHABET}]{${PAIR_CODE_LENGTH}}$`), withError('codeOrUsernameInvalid'));
+  .regex(
+    new RegExp(`^[${PAIR_CODE_ALPHABET}]{${PAIR_CODE_LENGTH}}$`),
+    createErrorOptions('codeOrUsernameInvalid'),
+  );
 
 export const codeOrUsernameSchema = identifierSchema.refine(
   (text) => pairCodeSchema.safeParse(text).success || usernameSchema.safeParse(text).success,
-  withError('codeOrUsernameInvalid'),
+  createErrorOptions('codeOrUsernameInvalid'),
 );
 
 export const signInCodeSchema = codeSchema.regex(
   new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`),
-  withError('signInCodeInvalid'),
+  createErrorOptions('signInCodeInvalid'),
 );
 
 /** An empty string means no note. */
-export const noteSchema = z.string().trim().max(NOTE_MAX_LENGTH, withError('noteTooLong'));
+export const noteSchema = z.string().trim().max(NOTE_MAX_LENGTH, createErrorOptions('noteTooLong'));
 
 /** A Firebase Auth uid. It has no underscore, which separates the parts of a document id. */
 export const userIdSchema = z.string().regex(/^[A-Za-z0-9]{1,128}$/);
@@ -82,17 +81,17 @@ export const timeZoneSchema = z.string().regex(/^[A-Za-z0-9_+/-]{1,64}$/);
 export const challengeTitleSchema = z
   .string()
   .trim()
-  .min(1, withError('titleRequired'))
-  .max(CHALLENGE_TITLE_MAX_LENGTH, withError('titleTooLong'));
+  .min(1, createErrorOptions('titleRequired'))
+  .max(CHALLENGE_TITLE_MAX_LENGTH, createErrorOptions('titleTooLong'));
 
 export const challengeTargetSchema = z
-  .int(withError('targetInvalid'))
-  .min(1, withError('targetInvalid'))
-  .max(CHALLENGE_MAX_TARGET, withError('targetInvalid'));
+  .int(createErrorOptions('targetInvalid'))
+  .min(1, createErrorOptions('targetInvalid'))
+  .max(CHALLENGE_MAX_TARGET, createErrorOptions('targetInvalid'));
 
-export const challengeEndDateSchema = z.iso.date(withError('endDateInvalid'));
+export const challengeEndDateSchema = z.iso.date(createErrorOptions('endDateInvalid'));
 
 export const inviteeIdsSchema = z
   .array(userIdSchema)
-  .min(1, withError('inviteesRequired'))
-  .max(CHALLENGE_MAX_INVITEES, withError('tooManyInvitees'));
+  .min(1, createErrorOptions('inviteesRequired'))
+  .max(CHALLENGE_MAX_INVITEES, createErrorOptions('tooManyInvitees'));

@@ -6,7 +6,7 @@ import { SAMPLE_DAY_COUNTS, seedSampleData, type SampleName } from './sample-dat
 import { createStandIns, type StandIns } from './stand-ins';
 
 declare global {
-  /** Lets a flow test, or a developer in the console, inspect and steer the stand-ins. */
+  /** Lets a flow test, or a developer in the console, inspect and control the stand-ins. */
   var standIns: StandIns;
 }
 

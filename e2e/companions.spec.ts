@@ -12,11 +12,11 @@ import {
   getCompanionRow,
   getStatusButton,
   openEmulatorApp,
-  pressButton,
   readStoredText,
   signUpUser,
 } from './support/companion-users';
-import { expect, test as baseTest } from './support/fixtures';
+import { test as baseTest, expect } from './support/fixtures';
+import { pressButton } from './support/press';
 
 const EMULATOR_URL = /:(9099|8080|5001)\//;
 /** Firestore's transport requests this image after a failed connection, to tell a network fault from a server's. */
@@ -73,7 +73,7 @@ function readSignInCode(email) {
   return lines.find((line) => line.includes('devOutbox') && line.includes(email))?.match(/\b\d{6}\b/)?.[0];
 }
 
-function expectRow(viewer, companion, statusText, options?) {
+function expectCompanionStatus(viewer, companion, statusText, options?) {
   return expect(getCompanionRow(viewer, companion)).toHaveAccessibleName(new RegExp(statusText), options);
 }
 
@@ -93,9 +93,9 @@ test('acceptance check 10: a missed Asr shows as not shared under prayedOnly', a
   const [first, second] = await createCompanions(context, otherContext, 'Prayed only');
   await pressButton(first.page, 'Back');
   await getStatusButton(first, 'Asr: Home').click();
-  await expectRow(second, first, 'Asr: Home');
+  await expectCompanionStatus(second, first, 'Asr: Home');
   await getStatusButton(first, 'Asr: Missed').click();
-  await expectRow(second, first, 'Asr: Not shared');
+  await expectCompanionStatus(second, first, 'Asr: Not shared');
 });
 
 test('acceptance check 11: a fourth reminder is refused with the limit', async ({
@@ -115,7 +115,7 @@ test('acceptance check 11: a fourth reminder is refused with the limit', async (
   await expect(second.page.getByText(`A reminder from ${first.username}`, { exact: true })).toHaveCount(3);
 });
 
-test('acceptance check 12: a deleted account leaves its companions’ lists and keeps local logs', async ({
+test('acceptance check 12: a deleted account is removed from its companions’ lists and keeps local logs', async ({
   context,
   otherContext,
 }) => {
@@ -148,11 +148,11 @@ test('a log made offline survives a restart and is written once', async ({ conte
   await first.page.goto(`${process.env.PREVIEW_URL}/companions`);
   await expect(first.page.getByText('1 change not sent yet')).toBeVisible();
   await expect(getCompanionRow(first, second)).toBeVisible();
-  await expectRow(second, first, 'Fajr: Not shared');
+  await expectCompanionStatus(second, first, 'Fajr: Not shared');
 
   const requests = collectRequests(context);
   await context.unroute(EMULATOR_URL);
-  await expectRow(second, first, 'Fajr: Mosque', { timeout: RECONNECT_TIMEOUT_MS });
+  await expectCompanionStatus(second, first, 'Fajr: Mosque', { timeout: RECONNECT_TIMEOUT_MS });
   await expect(first.page.getByText('1 change not sent yet')).toBeHidden();
   expect(requests.filter((request) => request.includes('_fajr'))).toHaveLength(1);
 });
@@ -210,7 +210,7 @@ test('no request holds a private record or the location', async ({ context, othe
   const [first, second] = await createCompanions(context, otherContext, 'Everything', {
     sample: 'one-month',
   });
-  await expectRow(second, first, 'Fajr: (Mosque|Home|Missed)');
+  await expectCompanionStatus(second, first, 'Fajr: (Mosque|Home|Missed)');
 
   const storedText = await first.page.evaluate(() => JSON.stringify({ ...localStorage }));
   const privateTexts = [

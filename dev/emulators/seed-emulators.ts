@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { SharedPrayerName, SharedPrayerStatus, Visibility } from '@contract/enums';
+import type { SharedPrayerStatus, Visibility } from '@contract/enums';
 import { isStatusShared } from '@contract/visibility';
 import { inMemoryPersistence } from 'firebase/auth';
 
+import { SHARED_DAY_COUNT } from '@/lib/companions';
+import { PRAYERS } from '@/lib/prayer-times';
+import { addDays, getLocalDate } from '@/lib/time';
 import { CompanionsError } from '@/services/companions/companions-error';
 import {
   createFirebaseBackend,
@@ -14,9 +17,7 @@ import { EMULATOR_HOST, EMULATOR_OPTIONS } from './emulator-config';
 import { getTestEmail, MAIN_TEST_USERNAME, TEST_PASSWORD } from './test-logins';
 
 const TIME_ZONE = 'Asia/Riyadh';
-const DAY_MS = 86_400_000;
-const SHARED_DAY_COUNT = 7;
-const PRAYERS: SharedPrayerName[] = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'];
+
 const PRAYERS_LOGGED_TODAY = PRAYERS.slice(0, 3);
 const STATUS_CYCLE: SharedPrayerStatus[] = [
   'mosque',
@@ -36,7 +37,7 @@ interface TestUser {
 }
 
 function getDate(dayOffset: number): string {
-  return new Date(Date.now() + dayOffset * DAY_MS).toLocaleDateString('sv-SE', { timeZone: TIME_ZONE });
+  return addDays(getLocalDate(Date.now(), TIME_ZONE), dayOffset);
 }
 
 async function shareRecentPrayers({ backend, userId, visibility }: TestUser): Promise<void> {
@@ -54,12 +55,12 @@ async function shareRecentPrayers({ backend, userId, visibility }: TestUser): Pr
 }
 
 async function createChallenges(
-  main: TestUser,
+  mainUser: TestUser,
   companion: TestUser,
   otherCompanion: TestUser,
 ): Promise<void> {
   const fajrId = randomUUID();
-  await main.backend.createChallenge({
+  await mainUser.backend.createChallenge({
     challengeId: fajrId,
     template: 'fajrJamaah',
     title: '٤٠ فجرًا في جماعة',
@@ -77,7 +78,7 @@ async function createChallenges(
     title: 'استغفار الأسبوع',
     target: 1000,
     endDate: getDate(7),
-    inviteeIds: [main.userId],
+    inviteeIds: [mainUser.userId],
   });
   await companion.backend.reportChallengeCount({
     challengeId: istighfarId,
@@ -103,7 +104,7 @@ export async function seedEmulators(): Promise<void> {
   }
 
   try {
-    const main = await createUser(MAIN_TEST_USERNAME, 'prayedOnly');
+    const mainUser = await createUser(MAIN_TEST_USERNAME, 'prayedOnly');
     const sharesAll = await createUser('shares_all', 'all');
     const sharesPrayed = await createUser('prayed_only', 'prayedOnly');
     const sharesNothing = await createUser('no_sharing', 'none');
@@ -112,14 +113,14 @@ export async function seedEmulators(): Promise<void> {
 
     for (const companion of [sharesAll, sharesPrayed, sharesNothing]) {
       await companion.backend.requestCompanionship(MAIN_TEST_USERNAME);
-      await main.backend.answerRequest(companion.userId, 'accepted');
+      await mainUser.backend.answerRequest(companion.userId, 'accepted');
     }
     await requester.backend.requestCompanionship(MAIN_TEST_USERNAME);
-    await createChallenges(main, sharesAll, sharesPrayed);
-    await sharesAll.backend.sendDua({ recipientId: main.userId, presetId: 'acceptance' });
+    await createChallenges(mainUser, sharesAll, sharesPrayed);
+    await sharesAll.backend.sendDua({ recipientId: mainUser.userId, presetId: 'acceptance' });
     await sharesPrayed.backend.sendReminder({
       messageId: randomUUID(),
-      recipientId: main.userId,
+      recipientId: mainUser.userId,
       presetId: 'fajr',
     });
     await shareRecentPrayers(sharesAll);

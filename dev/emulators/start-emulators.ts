@@ -102,7 +102,7 @@ export async function startEmulators(): Promise<Emulators> {
   const interruptCli = (): boolean => cli.kill('SIGINT');
   process.once('exit', interruptCli);
 
-  async function stop(): Promise<void> {
+  async function stopCli(): Promise<void> {
     process.off('exit', interruptCli);
     if (!isRunning(cli)) return;
     interruptCli();
@@ -112,8 +112,8 @@ export async function startEmulators(): Promise<Emulators> {
   try {
     await waitUntilReady(cli);
   } catch (error) {
-    await stop();
+    await stopCli();
     throw error;
   }
-  return { stop };
+  return { stop: stopCli };
 }

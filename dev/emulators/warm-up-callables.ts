@@ -18,7 +18,8 @@ async function sendInvalidRequest(name: CallableName): Promise<void> {
     body: JSON.stringify({ data: null }),
   });
   const body = await response.text();
-  if (response.status !== 400) throw new Error(`${name} answered ${response.status}, expected 400: ${body}`);
+  if (response.status !== 400)
+    throw new Error(`${name} returned HTTP status ${response.status}, expected 400: ${body}`);
 }
 
 /**

@@ -12,7 +12,11 @@ export function createChallengeRequests({ getState, setState }: BackendStore): C
   const getUsername = (): string => getState().profile?.username ?? '';
   const getMembers = (id: string): ChallengeMember[] => getState().membersByChallenge[id] ?? [];
 
-  function updateChallenge(id: string, changes: Partial<Challenge>, members = getMembers(id)): void {
+  function updateChallenge(
+    id: string,
+    changes: Partial<Challenge>,
+    members: ChallengeMember[] = getMembers(id),
+  ): void {
     const total = members.reduce((sum, { count }) => sum + count, 0);
     setState(({ challenges, membersByChallenge }) => ({
       membersByChallenge: { ...membersByChallenge, [id]: members },

@@ -46,10 +46,11 @@ export function watchState<Value>(
   onValue: (value: Value) => void,
 ): Unsubscribe {
   let isSubscribed = true;
-  const report = (value: Value): void => void Promise.resolve().then(() => isSubscribed && onValue(value));
-  report(select(store.getState()));
+  const reportValue = (value: Value): void =>
+    void Promise.resolve().then(() => isSubscribed && onValue(value));
+  reportValue(select(store.getState()));
   const unsubscribe = store.subscribe((state, previous) => {
-    if (!shallow(select(state), select(previous))) report(select(state));
+    if (!shallow(select(state), select(previous))) reportValue(select(state));
   });
   return () => {
     isSubscribed = false;

@@ -20,7 +20,10 @@ export type BackendStandIn = CompanionsBackend & {
 export function createBackendStandIn(): BackendStandIn {
   const store = createBackendStore();
 
-  function watch<Value>(select: (state: BackendState) => Value, observer: Observer<Value>): Unsubscribe {
+  function watchConfirmedState<Value>(
+    select: (state: BackendState) => Value,
+    observer: Observer<Value>,
+  ): Unsubscribe {
     return watchState(store, select, (value) => observer.onValue(value, { isFromCache: false }));
   }
 
@@ -46,16 +49,17 @@ export function createBackendStandIn(): BackendStandIn {
     overrides: {},
     resetConnection: async () => undefined,
     watchAccount: (onAccount) => watchState(store, (state) => state.account, onAccount),
-    watchProfile: (observer) => watch((state) => state.profile, observer),
-    watchCompanionships: (observer) => watch((state) => state.companionships, observer),
+    watchProfile: (observer) => watchConfirmedState((state) => state.profile, observer),
+    watchCompanionships: (observer) => watchConfirmedState((state) => state.companionships, observer),
     watchSharedPrayers: (userId, fromDate, observer) =>
-      watch(
+      watchConfirmedState(
         (state) => state.sharedPrayers.filter((row) => row.userId === userId && row.date >= fromDate),
         observer,
       ),
-    watchMessages: (observer) => watch((state) => state.messages, observer),
-    watchChallenges: (observer) => watch((state) => state.challenges, observer),
-    watchChallengeMembers: (id, observer) => watch((state) => state.membersByChallenge[id] ?? [], observer),
+    watchMessages: (observer) => watchConfirmedState((state) => state.messages, observer),
+    watchChallenges: (observer) => watchConfirmedState((state) => state.challenges, observer),
+    watchChallengeMembers: (id, observer) =>
+      watchConfirmedState((state) => state.membersByChallenge[id] ?? [], observer),
   };
   return standIn;
 }

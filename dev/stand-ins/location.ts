@@ -1,5 +1,7 @@
 import type { LocationService, PositionResult } from '@/services/location';
 
+import { RIYADH } from '../sample-data/locations';
+
 export type LocationStandIn = LocationService & {
   result: PositionResult;
   /** False until `requestPosition` is called or a test sets it. */
@@ -7,12 +9,10 @@ export type LocationStandIn = LocationService & {
   promptCount: number;
 };
 
-const RIYADH_COORDINATES = { lat: 24.7136, lng: 46.6753 };
-
 /** Creates a location service that answers with its `result` field. */
 export function createLocationStandIn(): LocationStandIn {
   const standIn: LocationStandIn = {
-    result: { coordinates: RIYADH_COORDINATES },
+    result: { coordinates: { lat: RIYADH.lat, lng: RIYADH.lng } },
     isGranted: false,
     promptCount: 0,
     requestPosition: async () => {

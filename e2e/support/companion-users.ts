@@ -1,18 +1,16 @@
 import { randomBytes } from 'node:crypto';
 
-import { expect, type BrowserContext, type Page } from '@playwright/test';
-
 import { EMULATOR_HOST } from '@dev/emulators/emulator-config';
 import { getTestEmail, TEST_PASSWORD } from '@dev/emulators/test-logins';
+import { type BrowserContext, expect, type Page } from '@playwright/test';
+
+import { getLocalDate } from '@/lib/time';
 
 import { PHONE_OPTIONS } from './browser-options';
-import { openApp, type AppOptions } from './open-app';
+import { type AppOptions, openApp } from './open-app';
+import { pressButton } from './press';
 
-export type User = { page: Page; username: string };
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+export type BrowserUser = { page: Page; username: string };
 
 /** Returns the JSON that the app has stored under the key that ends in `storeKey`. */
 export function readStoredText(page: Page, storeKey: string) {
@@ -31,7 +29,7 @@ function waitForSnapshot(page: Page, pattern: RegExp) {
 export async function openEmulatorApp(context: BrowserContext, options: AppOptions = {}) {
   await context.addInitScript((host) => (globalThis.emulatorHost = host), EMULATOR_HOST);
   const page = await context.newPage();
-  const today = new Date().toLocaleDateString('sv-SE', { timeZone: PHONE_OPTIONS.timezoneId });
+  const today = getLocalDate(Date.now(), PHONE_OPTIONS.timezoneId);
   await openApp(page, { sample: 'empty', language: 'en', now: `${today}T21:30:00+03:00`, ...options });
   return page;
 }
@@ -41,7 +39,7 @@ export async function signUpUser(
   context: BrowserContext,
   visibilityLabel = 'Everything',
   options: AppOptions = {},
-): Promise<User> {
+): Promise<BrowserUser> {
   const page = await openEmulatorApp(context, { path: '/account/sign-up', ...options });
   const username = `user_${randomBytes(4).toString('hex')}`;
   await page.getByLabel('E-mail address').fill(getTestEmail(username));
@@ -57,12 +55,12 @@ export async function signUpUser(
 }
 
 /** Returns the row of `companion` on the Companions screen of `viewer`. */
-export function getCompanionRow(viewer: User, companion: User) {
+export function getCompanionRow(viewer: BrowserUser, companion: BrowserUser) {
   return viewer.page.getByRole('button', { name: new RegExp(`${companion.username}.*Fajr`) });
 }
 
 /** `requester` enters the code of `addressee`, who accepts. Both start and end on Companions. */
-export async function connectUsers(requester: User, addressee: User) {
+export async function connectUsers(requester: BrowserUser, addressee: BrowserUser) {
   await pressButton(addressee.page, 'Add');
   const pairCode = await addressee.page.getByText(/^\w{4}-\w{4}$/).innerText();
   await pressButton(addressee.page, 'Back');
@@ -77,6 +75,6 @@ export async function connectUsers(requester: User, addressee: User) {
   ]);
 }
 
-export function getStatusButton({ page }: User, name: string) {
+export function getStatusButton({ page }: BrowserUser, name: string) {
   return page.getByRole('checkbox', { name, exact: true });
 }

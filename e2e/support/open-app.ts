@@ -1,9 +1,8 @@
+import { type Language, LANGUAGES } from '@contract/enums';
+import type { SampleName } from '@dev/sample-data';
 import type { Page } from '@playwright/test';
 
-import type { SampleName } from '@dev/sample-data';
-
-export const LANGUAGES = ['ar', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
+export { type Language, LANGUAGES };
 
 export type AppOptions = {
   path?: string;

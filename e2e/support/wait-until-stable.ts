@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 /** Shorter than the one second between two ticks of a countdown. */
 const IDLE_INTERVAL_MS = 300;
 /** A screen that animates continuously is accepted as it is after this time. */
-const TIMEOUT_MS = 3_000;
+const STABILITY_TIMEOUT_MS = 3_000;
 
 /** Waits until the fonts have loaded and the document has stopped changing. */
 export async function waitUntilStable(page: Page): Promise<void> {
@@ -19,6 +19,6 @@ export async function waitUntilStable(page: Page): Promise<void> {
         }).observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
       });
     },
-    { idleIntervalMs: IDLE_INTERVAL_MS, timeoutMs: TIMEOUT_MS },
+    { idleIntervalMs: IDLE_INTERVAL_MS, timeoutMs: STABILITY_TIMEOUT_MS },
   );
 }

@@ -1,4 +1,5 @@
-import { normalizeDigits } from './digits';
+import { normalizeDigits } from '@contract/digits';
+
 import { removeInvisibleCharacters } from './invisible-characters';
 
 type ParsedInteger = { value: number } | { error: 'empty' | 'notNumber' | 'notInteger' };

@@ -1,4 +1,5 @@
-import { normalizeDigits } from './digits';
+import { normalizeDigits } from '@contract/digits';
+
 import { removeInvisibleCharacters } from './invisible-characters';
 
 /** Latin accents, tashkil, combining hamza and madda, and Quranic annotation marks. */

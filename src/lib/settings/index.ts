@@ -1,9 +1,9 @@
+import { LANGUAGES } from '@contract/enums';
 import { z } from 'zod';
 
 import { DEFAULT_PRAYER_SETTINGS, prayerSchema, prayerSettingsSchema } from '@/lib/prayer-times';
 import { instantSchema } from '@/lib/records/record-fields';
 
-const LANGUAGES = ['ar', 'en'] as const;
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export const DIGIT_SYSTEMS = ['arabicIndic', 'western'] as const;
 /** Minutes between a reminder and its prayer. 0 turns the reminder off. */

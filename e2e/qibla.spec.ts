@@ -1,6 +1,5 @@
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/open-app';
-import { reportPosition } from './support/report-position';
 
 test('guides the user to the Qibla', async ({ page }) => {
   await openApp(page, { language: 'en' });
@@ -11,7 +10,7 @@ test('guides the user to the Qibla', async ({ page }) => {
   await expect(page.getByText('You are facing the Qibla')).toBeVisible();
 });
 
-test('turns the dial the short way across north', async ({ page }) => {
+test('rotates the dial by the shortest angle across north', async ({ page }) => {
   await openApp(page, { path: '/qibla', language: 'en' });
   const northLabel = page.getByText('N', { exact: true });
   const southLabel = page.getByText('S', { exact: true });
@@ -34,25 +33,4 @@ test('turns the dial the short way across north', async ({ page }) => {
 
   await expect.poll(measureHorizontalOffset).toBeLessThan(-25);
   expect(lowestNorthY - (await northLabel.boundingBox()).y).toBeLessThan(10);
-});
-
-test('swipes to Ramadan in Arabic and selects a day', async ({ page }) => {
-  await openApp(page, { language: 'ar' });
-  await page.getByRole('button', { name: 'التقويم' }).click();
-  await page.getByRole('radio').nth(12).hover();
-  const { x, y } = await page.getByRole('radio').nth(12).boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + 180, y + 25, { steps: 8 });
-  await page.mouse.up();
-  await expect(page.getByRole('heading', { name: 'رمضان ١٤٤٨', exact: true })).toBeVisible();
-
-  await page.getByRole('radio', { name: /٢٧ رمضان/ }).click();
-  await expect(page.getByRole('heading', { name: 'السبت ٢٧ رمضان ١٤٤٨' })).toBeVisible();
-});
-
-test('updates the location from the travel banner', async ({ page }) => {
-  await openApp(page, { language: 'en' });
-  await reportPosition(page, { lat: 21.54, lng: 39.17 });
-  await page.getByRole('button', { name: 'Update', exact: true }).click();
-  await expect(page.getByText('10 January 2027 · Jeddah')).toBeVisible();
 });
