@@ -21,11 +21,11 @@ export async function logAllPrayers(status = 'Mosque') {
 
 export async function typeText(label: string, text: string) {
   await fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
 }
 
 export async function searchCity(query: string) {
   await typeText('Search for a city', query);
-  await advanceTime();
 }
 
 /** Searches for `query` and presses the first result, which must be Cairo. */

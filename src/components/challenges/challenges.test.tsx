@@ -83,6 +83,14 @@ it('shows the not-found state for an unknown id', async () => {
   expect(screen.getByText('This challenge was not found')).toBeOnTheScreen();
 });
 
+it('asks before discarding an edited title', async () => {
+  await renderSignedIn('/challenges/fajr');
+  await press('Edit title');
+  await typeText('Title', 'Fajr with family');
+  await press('Close');
+  expect(screen.getByText('Discard what you wrote?')).toBeOnTheScreen();
+});
+
 it('lets the creator edit the title', async () => {
   await renderSignedIn('/challenges/fajr');
   await press('Edit title');

@@ -1,16 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import { clearStorageFaults, failReads } from '@test-support/storage-faults';
+import { typeText } from '@test-support/user-actions';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { deedEntryStore, hasDeedEntries } from '@/stores/muhasaba-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
-const path = '/muhasaba';
+const TAB_PATH = '/muhasaba';
 const COVENANT_LABEL = 'What you intend for today';
 
-function storeEntry(fields = {}) {
+function createEntrySaver(fields = {}) {
   const entry = {
     id: 'entry',
     date: '2027-01-10',
@@ -22,33 +23,28 @@ function storeEntry(fields = {}) {
   return () => deedEntryStore.save({ ...entry, ...fields });
 }
 
-async function typeText(label, text) {
-  await fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
-}
-
 describe('covenant', () => {
   it('stays confirmed after an edit and a restart', async () => {
-    await renderApp({ path });
+    await renderApp({ path: TAB_PATH });
     await press('Confirm for today');
     await resumeApp('2027-01-10 15:00');
     await press('Edit covenant');
     await typeText(COVENANT_LABEL, 'Call my mother');
     await press('Save');
-    await restartApp(path);
+    await restartApp(TAB_PATH);
     expect(screen.getByText('Call my mother')).toBeOnTheScreen();
     expect(screen.getByText(/Confirmed at (1:38 PM|13:38)/)).toBeOnTheScreen();
   });
 
   it('offers yesterday’s text for confirmation in a new month', async () => {
-    await renderApp({ path, sample: 'one-month', now: '2027-01-31 20:00' });
+    await renderApp({ path: TAB_PATH, sample: 'one-month', now: '2027-01-31 20:00' });
     await resumeApp('2027-02-01 06:00');
     expect(screen.getByText(/call my mother/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Confirm for today' })).toBeOnTheScreen();
   });
 
   it('keeps a text of 501 characters in the field and names the limit', async () => {
-    await renderApp({ path });
+    await renderApp({ path: TAB_PATH });
     await press('Edit covenant');
     await typeText(COVENANT_LABEL, 'a'.repeat(501));
     await press('Save');
@@ -57,7 +53,7 @@ describe('covenant', () => {
   });
 
   it('asks before discarding a change', async () => {
-    await renderApp({ path });
+    await renderApp({ path: TAB_PATH });
     await press('Edit covenant');
     await typeText(COVENANT_LABEL, 'Call my mother');
     await press('Close');
@@ -68,15 +64,15 @@ describe('covenant', () => {
 
 describe('adding an entry', () => {
   it('logs a catalogue deed in two presses', async () => {
-    await renderApp({ path });
+    await renderApp({ path: TAB_PATH });
     await press('Add good deed');
     await press(/^Prayed on time/);
-    await restartApp(path);
+    await restartApp(TAB_PATH);
     expect(screen.getByRole('button', { name: /^Prayed on time/ })).toBeOnTheScreen();
   });
 
   it('logs to yesterday while yesterday is selected', async () => {
-    await renderApp({ path });
+    await renderApp({ path: TAB_PATH });
     await press('Yesterday', 'radio');
     await press('Add shortcoming');
     await press(/^Wasted time/);
@@ -84,14 +80,14 @@ describe('adding an entry', () => {
   });
 
   it('lists a recent choice first', async () => {
-    await renderApp({ path: '/muhasaba/add', prepare: storeEntry({ date: '2026-12-20' }) });
+    await renderApp({ path: '/muhasaba/add', prepare: createEntrySaver({ date: '2026-12-20' }) });
     expect(screen.getAllByRole('button', { name: /^Source/ })[0]).toHaveAccessibleName(
       'Source: Gave charity',
     );
   });
 
   it('turns a search without results into free text', async () => {
-    await renderApp({ path });
+    await renderApp({ path: TAB_PATH });
     await press('Add good deed');
     await typeText('Search deeds', 'Fixed a bicycle');
     expect(screen.getByText('Nothing in the list matches')).toBeOnTheScreen();
@@ -117,24 +113,27 @@ describe('adding an entry', () => {
 
 describe('an entry', () => {
   it('shows the citation and the remedy of a shortcoming', async () => {
-    await renderApp({ path, prepare: storeEntry({ kind: 'shortcoming', catalogId: 'excess' }) });
+    await renderApp({
+      path: TAB_PATH,
+      prepare: createEntrySaver({ kind: 'shortcoming', catalogId: 'excess' }),
+    });
     await press(/^Was wasteful/);
     expect(screen.getByText(/^Quran, .* 7:31$/)).toBeOnTheScreen();
     expect(screen.getByText(/^Take only what you need/)).toBeOnTheScreen();
   });
 
   it('keeps an added note', async () => {
-    await renderApp({ path, prepare: storeEntry() });
+    await renderApp({ path: TAB_PATH, prepare: createEntrySaver() });
     await press(/^Gave charity/);
     await press('Add a note');
     await typeText('Note', 'After Dhuhr');
     await press('Save');
-    await restartApp(path);
+    await restartApp(TAB_PATH);
     expect(screen.getByRole('button', { name: /Gave charity.*After Dhuhr/ })).toBeOnTheScreen();
   });
 
   it('leaves no text in storage when it is deleted', async () => {
-    await renderApp({ path, prepare: storeEntry({ text: 'After Dhuhr' }) });
+    await renderApp({ path: TAB_PATH, prepare: createEntrySaver({ text: 'After Dhuhr' }) });
     await press(/^Gave charity/);
     await press('Delete');
     expect(screen.getByText('Nothing noted yet')).toBeOnTheScreen();
@@ -142,7 +141,7 @@ describe('an entry', () => {
   });
 
   it('is restored with its note by undo', async () => {
-    await renderApp({ path, prepare: storeEntry({ text: 'After Dhuhr' }) });
+    await renderApp({ path: TAB_PATH, prepare: createEntrySaver({ text: 'After Dhuhr' }) });
     await press(/^Gave charity/);
     await press('Delete');
     await press('Undo');
@@ -151,7 +150,7 @@ describe('an entry', () => {
 });
 
 it('reads an earlier month only when it is opened', async () => {
-  await renderApp({ path, prepare: storeEntry({ date: '2026-11-03' }) });
+  await renderApp({ path: TAB_PATH, prepare: createEntrySaver({ date: '2026-11-03' }) });
   await press('Earlier days');
   await press('Previous month');
   expect(hasDeedEntries('2026-11-03')).toBe(false);
@@ -160,16 +159,16 @@ it('reads an earlier month only when it is opened', async () => {
 });
 
 it('turns on one reminder without the other', async () => {
-  await renderApp({ path });
+  await renderApp({ path: TAB_PATH });
   await press(/^Friday/, 'switch');
   expect(useSettingsStore.getState().reminders).toMatchObject({ fridayReview: true, eveningLog: false });
 });
 
 describe('when the records cannot be read', () => {
   async function restartWithFailedRead(key) {
-    await renderApp({ path, prepare: storeEntry() });
+    await renderApp({ path: TAB_PATH, prepare: createEntrySaver() });
     failReads(key);
-    await restartApp(path);
+    await restartApp(TAB_PATH);
   }
 
   it('does not offer to confirm the covenant', async () => {
@@ -201,7 +200,7 @@ describe('while free text is being written', () => {
   }
 
   beforeEach(async () => {
-    ({ notifications } = await renderApp({ path }));
+    ({ notifications } = await renderApp({ path: TAB_PATH }));
     await press('Add good deed');
     await press('Write in your own words');
     await typeText('What happened?', 'Fixed a bicycle');
@@ -216,7 +215,7 @@ describe('while free text is being written', () => {
 
   it('Save returns to the tab', async () => {
     await press('Save');
-    expect(screen).toHavePathname(path);
+    expect(screen).toHavePathname(TAB_PATH);
   });
 
   it('a tapped notification asks before discarding the text', async () => {

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import { press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import { failReads } from '@test-support/storage-faults';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { typeText } from '@test-support/user-actions';
+import { act, screen } from 'expo-router/testing-library';
 
 import { deedEntryStore, hasWeeklyReview } from '@/stores/muhasaba-store';
 import { saveReviewDraft } from '@/stores/review-draft-store';
@@ -11,11 +12,6 @@ const REVIEW_PATH = '/muhasaba/review';
 const THURSDAY = '2027-01-14 20:00';
 const FRIDAY = '2027-01-15 14:00';
 const FIRST_QUESTION = 'What do I thank Allah for this week?';
-
-async function typeAnswer(text) {
-  await fireEvent.changeText(screen.getByLabelText(FIRST_QUESTION), text);
-  await advanceTime();
-}
 
 it('acceptance check 8: on Thursday the review is locked and shows the unlock day', async () => {
   await renderApp({ path: TAB_PATH, now: THURSDAY });
@@ -60,7 +56,7 @@ it('totals a week that spans two months', async () => {
 it('saves the trimmed answer and leaves no draft', async () => {
   await renderApp({ path: TAB_PATH, now: FRIDAY });
   await press(/^Friday review/);
-  await typeAnswer('My health ');
+  await typeText(FIRST_QUESTION, 'My health ');
   await press('Save');
   await restartApp(TAB_PATH);
   await press(/^Friday review.*Saved/);
@@ -69,7 +65,7 @@ it('saves the trimmed answer and leaves no draft', async () => {
 
 it('refuses an answer of 1,001 characters', async () => {
   await renderApp({ path: REVIEW_PATH, now: FRIDAY });
-  await typeAnswer('a'.repeat(1001));
+  await typeText(FIRST_QUESTION, 'a'.repeat(1001));
   await press('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(/longer than 1000 characters/);
   expect(hasWeeklyReview('2027-01-09')).toBe(false);
@@ -77,7 +73,7 @@ it('refuses an answer of 1,001 characters', async () => {
 
 it('keeps a draft across leaving the screen and a restart', async () => {
   await renderApp({ path: REVIEW_PATH, now: FRIDAY });
-  await typeAnswer('My health');
+  await typeText(FIRST_QUESTION, 'My health');
   await press('Back');
   await restartApp(TAB_PATH);
   await press(/^Friday review.*Unsaved draft/);
@@ -86,7 +82,7 @@ it('keeps a draft across leaving the screen and a restart', async () => {
 
 it('keeps a draft readable after its editing period', async () => {
   await renderApp({ path: REVIEW_PATH, now: FRIDAY });
-  await typeAnswer('My health');
+  await typeText(FIRST_QUESTION, 'My health');
   await resumeApp('2027-01-22 06:00');
   expect(screen.getByRole('heading', { name: 'Unsaved draft' })).toBeOnTheScreen();
   expect(screen.getByText('My health')).toBeOnTheScreen();
@@ -94,7 +90,7 @@ it('keeps a draft readable after its editing period', async () => {
 
 it('reports a failed save and keeps the draft', async () => {
   await renderApp({ path: REVIEW_PATH, now: FRIDAY });
-  await typeAnswer('My health');
+  await typeText(FIRST_QUESTION, 'My health');
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
   await press('Save');
   expect(screen.getByText(/could not save this/)).toBeOnTheScreen();
@@ -102,15 +98,15 @@ it('reports a failed save and keeps the draft', async () => {
   expect(screen.getByLabelText(FIRST_QUESTION)).toHaveDisplayValue('My health');
 });
 
-it('shows a designed state for a link that names no week', async () => {
+it('shows the not-found state for a link that names no week', async () => {
   await renderApp({ path: `${REVIEW_PATH}?weekStart=2027-01-05` });
   expect(screen.getByText('That week was not found')).toBeOnTheScreen();
 });
 
 describe.each(['weekly-reviews/2027-01', 'review-drafts'])('when %s cannot be read', (key) => {
   beforeEach(async () => {
-    const prepare = () => saveReviewDraft('2027-01-09', { q1: 'My health', q2: '', q3: '' });
-    await renderApp({ path: TAB_PATH, now: FRIDAY, prepare });
+    const saveDraft = () => saveReviewDraft('2027-01-09', { q1: 'My health', q2: '', q3: '' });
+    await renderApp({ path: TAB_PATH, now: FRIDAY, prepare: saveDraft });
     failReads(key);
     await restartApp(REVIEW_PATH);
   });

@@ -1,7 +1,7 @@
 import { saveCompleteDays } from '@test-support/prayer-logs';
 import { advanceTime, launchApp, prepareApp, press, renderApp, restartApp } from '@test-support/render-app';
 import { clearStorageFaults, failReads } from '@test-support/storage-faults';
-import { navigateTo } from '@test-support/user-actions';
+import { logAllPrayers, navigateTo } from '@test-support/user-actions';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { summarizeDays } from '@/lib/stats/day-summary';
@@ -45,8 +45,7 @@ it.each(['Yesterday', 'Today'])(
   async (day) => {
     await renderApp({ now: '2027-01-10 20:00', prepare: () => saveCompleteDays('2027-01-09') });
     expect(screen.getByRole('button', { name: 'Streak: 1 day' })).toBeOnTheScreen();
-    for (const prayer of ['Fajr', 'Dhuhr', 'Asr', 'Maghrib', 'Isha'])
-      await press(`${prayer}: Home`, 'checkbox');
+    await logAllPrayers('Home');
     expect(screen.getByRole('button', { name: 'Streak: 2 days' })).toBeOnTheScreen();
 
     await press(new RegExp(`^${day}:`), 'radio');
