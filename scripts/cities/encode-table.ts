@@ -9,7 +9,7 @@ import {
 
 import { createCountry } from './countries';
 import searchAliases from './data/search-aliases.json';
-import type { LabelledCity } from './label-namesakes';
+import type { LabelledCity } from './label-duplicate-names';
 import { isArabCountry } from './read-cities';
 import { createTimeZoneAliases, getPortableTimeZone } from './time-zones';
 

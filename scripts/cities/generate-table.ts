@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { encodeTable } from './encode-table';
-import { labelNamesakes } from './label-namesakes';
+import { labelDuplicateNames } from './label-duplicate-names';
 import { readCities } from './read-cities';
 
 const OUTPUT_PATH = path.join(__dirname, '../../src/content/cities/table.json');
@@ -15,6 +15,6 @@ if (!citiesDirectory || !regionsDirectory) {
   process.exit(1);
 }
 
-const cities = labelNamesakes(readCities(citiesDirectory, regionsDirectory));
+const cities = labelDuplicateNames(readCities(citiesDirectory, regionsDirectory));
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(encodeTable(cities), null, 2)}\n`);
 console.log(`Wrote ${cities.length} cities to ${OUTPUT_PATH}.`);

@@ -1,16 +1,12 @@
 import type { Visibility } from '@contract/enums';
 
-import { isVisibilityRaised, storedAccountSchema, type StoredAccount } from '@/lib/companions';
+import { isVisibilityRaised, type StoredAccount, storedAccountSchema } from '@/lib/companions';
 import { getServices } from '@/services';
 import type { Account } from '@/services/companions/companions-types';
 
+import { callBackend, loadBackend } from './backend-requests';
 import { EMPTY_SNAPSHOT, snapshotStore } from './companions-snapshot-store';
-import {
-  callBackend,
-  isCompanionsAvailable,
-  loadBackend,
-  useCompanionsStatusStore,
-} from './companions-status-store';
+import { isCompanionsAvailable, useCompanionsStatusStore } from './companions-status-store';
 import { deleteOutbox, getOutbox, outboxStore, updateOutbox } from './outbox-store';
 import { createValueStore } from './persistence';
 import { useSettingsStore } from './settings-store';
@@ -34,7 +30,7 @@ export async function hydrateCompanionsStores(): Promise<boolean> {
   return isLoaded;
 }
 
-function saveAccount({ userId, email }: Account, needsProfile = false): void {
+function saveAccount({ userId, email }: Account, needsProfile: boolean = false): void {
   // The session continues when the same user signs in again, so its listeners would not refill the stores.
   if (useAccountStore.getState().account?.userId === userId) return;
   snapshotStore.save(EMPTY_SNAPSHOT);

@@ -2,7 +2,7 @@ import { DUA_PRESET_IDS, type DuaPresetId, type PresetId } from '@contract/prese
 
 import { getErrorCode } from '@/services/companions/get-error-code';
 
-import { callBackend } from './companions-status-store';
+import { callBackend } from './backend-requests';
 import { getFormatter } from './formatter';
 import { showToast } from './toast-store';
 

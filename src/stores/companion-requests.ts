@@ -4,7 +4,7 @@ import { isolateDirection } from '@/i18n/bidi';
 import { CompanionsError } from '@/services/companions/companions-error';
 
 import { useAccountStore } from './account-store';
-import { callBackend } from './companions-status-store';
+import { callBackend } from './backend-requests';
 import { getFormatter } from './formatter';
 import { showToast } from './toast-store';
 
@@ -17,7 +17,7 @@ function isOwnIdentifier(codeOrUsername: string): boolean {
   );
 }
 
-/** Sends a request and reports its outcome with a toast. The user's own code costs none of the hour's lookups. */
+/** Sends a request and reports its outcome with a toast. The user's own code does not count toward the lookup limit. */
 export async function requestCompanionship(codeOrUsername: string): Promise<void> {
   if (isOwnIdentifier(codeOrUsername)) throw new CompanionsError('selfRequest');
   const { state, username } = await callBackend((backend) => backend.requestCompanionship(codeOrUsername));

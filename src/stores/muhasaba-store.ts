@@ -1,14 +1,14 @@
 import type { DayCovenant, Reflections } from '@/lib/muhasaba';
 import {
-  covenantSchema,
-  deedEntrySchema,
-  weeklyReviewSchema,
   type Covenant,
+  covenantSchema,
   type DeedEntry,
+  deedEntrySchema,
   type WeeklyReview,
+  weeklyReviewSchema,
 } from '@/lib/muhasaba/records';
 import { getActiveRecord, listActiveRecords } from '@/lib/records';
-import { addDays, getMonth, getWeekStart, listMonths, type LocalDate } from '@/lib/time';
+import { addDays, DAYS_PER_WEEK, getMonth, getWeekStart, listMonths, type LocalDate } from '@/lib/time';
 import { getServices } from '@/services';
 
 import { createRecordStore, flushWrites } from './persistence';
@@ -37,7 +37,7 @@ export const weeklyReviewStore = createRecordStore<WeeklyReview>({
 
 /** Reads the entries and reviews of the week of `today` and the next week. Resolves to false if a read failed. */
 export async function loadMuhasabaRecords(today: LocalDate): Promise<boolean> {
-  const months = listMonths(getWeekStart(today), addDays(today, 7));
+  const months = listMonths(getWeekStart(today), addDays(today, DAYS_PER_WEEK));
   const results = await Promise.all([deedEntryStore.load(months), weeklyReviewStore.load(months)]);
   return results.every(Boolean);
 }

@@ -8,8 +8,8 @@ import type { PrayerRef } from '@/lib/prayer-times';
 import { getLocalDate, getMonth, type LocalDate } from '@/lib/time';
 
 import { accountStore, hydrateCompanionsStores, useAccountStore } from './account-store';
+import { callBackend } from './backend-requests';
 import { useSnapshotStore } from './companions-snapshot-store';
-import { callBackend } from './companions-status-store';
 import { excusedPeriodStore, getExcusedPeriods } from './excused-period-store';
 import { getSavedTimeZone } from './location-store';
 import { enqueuePrayers, getOutbox, updateOutbox } from './outbox-store';

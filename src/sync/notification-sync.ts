@@ -48,7 +48,7 @@ async function runUpdate(isForced: boolean): Promise<void> {
  * Applies queued actions and reconciles the notifications. Calls run one at a time and report a failure in
  * `hasUpdateFailed`. `isForced` also reads the permissions and the pending notifications again.
  */
-export function updateNotifications({ isForced = false } = {}): Promise<void> {
+export function updateNotifications({ isForced = false }: { isForced?: boolean } = {}): Promise<void> {
   previousUpdate = previousUpdate.then(() => runUpdate(isForced));
   return previousUpdate;
 }

@@ -22,11 +22,11 @@ function applyPosition(position: Coordinates, location: SavedLocation): void {
   const isDismissed = dismissedPosition !== null && !hasTravelled(dismissedPosition, position);
   if (dismissedPosition !== null && !isDismissed) travelStore.save({ dismissedPosition: null });
 
-  const isAway = hasTravelled(location, position);
-  if (!isAway) followDeviceTimeZone(location);
+  const hasLeftLocation = hasTravelled(location, position);
+  if (!hasLeftLocation) followDeviceTimeZone(location);
 
   // `createPositionLocation` loads the city table, so it runs only for a banner that is shown.
-  const shouldOffer = isAway && !isDismissed;
+  const shouldOffer = hasLeftLocation && !isDismissed;
   setTravelOffer(shouldOffer ? createPositionLocation(position, getServices().system.getTimeZone()) : null);
 }
 

@@ -14,7 +14,7 @@ export function AccountActions({ userId }: { userId: string }): ReactNode {
   const hasUnsentChanges = useUnsentChangeCount(userId) > 0;
   const signOutMessage = t('account.signOut.message');
 
-  async function deleteAndConfirm(): Promise<void> {
+  async function deleteAccountWithToast(): Promise<void> {
     await deleteAccount(userId);
     showToast({ message: t('account.delete.done') });
   }
@@ -50,7 +50,7 @@ export function AccountActions({ userId }: { userId: string }): ReactNode {
           title={t('account.delete.title')}
           message={t('account.delete.message')}
           confirmLabel={t('account.delete.confirm')}
-          action={deleteAndConfirm}
+          action={deleteAccountWithToast}
           onClose={() => setOpenSheet(null)}
         />
       )}

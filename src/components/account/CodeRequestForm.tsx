@@ -24,7 +24,7 @@ export function CodeRequestForm({ initialEmail, onSent }: CodeRequestFormProps):
     resolver: zodResolver(formSchema),
     defaultValues: { email: initialEmail },
   });
-  const submit = handleSubmit(({ email }) =>
+  const submitForm = handleSubmit(({ email }) =>
     request.run(() => requestSignInCode(email).then(() => onSent(email))),
   );
 
@@ -34,12 +34,12 @@ export function CodeRequestForm({ initialEmail, onSent }: CodeRequestFormProps):
       footer={
         <>
           <RequestError error={request.error} />
-          <Button label={t('account.code.send')} isBusy={request.isBusy} onPress={submit} />
+          <Button label={t('account.code.send')} isBusy={request.isBusy} onPress={submitForm} />
         </>
       }
     >
       <FormIntro icon="mail" message={t('account.code.message')} />
-      <EmailField control={control} name="email" returnKeyType="send" onSubmitEditing={() => submit()} />
+      <EmailField control={control} name="email" returnKeyType="send" onSubmitEditing={() => submitForm()} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { FormIntro } from './FormIntro';
 import { PasswordField } from './PasswordField';
 import { RequestError } from './RequestError';
 
-const MODES = {
+const CONFIG_BY_MODE = {
   signUp: { authenticate: signUp, schema: z.object({ email: emailSchema, password: newPasswordSchema }) },
   signIn: {
     authenticate: signInWithPassword,
@@ -23,16 +23,16 @@ const MODES = {
   },
 };
 
-export function CredentialsForm({ mode }: { mode: keyof typeof MODES }): ReactNode {
+export function CredentialsForm({ mode }: { mode: keyof typeof CONFIG_BY_MODE }): ReactNode {
   const { t } = useTranslation();
   const request = useRequest();
-  const { authenticate, schema } = MODES[mode];
+  const { authenticate, schema } = CONFIG_BY_MODE[mode];
   const isSignUp = mode === 'signUp';
   const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: '', password: '' },
   });
-  const submit = handleSubmit(({ email, password }) =>
+  const submitForm = handleSubmit(({ email, password }) =>
     request.run(async () => {
       await authenticate(email, password);
       router.dismissTo('/account');
@@ -45,7 +45,7 @@ export function CredentialsForm({ mode }: { mode: keyof typeof MODES }): ReactNo
       footer={
         <>
           <RequestError error={request.error} />
-          <Button label={t(`account.${mode}.action`)} isBusy={request.isBusy} onPress={submit} />
+          <Button label={t(`account.${mode}.action`)} isBusy={request.isBusy} onPress={submitForm} />
         </>
       }
     >
@@ -62,7 +62,7 @@ export function CredentialsForm({ mode }: { mode: keyof typeof MODES }): ReactNo
         name="password"
         label={t('account.password')}
         isNew={isSignUp}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       {!isSignUp && (
         <Button

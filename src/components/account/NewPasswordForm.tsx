@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { Button, Screen } from '@/components/ui';
 import { navigateBack } from '@/hooks/navigation';
 import { useRequest } from '@/hooks/use-request';
-import { callBackend } from '@/stores/companions-status-store';
+import { callBackend } from '@/stores/backend-requests';
 import { showToast } from '@/stores/toast-store';
 
 import { FormIntro } from './FormIntro';
@@ -24,7 +24,7 @@ export function NewPasswordForm({ wasPasswordReplaced }: { wasPasswordReplaced: 
     resolver: zodResolver(formSchema),
     defaultValues: { password: '' },
   });
-  const submit = handleSubmit(({ password }) =>
+  const submitForm = handleSubmit(({ password }) =>
     request.run(async () => {
       await callBackend((backend) => backend.setPassword(password));
       showToast({ message: t('account.newPassword.saved') });
@@ -38,7 +38,7 @@ export function NewPasswordForm({ wasPasswordReplaced }: { wasPasswordReplaced: 
       footer={
         <>
           <RequestError error={request.error} />
-          <Button label={t('account.newPassword.save')} isBusy={request.isBusy} onPress={submit} />
+          <Button label={t('account.newPassword.save')} isBusy={request.isBusy} onPress={submitForm} />
         </>
       }
     >
@@ -51,7 +51,7 @@ export function NewPasswordForm({ wasPasswordReplaced }: { wasPasswordReplaced: 
         name="password"
         label={t('account.newPassword.label')}
         isNew
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       <Button label={t('account.newPassword.skip')} variant="plain" isCompact onPress={navigateBack} />
     </Screen>

@@ -27,7 +27,7 @@ export function ProfileForm({ userId }: { userId: string }): ReactNode {
     defaultValues: { username: '', visibility: 'none' as const },
   });
   const { field: visibilityField } = useController({ control, name: 'visibility' });
-  const submit = handleSubmit(({ username, visibility }) =>
+  const submitForm = handleSubmit(({ username, visibility }) =>
     request.run(async () => {
       await createProfile(userId, username, visibility);
       router.replace('/companions');
@@ -40,7 +40,7 @@ export function ProfileForm({ userId }: { userId: string }): ReactNode {
       footer={
         <>
           <RequestError error={request.error} />
-          <Button label={t('account.profile.save')} isBusy={request.isBusy} onPress={submit} />
+          <Button label={t('account.profile.save')} isBusy={request.isBusy} onPress={submitForm} />
         </>
       }
     >

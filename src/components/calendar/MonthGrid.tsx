@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 import { useToday } from '@/hooks/use-clock';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { CalendarDay, CalendarMonth } from '@/lib/hijri-calendar';
-import { addDays, getWeekStart, listDates, type LocalDate } from '@/lib/time';
+import { getWeekEnd, getWeekStart, listDates, type LocalDate } from '@/lib/time';
 import { SPACING } from '@/theme';
 
 import { WeekRow } from './WeekRow';
@@ -23,7 +23,7 @@ export function MonthGrid({ month, selectedDate, onSelectDay }: MonthGridProps):
   return (
     <View role="radiogroup">
       <View aria-hidden style={styles.weekdays}>
-        {listDates(weekStart, addDays(weekStart, 6)).map((date) => (
+        {listDates(weekStart, getWeekEnd(weekStart)).map((date) => (
           <Text
             key={date}
             variant="captionStrong"

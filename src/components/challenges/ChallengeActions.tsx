@@ -5,7 +5,7 @@ import { RequestSheet } from '@/components/account/RequestSheet';
 import { Icon, ListGroup, ListRow } from '@/components/ui';
 import { navigateBack } from '@/hooks/navigation';
 import type { Challenge } from '@/services/companions/companions-types';
-import { callBackend } from '@/stores/companions-status-store';
+import { callBackend } from '@/stores/backend-requests';
 
 import { RenameSheet } from './RenameSheet';
 

@@ -12,9 +12,9 @@ import { useFieldErrorTranslator } from '@/hooks/use-field-error';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRequest } from '@/hooks/use-request';
 import type { Formatter } from '@/i18n/formatter';
-import { challengeFormSchema, calculateChallengeEndDate, type ChallengeFormValues } from '@/lib/companions';
+import { calculateChallengeEndDate, challengeFormSchema, type ChallengeFormValues } from '@/lib/companions';
 import { getServices } from '@/services';
-import { callBackend } from '@/stores/companions-status-store';
+import { callBackend } from '@/stores/backend-requests';
 
 import { ChallengeFields } from './ChallengeFields';
 
@@ -44,7 +44,7 @@ export function ChallengeForm(): ReactNode {
     defaultValues: getDefaultValues('fajrJamaah', formatter),
   });
   const { errors, isDirty } = useFormState({ control });
-  const allowRemoval = usePreventRemove(isDirty, setBlockedNavigation);
+  const disablePrevention = usePreventRemove(isDirty, setBlockedNavigation);
   const inviteesError = errors.inviteeIds?.message;
 
   const submitForm = handleSubmit(({ dayCount, ...details }) =>
@@ -52,7 +52,7 @@ export function ChallengeForm(): ReactNode {
       const endDate = calculateChallengeEndDate(today, dayCount);
       await callBackend((backend) => backend.createChallenge({ ...details, challengeId, endDate }));
       reset();
-      allowRemoval();
+      disablePrevention();
       router.dismissTo('/challenges');
     }),
   );

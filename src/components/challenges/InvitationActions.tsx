@@ -5,7 +5,7 @@ import { RequestError } from '@/components/account/RequestError';
 import { Button } from '@/components/ui';
 import { navigateBack } from '@/hooks/navigation';
 import { useRequest } from '@/hooks/use-request';
-import { callBackend } from '@/stores/companions-status-store';
+import { callBackend } from '@/stores/backend-requests';
 
 export function InvitationActions({ challengeId }: { challengeId: string }): ReactNode {
   const { t } = useTranslation();

@@ -1,17 +1,18 @@
 import { challengeTitleSchema } from '@contract/fields';
 import { CHALLENGE_TITLE_MAX_LENGTH } from '@contract/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { RequestError } from '@/components/account/RequestError';
-import { Button, DiscardSheet, FormTextField, Sheet } from '@/components/ui';
+import { Button, FormTextField } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useFieldErrorTranslator } from '@/hooks/use-field-error';
 import { useRequest } from '@/hooks/use-request';
 import type { Challenge } from '@/services/companions/companions-types';
-import { callBackend } from '@/stores/companions-status-store';
+import { callBackend } from '@/stores/backend-requests';
 
 const formSchema = z.object({ title: challengeTitleSchema });
 
@@ -25,19 +26,20 @@ export function RenameSheet({
   const { t } = useTranslation();
   const translateError = useFieldErrorTranslator();
   const request = useRequest();
-  const [isDiscarding, setIsDiscarding] = useState(false);
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { title: challenge.title },
   });
+  const hasUnsavedText = useWatch({ control, name: 'title' }) !== challenge.title;
   const submitForm = handleSubmit(({ title }) =>
     request.run(() => callBackend((backend) => backend.renameChallenge(challenge.id, title)).then(onClose)),
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t('challenges.detail.rename')}
-      onClose={() => (getValues('title') === challenge.title ? onClose() : setIsDiscarding(true))}
+      hasUnsavedText={hasUnsavedText}
+      onClose={onClose}
       footer={<Button label={t('common.save')} isBusy={request.isBusy} onPress={submitForm} />}
     >
       <FormTextField
@@ -50,7 +52,6 @@ export function RenameSheet({
         onSubmitEditing={() => submitForm()}
       />
       <RequestError error={request.error} />
-      {isDiscarding && <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
-    </Sheet>
+    </FormSheet>
   );
 }

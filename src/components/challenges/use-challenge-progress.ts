@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { addLocalTaps } from '@/lib/companions';
 import type { Challenge, ChallengeMember, Unsubscribe } from '@/services/companions/companions-types';
-import { loadBackend, useCompanionsStatusStore } from '@/stores/companions-status-store';
+import { loadBackend } from '@/stores/backend-requests';
+import { useCompanionsStatusStore } from '@/stores/companions-status-store';
 import { selectOutbox, useOutboxStore } from '@/stores/outbox-store';
 
 type ChallengeProgress = {

@@ -7,8 +7,8 @@ import { RequestSheet } from '@/components/account/RequestSheet';
 import { Button, EmptyState, EqualColumns, Icon, ListGroup, ListRow, Screen } from '@/components/ui';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { isolateDirection } from '@/i18n/bidi';
+import { callBackend } from '@/stores/backend-requests';
 import { selectCompanion, useSnapshotStore } from '@/stores/companions-snapshot-store';
-import { callBackend } from '@/stores/companions-status-store';
 
 import { ConnectionNotices } from './ConnectionNotices';
 import { MessageList } from './MessageList';

@@ -1,15 +1,16 @@
 import type { MessageType } from '@contract/enums';
 import { noteSchema } from '@contract/fields';
 import { NOTE_MAX_LENGTH } from '@contract/limits';
-import { DUA_PRESET_IDS, PRESET_TEXTS, REMINDER_PRESET_IDS, type PresetId } from '@contract/presets';
+import { DUA_PRESET_IDS, PRESET_TEXTS, type PresetId, REMINDER_PRESET_IDS } from '@contract/presets';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { RequestError } from '@/components/account/RequestError';
-import { Button, DiscardSheet, FormTextField, ListGroup, OptionRow, Section, Sheet } from '@/components/ui';
+import { Button, FormTextField, ListGroup, OptionRow, Section } from '@/components/ui';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useFieldErrorTranslator } from '@/hooks/use-field-error';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRequest } from '@/hooks/use-request';
@@ -30,11 +31,11 @@ export function MessageSheet({ type, recipientId, onClose }: MessageSheetProps):
   const request = useRequest();
   const [messageId] = useState(() => getServices().system.createId());
   const [presetId, setPresetId] = useState<PresetId>(PRESET_IDS[type][0]);
-  const [isDiscarding, setIsDiscarding] = useState(false);
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { note: '' },
   });
+  const hasUnsavedText = useWatch({ control, name: 'note' }).trim() !== '';
   const submitForm = handleSubmit(({ note }) =>
     request.run(() => sendMessage({ messageId, recipientId, presetId, note }).then(onClose)),
   );
@@ -51,9 +52,10 @@ export function MessageSheet({ type, recipientId, onClose }: MessageSheetProps):
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t(`companions.send.${type}`)}
-      onClose={() => (getValues('note').trim() === '' ? onClose() : setIsDiscarding(true))}
+      hasUnsavedText={hasUnsavedText}
+      onClose={onClose}
       footer={
         <>
           {!isStacked && noteField}
@@ -75,7 +77,6 @@ export function MessageSheet({ type, recipientId, onClose }: MessageSheetProps):
         </ListGroup>
       </Section>
       {isStacked && noteField}
-      {isDiscarding && <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
-    </Sheet>
+    </FormSheet>
   );
 }

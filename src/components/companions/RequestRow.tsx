@@ -8,7 +8,7 @@ import { useRequest } from '@/hooks/use-request';
 import { isolateDirection } from '@/i18n/bidi';
 import type { CompanionsBackend } from '@/services/companions/companions-backend';
 import type { Companionship } from '@/services/companions/companions-types';
-import { callBackend } from '@/stores/companions-status-store';
+import { callBackend } from '@/stores/backend-requests';
 import { SPACING } from '@/theme';
 
 import { Avatar } from './Avatar';

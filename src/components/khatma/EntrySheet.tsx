@@ -7,14 +7,14 @@ import { Button, FormTextField, Notice, SegmentedControl } from '@/components/ui
 import { useFormatter } from '@/hooks/use-formatter';
 import {
   createPageInputSchema,
-  MUSHAF_PAGE_COUNT,
   type EntryLimits,
+  MUSHAF_PAGE_COUNT,
   type PageInputError,
   type PageInputMode,
 } from '@/lib/khatma';
 
+import { PlanFormSheet } from './PlanFormSheet';
 import { formatPageRange } from './format-ranges';
-import { FormSheet } from './FormSheet';
 
 type EntrySheetProps = {
   title: string;
@@ -27,7 +27,7 @@ type EntrySheetProps = {
   onClose: () => void;
 };
 
-const MODES: PageInputMode[] = ['count', 'endPage'];
+const INPUT_MODES: PageInputMode[] = ['count', 'endPage'];
 const EXAMPLE_PAGE_COUNT = 20;
 
 /** The form for a new or an existing entry, by page count or by end page. */
@@ -71,7 +71,7 @@ export function EntrySheet(props: EntrySheetProps): ReactNode {
   }
 
   return (
-    <FormSheet
+    <PlanFormSheet
       title={title}
       hasUnsavedText={hasUnsavedText}
       onClose={onClose}
@@ -84,7 +84,7 @@ export function EntrySheet(props: EntrySheetProps): ReactNode {
     >
       <SegmentedControl
         label={t('khatma.entry.modeLabel')}
-        options={MODES.map((value) => ({ value, label: t(`khatma.entry.modes.${value}`) }))}
+        options={INPUT_MODES.map((value) => ({ value, label: t(`khatma.entry.modes.${value}`) }))}
         value={mode}
         onChange={changeMode}
       />
@@ -107,6 +107,6 @@ export function EntrySheet(props: EntrySheetProps): ReactNode {
         }
       />
       {notice !== undefined && <Notice tone="neutral" message={notice} />}
-    </FormSheet>
+    </PlanFormSheet>
   );
 }

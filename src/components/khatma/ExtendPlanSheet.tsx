@@ -8,7 +8,7 @@ import { getServices } from '@/services';
 import { extendPlan } from '@/stores/khatma-actions';
 
 import { DayCountField } from './DayCountField';
-import { FormSheet } from './FormSheet';
+import { PlanFormSheet } from './PlanFormSheet';
 import { SchedulePreview } from './SchedulePreview';
 import { useDayCountForm } from './use-day-count-form';
 
@@ -28,7 +28,7 @@ export function ExtendPlanSheet({ plan, entries, onClose }: ExtendPlanSheetProps
   });
 
   return (
-    <FormSheet
+    <PlanFormSheet
       title={t('khatma.plan.extend')}
       hasUnsavedText={form.hasCustomText}
       onClose={onClose}
@@ -39,6 +39,6 @@ export function ExtendPlanSheet({ plan, entries, onClose }: ExtendPlanSheetProps
         schedule={form.dayCount === undefined ? undefined : extendSchedule(plan, form.dayCount, today)}
         entries={entries}
       />
-    </FormSheet>
+    </PlanFormSheet>
   );
 }

@@ -6,7 +6,7 @@ import { JUZ_START_PAGES, type JuzBoundaries } from '@/lib/khatma';
 
 type JuzBoundariesFieldProps = { value: JuzBoundaries; onChange: (value: JuzBoundaries) => void };
 
-const OPTIONS: JuzBoundaries[] = ['madinah', 'twentyPages'];
+const BOUNDARY_OPTIONS: JuzBoundaries[] = ['madinah', 'twentyPages'];
 
 export function JuzBoundariesField({ value, onChange }: JuzBoundariesFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function JuzBoundariesField({ value, onChange }: JuzBoundariesFieldProps)
   return (
     <Section title={title}>
       <ListGroup role="radiogroup" aria-label={title}>
-        {OPTIONS.map((option) => (
+        {BOUNDARY_OPTIONS.map((option) => (
           <OptionRow
             key={option}
             title={t(`khatma.newPlan.${option}.title`)}

@@ -21,7 +21,7 @@ export function CovenantSection(): ReactNode {
   const suggestedText = t('muhasaba.covenant.suggestedText');
   const covenant = resolveCovenant(records, today, suggestedText);
 
-  function confirmToday(): void {
+  function confirmTodayCovenant(): void {
     confirmCovenant(covenant);
     getServices().haptics.play('confirm');
   }
@@ -37,7 +37,7 @@ export function CovenantSection(): ReactNode {
                 label={t('muhasaba.covenant.confirm')}
                 icon="check"
                 isCompact
-                onPress={confirmToday}
+                onPress={confirmTodayCovenant}
                 style={styles.confirmButton}
               />
             ) : (

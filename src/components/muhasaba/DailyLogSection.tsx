@@ -18,8 +18,8 @@ import { listDayEntries } from '@/lib/muhasaba';
 import { addDays, type LocalDate } from '@/lib/time';
 import { deedEntryStore } from '@/stores/muhasaba-store';
 
-import { EntryRow } from './EntryRow';
-import { EntrySheet } from './EntrySheet';
+import { DeedEntryRow } from './DeedEntryRow';
+import { DeedEntrySheet } from './DeedEntrySheet';
 import { useRecentRecords } from './use-records';
 
 export function DailyLogSection(): ReactNode {
@@ -56,7 +56,7 @@ export function DailyLogSection(): ReactNode {
             />
           )}
           {entries.map((entry) => (
-            <EntryRow key={entry.id} entry={entry} onPress={() => setSelectedEntryId(entry.id)} />
+            <DeedEntryRow key={entry.id} entry={entry} onPress={() => setSelectedEntryId(entry.id)} />
           ))}
         </ListGroup>
       ) : (
@@ -70,7 +70,7 @@ export function DailyLogSection(): ReactNode {
           onPress={() => openCatalog('shortcoming')}
         />
       </EqualColumns>
-      {selectedEntry && <EntrySheet entry={selectedEntry} onClose={() => setSelectedEntryId(null)} />}
+      {selectedEntry && <DeedEntrySheet entry={selectedEntry} onClose={() => setSelectedEntryId(null)} />}
     </Section>
   );
 }

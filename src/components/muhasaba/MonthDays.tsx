@@ -4,15 +4,15 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState, ListGroup, LoadFallback, Section, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
 import { combineLoadStates } from '@/hooks/use-partitions';
-import { listDayLogs, type DayLog } from '@/lib/muhasaba';
+import { type DayLog, listDayLogs } from '@/lib/muhasaba';
 import type { LocalMonth } from '@/lib/time';
 import { covenantStore, deedEntryStore } from '@/stores/muhasaba-store';
 import { SPACING } from '@/theme';
 
-import { EntryRow } from './EntryRow';
-import { EntrySheet } from './EntrySheet';
-import { useMonthRecords } from './use-records';
+import { DeedEntryRow } from './DeedEntryRow';
+import { DeedEntrySheet } from './DeedEntrySheet';
 import { UserText } from './UserText';
+import { useMonthRecords } from './use-records';
 
 type DaySectionProps = { day: DayLog; onSelectEntry: (entryId: string) => void };
 
@@ -30,7 +30,7 @@ function DaySection({ day: { date, covenant, entries }, onSelectEntry }: DaySect
           </View>
         )}
         {entries.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} onPress={() => onSelectEntry(entry.id)} />
+          <DeedEntryRow key={entry.id} entry={entry} onPress={() => onSelectEntry(entry.id)} />
         ))}
       </ListGroup>
     </Section>
@@ -63,7 +63,7 @@ export function MonthDays({ month }: { month: LocalMonth }): ReactNode {
         }
         renderItem={({ item }) => <DaySection day={item} onSelectEntry={setSelectedEntryId} />}
       />
-      {selectedEntry && <EntrySheet entry={selectedEntry} onClose={() => setSelectedEntryId(null)} />}
+      {selectedEntry && <DeedEntrySheet entry={selectedEntry} onClose={() => setSelectedEntryId(null)} />}
     </>
   );
 }

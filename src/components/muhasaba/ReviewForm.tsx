@@ -9,12 +9,12 @@ import { useFormatter } from '@/hooks/use-formatter';
 import {
   MAX_REFLECTION_LENGTH,
   REFLECTION_NAMES,
-  reviewFormSchema,
   type Reflections,
+  reviewFormSchema,
   type TextError,
   type WeeklyReview,
 } from '@/lib/muhasaba';
-import { addDays, getWeekEnd, type LocalDate } from '@/lib/time';
+import { addDays, DAYS_PER_WEEK, getWeekEnd, type LocalDate } from '@/lib/time';
 import { getServices } from '@/services';
 import { saveWeeklyReview } from '@/stores/muhasaba-store';
 import { deleteReviewDraft, saveReviewDraft } from '@/stores/review-draft-store';
@@ -37,7 +37,7 @@ export function ReviewForm({ weekStart, review, draft }: ReviewFormProps): React
     resolver: zodResolver(reviewFormSchema),
     defaultValues: draft ?? getReflections(review),
   });
-  const lastEditableDate = formatDate(getWeekEnd(addDays(weekStart, 7)));
+  const lastEditableDate = formatDate(getWeekEnd(addDays(weekStart, DAYS_PER_WEEK)));
 
   useEffect(
     () =>

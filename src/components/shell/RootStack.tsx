@@ -14,7 +14,7 @@ export function RootStack(): ReactNode {
 
   useEffect(() => {
     let stopSync: (() => void) | undefined;
-    // An effect can run before the first frame is drawn; the timer lets that frame through first.
+    // An effect can run before the first frame is drawn; the timer defers the sync until after it.
     const timer = setTimeout(() => {
       stopSync = startForegroundSync();
     });

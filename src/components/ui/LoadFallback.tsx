@@ -8,7 +8,7 @@ import { Skeleton } from './Skeleton';
 
 type LoadFallbackProps = { loadState: Exclude<LoadState, 'loaded'>; onRetry?: () => void };
 
-/** Stands in for stored records that are still loading or could not be read. */
+/** Shown instead of stored records that are still loading or could not be read. */
 export function LoadFallback({ loadState, onRetry = retryStorageOperations }: LoadFallbackProps): ReactNode {
   const { t } = useTranslation();
   if (loadState === 'loading') return <Skeleton height={180} />;

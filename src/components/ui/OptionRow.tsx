@@ -3,17 +3,16 @@ import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
-type OptionRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'disabled'> & {
+type OptionRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> & {
   isSelected: boolean;
   onPress: () => void;
-  role?: 'radio' | 'checkbox';
 };
 
-export function OptionRow({ isSelected, role = 'radio', ...rowProps }: OptionRowProps): ReactNode {
+export function OptionRow({ isSelected, ...rowProps }: OptionRowProps): ReactNode {
   return (
     <ListRow
       {...rowProps}
-      role={role}
+      role="radio"
       aria-checked={isSelected}
       titleColor={isSelected ? 'primary' : undefined}
       trailing={isSelected && <Icon name="check" color="primary" />}

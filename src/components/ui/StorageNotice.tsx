@@ -9,7 +9,7 @@ import {
 
 import { Notice } from './Notice';
 
-/** Reports a failed write, a failed read or a quarantined value. Renders nothing while storage is healthy. */
+/** Reports a failed write, a failed read or a quarantined value. Renders nothing while there is none. */
 export function StorageNotice(): ReactNode {
   const { t } = useTranslation();
   const { unsavedKeys, unreadKeys, quarantinedKeys } = useStorageStatusStore();

@@ -6,7 +6,7 @@ import { createStyles, MOTION_DURATION_MS, RADIUS, useTheme } from '@/theme';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
-type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'aria-label' | 'disabled'> & {
+type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'aria-label'> & {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 };

@@ -25,7 +25,7 @@ export function preloadCities(): void {
  * prefixes, word prefixes and substrings, each by descending population. A country or region may follow the
  * name, as in "Tripoli, Libya" or "Portland Maine".
  */
-export function searchCities(query: string, limit = 30): City[] {
+export function searchCities(query: string, limit: number = 30): City[] {
   if (query.length > MAX_QUERY_LENGTH) return [];
 
   const [name = '', qualifier = ''] = query.split(COMMA);
@@ -68,11 +68,11 @@ function findQualifierRows(words: string[]): number[] | null {
 /** Returns the best `limit` rows for the name `words`, among `qualifierRows` unless that is null. */
 function findRows(words: string[], qualifierRows: number[] | null, limit: number): number[] {
   const fullKey = words.join('');
-  const bareKey = removeArticles(words).join('');
+  const keyWithoutArticles = removeArticles(words).join('');
   const searchIndex = loadSearchIndex(hasArabicLetter(fullKey) ? 'arabic' : 'latin');
 
   const rowIndexes = new Set<number>();
-  for (const pattern of listPatternsByRank(fullKey, bareKey)) {
+  for (const pattern of listPatternsByRank(fullKey, keyWithoutArticles)) {
     if (rowIndexes.size >= limit) break;
 
     const matchingRows = qualifierRows
@@ -83,15 +83,15 @@ function findRows(words: string[], qualifierRows: number[] | null, limit: number
   return [...rowIndexes].slice(0, limit);
 }
 
-/** Returns the substrings to find in a line of keys, best match first. `bareKey` has no articles. */
-function listPatternsByRank(fullKey: string, bareKey: string): Set<string> {
+/** Returns the substrings to find in a line of keys, best match first. `keyWithoutArticles` has no articles. */
+function listPatternsByRank(fullKey: string, keyWithoutArticles: string): Set<string> {
   return new Set([
     NAME_MARKER + fullKey + NAME_MARKER,
-    NAME_MARKER + bareKey + NAME_MARKER,
+    NAME_MARKER + keyWithoutArticles + NAME_MARKER,
     NAME_MARKER + fullKey,
-    NAME_MARKER + bareKey,
-    WORD_MARKER + bareKey,
+    NAME_MARKER + keyWithoutArticles,
+    WORD_MARKER + keyWithoutArticles,
     fullKey,
-    bareKey,
+    keyWithoutArticles,
   ]);
 }

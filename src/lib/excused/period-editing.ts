@@ -46,7 +46,7 @@ export function findOngoingPeriod(periods: readonly ExcusedPeriod[]): ExcusedPer
   return periods.find((period) => period.end === null);
 }
 
-/** Returns whether to ask if an ongoing period has ended. The user's last "not yet" restarts the wait. */
+/** Returns whether to ask if an ongoing period has ended. The user's last "not yet" restarts the interval. */
 export function isReviewDue({ start, confirmedDate }: ExcusedPeriod, today: LocalDate): boolean {
   return countDaysBetween(confirmedDate ?? start.date, today) >= REVIEW_AFTER_DAY_COUNT;
 }

@@ -1,5 +1,13 @@
 import type { PrayerSchedule } from '@/lib/prayer-times';
-import { addDays, getLocalDate, getWeekEnd, getWeekStart, localDateSchema, type LocalDate } from '@/lib/time';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getLocalDate,
+  getWeekEnd,
+  getWeekStart,
+  type LocalDate,
+  localDateSchema,
+} from '@/lib/time';
 
 type ReviewStatus = 'locked' | 'editable' | 'readOnly';
 
@@ -10,7 +18,7 @@ export function getReviewUnlockInstant(schedule: PrayerSchedule, weekStart: Loca
 /** Returns the start of the one week whose review can be edited at `now`: the latest whose Friday Fajr has begun. */
 export function getEditableWeekStart(schedule: PrayerSchedule, now: number): LocalDate {
   const weekStart = getWeekStart(getLocalDate(now, schedule.tz));
-  return now >= getReviewUnlockInstant(schedule, weekStart) ? weekStart : addDays(weekStart, -7);
+  return now >= getReviewUnlockInstant(schedule, weekStart) ? weekStart : addDays(weekStart, -DAYS_PER_WEEK);
 }
 
 export function getReviewStatus(weekStart: LocalDate, editableWeekStart: LocalDate): ReviewStatus {

@@ -39,7 +39,10 @@ export function countRunBefore(input: StreakInput, date: LocalDate): number | nu
  * Returns the current run of complete days, or null when the run reaches a date that is not loaded.
  * `countEarlierRun` covers the months that can no longer be logged, so a caller can pass a cached version.
  */
-export function calculateStreak(input: StreakInput, countEarlierRun = countRunBefore): Streak | null {
+export function calculateStreak(
+  input: StreakInput,
+  countEarlierRun: typeof countRunBefore = countRunBefore,
+): Streak | null {
   const today = getLocalDate(input.now, input.schedule.tz);
   const monthStart = `${getMonth(addDays(today, -RECENT_DAY_COUNT))}-01`;
   const firstDate = monthStart > input.firstDate ? monthStart : input.firstDate;

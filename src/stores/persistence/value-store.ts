@@ -29,7 +29,7 @@ export function createValueStore<T extends object>({
   let hasFailedRead = false;
   let sessionChanges: Partial<T> = {};
 
-  async function read(): Promise<boolean> {
+  async function readStoredValue(): Promise<boolean> {
     const values = await readValues([key], schema);
     hasFailedRead = !values.has(key);
     if (hasFailedRead) loadPromise = undefined;
@@ -38,7 +38,7 @@ export function createValueStore<T extends object>({
   }
 
   function load(): Promise<boolean> {
-    loadPromise ??= read();
+    loadPromise ??= readStoredValue();
     return loadPromise;
   }
 

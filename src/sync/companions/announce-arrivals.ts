@@ -9,10 +9,10 @@ import { getFormatter } from '@/stores/formatter';
 import { showToast } from '@/stores/toast-store';
 
 // Each function compares a confirmed list with the stored snapshot, so it must run before that list is
-// saved. The snapshot outlasts a restart, which is why nothing is announced twice. The first list after
+// saved. The snapshot persists across a restart, so that nothing is announced twice. The first list after
 // sign-in is history and is not announced.
 
-function showArrival(message: string, href: Href): void {
+function showToastWithLink(message: string, href: Href): void {
   const label = getFormatter().t('companions.arrivals.open');
   showToast({ message, action: { label, onPress: () => router.navigate(href) } });
 }
@@ -25,9 +25,9 @@ export function announceCompanionships(companionships: readonly Companionship[])
     const previous = previousList.find((other) => other.companionId === companionId);
     const values = { username: isolateDirection(username) };
     if (state === 'incoming' && previous?.createdAt !== createdAt) {
-      showArrival(t('companions.arrivals.request', values), '/companions');
+      showToastWithLink(t('companions.arrivals.request', values), '/companions');
     } else if (state === 'accepted' && previous?.state === 'outgoing') {
-      showArrival(t('companions.arrivals.accepted', values), `/companions/${companionId}`);
+      showToastWithLink(t('companions.arrivals.accepted', values), `/companions/${companionId}`);
     }
   }
 }
@@ -41,11 +41,14 @@ export function announceMessages(messages: readonly Message[]): void {
   const { t, language } = getFormatter();
   const sender = selectCompanion(snapshot, message.senderId);
   if (newMessages.length > 1 || !sender) {
-    showArrival(t('companions.arrivals.messages', { count: newMessages.length }), '/companions');
+    showToastWithLink(t('companions.arrivals.messages', { count: newMessages.length }), '/companions');
     return;
   }
   const title = formatMessageTitle(message.type, sender.username, language);
-  showArrival(`${title}: ${PRESET_TEXTS[message.presetId][language]}`, `/companions/${sender.companionId}`);
+  showToastWithLink(
+    `${title}: ${PRESET_TEXTS[message.presetId][language]}`,
+    `/companions/${sender.companionId}`,
+  );
 }
 
 export function announceInvitations(challenges: readonly Challenge[]): void {
@@ -57,7 +60,7 @@ export function announceInvitations(challenges: readonly Challenge[]): void {
   );
   if (!invitation) return;
   const username = isolateDirection(invitation.creatorUsername);
-  showArrival(
+  showToastWithLink(
     getFormatter().t('companions.arrivals.invitation', { username }),
     `/challenges/${invitation.id}`,
   );

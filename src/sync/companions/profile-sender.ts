@@ -8,7 +8,7 @@ import type { Session } from './session';
 
 /**
  * Returns a task that copies this device's language, time zone and push token to the profile. It compares
- * with what this session last sent, not with the live profile, or two phones would overwrite each other forever.
+ * with what this session last sent, not with the live profile, or two phones would overwrite each other in a loop.
  */
 export function createProfileSender(session: Session, initialProfile: Profile): () => Promise<void> {
   const { backend, userId } = session;

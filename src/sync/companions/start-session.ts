@@ -2,11 +2,8 @@ import { getServices } from '@/services';
 import type { CompanionsBackend } from '@/services/companions/companions-backend';
 import type { Profile } from '@/services/companions/companions-types';
 import { accountStore, clearAccount, signOut, useAccountStore } from '@/stores/account-store';
-import {
-  INITIAL_CONNECTION_STATUS,
-  loadBackend,
-  useCompanionsStatusStore,
-} from '@/stores/companions-status-store';
+import { loadBackend } from '@/stores/backend-requests';
+import { INITIAL_CONNECTION_STATUS, useCompanionsStatusStore } from '@/stores/companions-status-store';
 import { deleteOutbox } from '@/stores/outbox-store';
 
 import { combineStopFunctions } from '../app-state';

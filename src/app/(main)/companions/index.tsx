@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SignedInGate } from '@/components/account/SignedInGate';
 import { ChallengesSection } from '@/components/challenges/ChallengesSection';
-import { AddButton } from '@/components/companions/AddButton';
+import { AddCompanionButton } from '@/components/companions/AddCompanionButton';
 import { CompanionList } from '@/components/companions/CompanionList';
 import { ConnectionNotices } from '@/components/companions/ConnectionNotices';
 import { MessageList } from '@/components/companions/MessageList';
@@ -17,7 +17,7 @@ export default function CompanionsScreen(): ReactNode {
   return (
     <SignedInGate title={title}>
       {({ userId, visibility }) => (
-        <Screen title={title} action={<AddButton />}>
+        <Screen title={title} action={<AddCompanionButton />}>
           <ConnectionNotices userId={userId} />
           <RequestList state="incoming" />
           <VisibilitySelector visibility={visibility} />

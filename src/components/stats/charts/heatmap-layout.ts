@@ -86,8 +86,8 @@ export function listMonthLabels(layout: HeatmapLayout, textWidth: number): (Poin
     const x = Math.min(center.x - layout.pitch / 2, layout.width + LABEL_OVERHANG - textWidth);
     const y = center.y - layout.pitch / 2 - LABEL_ROW_HEIGHT / 2;
     const previousLabel = labels.at(-1);
-    const hasRoom = previousLabel?.y !== y || x - previousLabel.x >= textWidth;
-    if (day <= DAYS_PER_WEEK && hasRoom) labels.push({ x, y, month });
+    const doesLabelFit = previousLabel?.y !== y || x - previousLabel.x >= textWidth;
+    if (day <= DAYS_PER_WEEK && doesLabelFit) labels.push({ x, y, month });
   }
   return labels;
 }

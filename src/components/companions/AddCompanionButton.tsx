@@ -6,7 +6,7 @@ import { Button, IconButton } from '@/components/ui';
 import { useIsStackedLayout } from '@/theme';
 
 /** The header action of Companions. With large text only its icon fits beside the title. */
-export function AddButton(): ReactNode {
+export function AddCompanionButton(): ReactNode {
   const { t } = useTranslation();
   const props = {
     label: t('companions.add'),

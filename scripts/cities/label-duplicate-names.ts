@@ -1,15 +1,15 @@
 import type { SourceCity } from './read-cities';
 
 export type LabelledCity = SourceCity & {
-  /** Tells the city from its namesakes in the country; empty if it has none. */
+  /** Distinguishes the city from others of the same name in the country; empty if there are none. */
   regionLabel: string;
 };
 
 /**
- * Labels each city that shares its Latin or Arabic name with another in its country. Of namesakes with equal
+ * Labels each city that shares its Latin or Arabic name with another in its country. Of those with equal
  * labels only the first in `cities` is kept, since a user could not choose between them.
  */
-export function labelNamesakes(cities: SourceCity[]): LabelledCity[] {
+export function labelDuplicateNames(cities: SourceCity[]): LabelledCity[] {
   const citiesByName = new Map<string, SourceCity[]>();
   for (const city of cities) {
     for (const key of listNameKeys(city)) citiesByName.set(key, [...(citiesByName.get(key) ?? []), city]);
@@ -18,10 +18,10 @@ export function labelNamesakes(cities: SourceCity[]): LabelledCity[] {
   const usedLabels = new Set<string>();
   return cities.flatMap((city) => {
     const nameKeys = listNameKeys(city);
-    const namesakes = nameKeys
+    const sameNameCities = nameKeys
       .flatMap((key) => citiesByName.get(key) ?? [])
       .filter((other) => other !== city);
-    const regionLabel = createRegionLabel(city, namesakes);
+    const regionLabel = createRegionLabel(city, sameNameCities);
 
     const labels = nameKeys.map((key) => `${key}|${regionLabel}`);
     if (labels.some((label) => usedLabels.has(label))) return [];
@@ -34,10 +34,10 @@ function listNameKeys(city: SourceCity): string[] {
   return [city.latinName, city.arabicName].filter(Boolean).map((name) => `${city.countryCode}|${name}`);
 }
 
-function createRegionLabel(city: SourceCity, namesakes: SourceCity[]): string {
-  if (namesakes.length === 0) return '';
+function createRegionLabel(city: SourceCity, sameNameCities: SourceCity[]): string {
+  if (sameNameCities.length === 0) return '';
 
-  const needsSubregion = namesakes.some(
+  const needsSubregion = sameNameCities.some(
     (other) => other.regionName === city.regionName && other.subregionName !== city.subregionName,
   );
   return [needsSubregion ? city.subregionName : '', city.regionName].filter(Boolean).join(', ');

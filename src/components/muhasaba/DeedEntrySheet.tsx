@@ -11,10 +11,10 @@ import { DeedDetails } from './DeedDetails';
 import { TextEditorSheet } from './TextEditorSheet';
 import { UserText } from './UserText';
 
-type EntrySheetProps = { entry: DeedEntry; onClose: () => void };
+type DeedEntrySheetProps = { entry: DeedEntry; onClose: () => void };
 
 /** Shows, edits and deletes an entry. The text of a catalogue entry is an optional note. */
-export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactNode {
+export function DeedEntrySheet({ entry, onClose }: DeedEntrySheetProps): ReactNode {
   const { t, language } = useFormatter();
   const [isEditing, setIsEditing] = useState(false);
   const deed = findDeed(entry.catalogId);

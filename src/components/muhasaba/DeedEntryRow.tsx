@@ -11,9 +11,9 @@ const KIND_BADGES = {
   shortcoming: { icon: 'journal', tone: 'negative' },
 } as const;
 
-type EntryRowProps = { entry: DeedEntry; onPress: () => void };
+type DeedEntryRowProps = { entry: DeedEntry; onPress: () => void };
 
-export function EntryRow({ entry, onPress }: EntryRowProps): ReactNode {
+export function DeedEntryRow({ entry, onPress }: DeedEntryRowProps): ReactNode {
   const { t, language } = useFormatter();
   const deed = findDeed(entry.catalogId);
   const text = entry.text === '' ? undefined : isolateDirection(entry.text);
