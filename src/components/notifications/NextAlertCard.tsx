@@ -13,7 +13,7 @@ import { getLocalDate } from '@/lib/time';
 import { useNotificationStore } from '@/stores/notification-store';
 import { showToast } from '@/stores/toast-store';
 import { scheduleTestNotification } from '@/sync/notification-access';
-import { SPACING } from '@/theme';
+import { SPACING, useIsStackedLayout } from '@/theme';
 
 const CARD_HEIGHT = 164;
 
@@ -22,6 +22,7 @@ export function NextAlertCard(): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDate, formatTime } = useFormatter();
   const schedule = usePrayerSchedule();
+  const isStacked = useIsStackedLayout();
   const now = useNow();
   const today = useToday();
   const isPaused = isPrayerExcused(useExcusedPeriods(), findNextPrayer(schedule, now));
@@ -41,11 +42,13 @@ export function NextAlertCard(): ReactNode {
   return (
     <Card>
       <View style={styles.summary}>
-        <IconBadge
-          icon={nextAlert ? 'alert' : 'alertOff'}
-          tone={nextAlert ? 'current' : 'neutral'}
-          size={48}
-        />
+        {!isStacked && (
+          <IconBadge
+            icon={nextAlert ? 'alert' : 'alertOff'}
+            tone={nextAlert ? 'current' : 'neutral'}
+            size={48}
+          />
+        )}
         <View style={styles.text}>
           {nextAlert && (
             <Text variant="label" color="current">

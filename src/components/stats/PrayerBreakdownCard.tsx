@@ -8,7 +8,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { PRAYER_STATUSES } from '@/lib/prayer-log';
 import { PRAYERS, type Prayer } from '@/lib/prayer-times';
 import { countOutcomes, type DaySummary, type OutcomeCounts } from '@/lib/stats';
-import { createStyles, RADIUS, SPACING, useTheme } from '@/theme';
+import { createStyles, RADIUS, SPACING, useIsStackedLayout, useTheme } from '@/theme';
 
 import { CardHeader } from './CardHeader';
 import { formatCounts } from './format-stats';
@@ -18,6 +18,7 @@ function BreakdownRow({ prayer, counts }: { prayer: Prayer; counts: OutcomeCount
   const formatter = useFormatter();
   const { colors } = useTheme();
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const name = t(`prayers.names.${prayer}`);
   return (
     <View
@@ -26,7 +27,7 @@ function BreakdownRow({ prayer, counts }: { prayer: Prayer; counts: OutcomeCount
       aria-label={`${name}: ${formatCounts(counts, formatter) || t('stats.nothingDue')}`}
       style={styles.row}
     >
-      <View style={styles.figures}>
+      <View style={!isStacked && styles.figures}>
         <Text variant="bodyMedium" style={styles.name}>
           {name}
         </Text>
@@ -85,7 +86,7 @@ export function PrayerBreakdownCard({ days }: { days: readonly DaySummary[] }): 
 
 const useStyles = createStyles((colors) => ({
   row: { gap: SPACING.xs },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  figures: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
   name: { flexGrow: 1 },
   counts: { flexDirection: 'row', gap: SPACING.sm },
   count: { minWidth: 40, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, SPACING } from '@/theme';
+import { createStyles, SPACING, useIsStackedLayout } from '@/theme';
 
 import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -29,6 +29,7 @@ export function Screen({
   hasStorageNotice = true,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentBottomInset = footer ? 0 : bottomInset;
@@ -60,7 +61,15 @@ export function Screen({
         </View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            isStacked && styles.footerDivider,
+            { paddingBottom: bottomInset + SPACING.md },
+          ]}
+        >
+          {footer}
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -71,4 +80,5 @@ const useStyles = createStyles((colors) => ({
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   fixedContent: { flex: 1 },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  footerDivider: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, MOTION_DURATION_MS, RADIUS, SPACING, useTheme } from '@/theme';
+import { createStyles, MOTION_DURATION_MS, RADIUS, SPACING, useIsStackedLayout, useTheme } from '@/theme';
 
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
@@ -29,6 +29,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
   const { t } = useTranslation();
   const { direction } = useTheme();
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -65,7 +66,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
             <IconButton icon="close" color="textSecondary" label={t('common.close')} onPress={onClose} />
           </View>
           <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <View style={[styles.footer, isStacked && styles.footerDivider]}>{footer}</View> : null}
         </Animated.View>
         <ToastHost edge="top" />
       </KeyboardAvoidingView>
@@ -92,4 +93,6 @@ const useStyles = createStyles((colors) => ({
   title: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  // Large text usually overflows, and the divider marks the edge that it scrolls under.
+  footerDivider: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

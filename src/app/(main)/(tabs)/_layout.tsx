@@ -15,7 +15,7 @@ const TABS = [
 ] as const;
 
 const ICON_AREA_HEIGHT = 38;
-const LABEL_STYLE = { fontSize: 11, lineHeight: 18, marginHorizontal: -4 };
+const LABEL_STYLE = { fontSize: 11, lineHeight: 18 };
 /** The unscaled width of the longest label in either language, with a gap to its neighbours. */
 const LONGEST_LABEL_WIDTH = 56;
 const MAX_LABEL_SCALE = 1.6;
@@ -24,7 +24,8 @@ export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
-  const maxLabelScale = Math.min(width / TABS.length / LONGEST_LABEL_WIDTH, MAX_LABEL_SCALE);
+  const tabWidth = width / TABS.length;
+  const maxLabelScale = Math.max(1, Math.min(tabWidth / LONGEST_LABEL_WIDTH, MAX_LABEL_SCALE));
   const labelHeight = LABEL_STYLE.lineHeight * Math.min(fontScale, maxLabelScale);
   return (
     <Tabs
@@ -52,7 +53,8 @@ export default function TabsLayout(): ReactNode {
                 align="center"
                 maxFontSizeMultiplier={maxLabelScale}
                 numberOfLines={1}
-                style={LABEL_STYLE}
+                // The label extends into the tab's padding.
+                style={[LABEL_STYLE, { minWidth: tabWidth }]}
               >
                 {children}
               </Text>

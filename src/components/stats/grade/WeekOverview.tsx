@@ -9,12 +9,23 @@ import { SPACING, useIsStackedLayout } from '@/theme';
 
 import { formatCounts, formatPoints } from '../format-stats';
 
+const RING_SIZE = 108;
+const GRADE_WORD_WIDTH = 80;
+/** The scale of the ring and its grade in the stacked layout, where the ring has a row to itself. */
+const STACKED_RING_SCALE = 1.4;
+
 function GradeRing({ result }: Pick<WeekSummary, 'result'>): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
+  const scale = useIsStackedLayout() ? STACKED_RING_SCALE : 1;
   const grade = result && t(`stats.grades.${result.grade}`);
   return (
-    <ProgressRing progress={(result?.percent ?? 0) / 100} size={108} strokeWidth={9} color="currentGraphic">
+    <ProgressRing
+      progress={(result?.percent ?? 0) / 100}
+      size={RING_SIZE * scale}
+      strokeWidth={9}
+      color="currentGraphic"
+    >
       {grade === null ? (
         <Icon name="drop" size={34} color="currentGraphic" />
       ) : (
@@ -22,8 +33,12 @@ function GradeRing({ result }: Pick<WeekSummary, 'result'>): ReactNode {
           aria-label={t('stats.week.gradeLabel', { grade })}
           variant="heading"
           align="center"
-          allowFontScaling={false}
-          style={language === 'ar' ? styles.gradeWord : styles.gradeLetter}
+          maxFontSizeMultiplier={scale}
+          style={
+            language === 'ar'
+              ? [styles.gradeWord, { maxWidth: GRADE_WORD_WIDTH * scale }]
+              : styles.gradeLetter
+          }
         >
           {grade}
         </Text>
@@ -43,7 +58,9 @@ export function WeekOverview({ week }: { week: WeekSummary }): ReactNode {
 
   return (
     <View style={[styles.overview, !isStacked && styles.horizontal]}>
-      <GradeRing result={result} />
+      <View style={styles.ring}>
+        <GradeRing result={result} />
+      </View>
       <View style={!isStacked && styles.text}>
         <Text variant="secondary" color="textSecondary">
           {t(isCurrent ? 'stats.week.current' : 'stats.week.finished')}
@@ -79,7 +96,8 @@ export function WeekOverview({ week }: { week: WeekSummary }): ReactNode {
 const styles = StyleSheet.create({
   overview: { gap: SPACING.lg, padding: SPACING.lg },
   horizontal: { flexDirection: 'row', alignItems: 'center' },
+  ring: { alignSelf: 'center' },
   text: { flex: 1 },
   gradeLetter: { fontSize: 40, lineHeight: 56 },
-  gradeWord: { maxWidth: 80, fontSize: 20, lineHeight: 32 },
+  gradeWord: { fontSize: 20, lineHeight: 32 },
 });
