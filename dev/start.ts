@@ -6,15 +6,9 @@ import { EMULATOR_HOST } from './emulators/emulator-config';
 import { seedEmulators } from './emulators/seed-emulators';
 import { EMULATOR_LOG_PATH, isFirebaseCliInstalled, startEmulators } from './emulators/start-emulators';
 import { getTestEmail, MAIN_TEST_USERNAME, TEST_PASSWORD } from './emulators/test-logins';
-import type { SampleName } from './sample-data';
+import { SAMPLE_DAY_COUNTS } from './sample-data/sample-names';
 
-const SAMPLE_NAMES: string[] = [
-  'first-use',
-  'empty',
-  'one-month',
-  'one-year',
-  'ten-years',
-] satisfies SampleName[];
+const SAMPLE_NAMES = Object.keys(SAMPLE_DAY_COUNTS);
 
 /** Starts Expo for the dev entry. This process exits with it, which also stops the emulators. */
 function startExpo(port: string, emulatorHost: string | undefined): void {

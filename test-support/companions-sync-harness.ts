@@ -7,9 +7,9 @@ import { hydrateStores } from '@/stores/launch-store';
 import { resetStores } from '@/stores/persistence';
 import { logPrayer } from '@/stores/prayer-log-store';
 import { hideToast, useToastStore } from '@/stores/toast-store';
-import { combineStopFunctions } from '@/sync/app-state';
 import { startCompanionsSync } from '@/sync/companions-sync';
 import { startOutboxSync } from '@/sync/outbox-sync';
+import { combineStopFunctions } from '@/sync/stop-functions';
 
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 

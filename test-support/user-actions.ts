@@ -34,6 +34,12 @@ export async function selectCairo(query = 'Cairo') {
   await fireEvent.press(screen.getAllByRole('button', { name: /^Cairo/ })[0]);
 }
 
+export async function tapNotification(notifications: StandIns['notifications'], url: string) {
+  const response = { id: 'test', deliveredAt: 0, action: null, opensApp: true, data: { url } };
+  await act(() => notifications.handlers.onResponse(response));
+  await advanceTime();
+}
+
 export function getStreakButton() {
   return screen.getByRole('button', { name: /^Streak/ });
 }

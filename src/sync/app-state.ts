@@ -7,8 +7,3 @@ export function subscribeToForeground(listener: () => void): () => void {
   });
   return () => subscription.remove();
 }
-
-/** Returns one function that calls each of `stopFunctions`. */
-export function combineStopFunctions(stopFunctions: readonly (() => void)[]): () => void {
-  return () => stopFunctions.forEach((stop) => stop());
-}

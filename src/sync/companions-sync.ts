@@ -5,8 +5,9 @@ import {
   useCompanionsStatusStore,
 } from '@/stores/companions-status-store';
 
-import { combineStopFunctions, subscribeToForeground } from './app-state';
+import { subscribeToForeground } from './app-state';
 import { startSession } from './companions/start-session';
+import { combineStopFunctions } from './stop-functions';
 
 /** Keeps one session running while a user is signed in. Without an account it never loads the backend. */
 export function startCompanionsSync(): () => void {

@@ -2,9 +2,9 @@ import { calculateSetProgress } from '@/lib/adhkar';
 import type { DhikrSession } from '@/lib/adhkar/records';
 import {
   getReminderId,
+  type PlannerInput,
   PRIORITY_DAY_COUNT,
   REMINDER_KINDS,
-  type PlannerInput,
   type ReminderKind,
 } from '@/lib/notifications';
 import { addDays, getLocalDate, getWeekStart, isFriday, listDates, type LocalDate } from '@/lib/time';
@@ -31,8 +31,8 @@ import {
 import type { RecordStoreState } from '@/stores/persistence';
 import { useSettingsStore } from '@/stores/settings-store';
 
-import { combineStopFunctions } from './app-state';
 import { subscribeToRecords } from './record-subscription';
+import { combineStopFunctions } from './stop-functions';
 
 type ReminderSource = {
   load: (today: LocalDate) => Promise<boolean>;

@@ -13,13 +13,13 @@ import { flushWrites } from '@/stores/persistence';
 import { prayerLogStore, subscribeToPrayerLogging } from '@/stores/prayer-log-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
-import { combineStopFunctions } from './app-state';
 import { refreshNotificationAccess } from './notification-access';
 import { applyQueuedActions, queuePrayerAction } from './notification-actions';
 import { queueNavigation, startNotificationNavigation } from './notification-navigation';
 import { invalidateNotificationPlan, reconcileNotifications } from './notification-reconciler';
 import { subscribeToReminderRecords } from './notification-reminders';
 import { subscribeToRecords } from './record-subscription';
+import { combineStopFunctions } from './stop-functions';
 import { updateWidgets } from './widget-sync';
 
 /** Lets the change that caused an update render first, and merges rapid changes into one update. */

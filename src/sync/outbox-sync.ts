@@ -4,7 +4,7 @@ import { subscribeToExcusedPeriodEdits } from '@/stores/excused-period-store';
 import { subscribeToPrayerLogging } from '@/stores/prayer-log-store';
 import { enqueueExcusedDates, enqueueLoggedPrayer } from '@/stores/prayer-sharing';
 
-import { combineStopFunctions } from './app-state';
+import { combineStopFunctions } from './stop-functions';
 
 /**
  * Queues the changes that companions may see. It also runs without a screen, since a notification action

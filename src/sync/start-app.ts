@@ -1,12 +1,12 @@
 import { registerServices, type Services } from '@/services';
 import { hydrateStores } from '@/stores/launch-store';
 
-import { combineStopFunctions } from './app-state';
 import { startAppearanceSync } from './appearance-sync';
 import { startClockSync } from './clock-sync';
 import { startCompanionsSync } from './companions-sync';
 import { registerBackgroundHandlers, startNotificationSync } from './notification-sync';
 import { startOutboxSync } from './outbox-sync';
+import { combineStopFunctions } from './stop-functions';
 import { startStorageSync } from './storage-sync';
 import { startTravelSync } from './travel-sync';
 import { startWidgetSync } from './widget-sync';

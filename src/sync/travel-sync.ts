@@ -7,7 +7,8 @@ import { changeLocation } from '@/stores/location-actions';
 import { useLocationStore } from '@/stores/location-store';
 import { setTravelOffer, travelStore } from '@/stores/travel-store';
 
-import { combineStopFunctions, subscribeToForeground } from './app-state';
+import { subscribeToForeground } from './app-state';
+import { combineStopFunctions } from './stop-functions';
 
 /** A phone often changes its time zone minutes after arrival, when the offer has already been accepted. */
 function followDeviceTimeZone(location: SavedLocation): void {

@@ -50,7 +50,7 @@ beforeEach(async () => {
 afterEach(async () => {
   stopWidgetSync();
   await flushWrites();
-  resetStores();
+  await resetStores();
   await AsyncStorage.clear();
 });
 
@@ -143,7 +143,7 @@ it('clears the widgets when all data is erased', async () => {
 });
 
 it('keeps the widgets when the stores could not be read', async () => {
-  resetStores();
+  await resetStores();
   useLaunchStore.setState({ loadState: 'failed' });
   await waitForUpdate();
 

@@ -12,7 +12,8 @@ import { useNotificationStore } from '@/stores/notification-store';
 import { getPrayerSchedule } from '@/stores/prayer-schedule';
 import { useSettingsStore } from '@/stores/settings-store';
 
-import { combineStopFunctions, subscribeToForeground } from './app-state';
+import { subscribeToForeground } from './app-state';
+import { combineStopFunctions } from './stop-functions';
 import { createWidgetLocalizer } from './widget-localizer';
 
 /** Lets the change that caused an update render first, and merges rapid changes into one update. */

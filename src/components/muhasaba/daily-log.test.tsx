@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import { clearStorageFaults, failReads } from '@test-support/storage-faults';
-import { typeText } from '@test-support/user-actions';
+import { tapNotification, typeText } from '@test-support/user-actions';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
@@ -193,12 +193,6 @@ describe('when the records cannot be read', () => {
 describe('while free text is being written', () => {
   let notifications;
 
-  async function tapNotification(url) {
-    const response = { id: 'alert', deliveredAt: 0, action: null, opensApp: true, data: { url } };
-    await act(() => notifications.handlers.onResponse(response));
-    await advanceTime();
-  }
-
   beforeEach(async () => {
     ({ notifications } = await renderApp({ path: TAB_PATH }));
     await press('Add good deed');
@@ -207,7 +201,7 @@ describe('while free text is being written', () => {
   });
 
   it('a tapped reminder opens its screen above the text', async () => {
-    await tapNotification('/adhkar/morning');
+    await tapNotification(notifications, '/adhkar/morning');
     await act(() => router.back());
     await advanceTime();
     expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('Fixed a bicycle');
@@ -219,13 +213,13 @@ describe('while free text is being written', () => {
   });
 
   it('a tapped notification asks before discarding the text', async () => {
-    await tapNotification('/');
+    await tapNotification(notifications, '/');
     await press('Keep writing');
     expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('Fixed a bicycle');
   });
 
   it('a tapped notification opens its screen once the text is discarded', async () => {
-    await tapNotification('/');
+    await tapNotification(notifications, '/');
     await press(/^Discard/);
     expect(screen).toHavePathname('/');
     expect(router.canDismiss()).toBe(false);

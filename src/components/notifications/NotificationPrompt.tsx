@@ -10,21 +10,21 @@ import { useSettingsStore } from '@/stores/settings-store';
 import { requestExactScheduling, requestNotificationPermission } from '@/sync/notification-access';
 import { updateNotifications } from '@/sync/notification-sync';
 
-const OPEN_SETTINGS = {
+const OPEN_SETTINGS_ACTION = {
   labelKey: 'common.openSettings',
   run: (): Promise<void> => getServices().system.openSettings(),
 } as const;
 
-const REMEDIES = {
+const ACTIONS_BY_PROBLEM = {
   requestable: { labelKey: 'notifications.allow', run: requestNotificationPermission },
-  denied: OPEN_SETTINGS,
-  adhanChannelOff: OPEN_SETTINGS,
-  reminderChannelOff: OPEN_SETTINGS,
+  denied: OPEN_SETTINGS_ACTION,
+  adhanChannelOff: OPEN_SETTINGS_ACTION,
+  reminderChannelOff: OPEN_SETTINGS_ACTION,
   inexact: { labelKey: 'common.openSettings', run: requestExactScheduling },
   failed: { labelKey: 'common.retry', run: (): Promise<void> => updateNotifications({ isForced: true }) },
 } as const;
 
-type Problem = keyof typeof REMEDIES;
+type Problem = keyof typeof ACTIONS_BY_PROBLEM;
 
 function isAnyAdhanOn({ adhanOn }: Settings): boolean {
   return Object.values(adhanOn).includes(true);
@@ -55,7 +55,7 @@ function findAccessProblem(
 }
 
 /**
- * Says why alerts would not arrive, with the remedy. Renders nothing if they will, or if all are turned off
+ * Says why alerts would not arrive, with the action that resolves it. Renders nothing if they will, or if all are turned off
  * and `isAccessRequired` is false.
  */
 export function NotificationPrompt({ isAccessRequired = false }: { isAccessRequired?: boolean }): ReactNode {
@@ -71,7 +71,7 @@ export function NotificationPrompt({ isAccessRequired = false }: { isAccessRequi
   );
   if (!isNeeded || !problem) return null;
 
-  const { labelKey, run } = REMEDIES[problem];
+  const { labelKey, run } = ACTIONS_BY_PROBLEM[problem];
   return (
     <Notice
       icon={problem === 'inexact' ? 'clock' : 'alertOff'}

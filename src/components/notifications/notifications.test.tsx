@@ -1,5 +1,6 @@
 import { RIYADH } from '@dev/sample-data/locations';
 import { advanceTime, press, renderApp, resumeApp } from '@test-support/render-app';
+import { tapNotification } from '@test-support/user-actions';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
@@ -12,17 +13,12 @@ import { chooseInitialLocation } from '@/stores/onboarding';
 import { selectPrayerLog, usePrayerLogStore } from '@/stores/prayer-log-store';
 import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
-const PATH = '/settings/notifications';
+const SCREEN_PATH = '/settings/notifications';
 const DEBOUNCE_MS = 150;
-const TAP = { id: 'test', deliveredAt: 0, action: null, opensApp: true };
+const TAP_RESPONSE = { id: 'test', deliveredAt: 0, action: null, opensApp: true };
 
 function renderWithAccess(access, path = '/') {
   return renderApp({ path, prepare: ({ notifications }) => Object.assign(notifications, access) });
-}
-
-async function tapNotification(notifications, url) {
-  await act(() => notifications.handlers.onResponse({ ...TAP, data: { url } }));
-  await advanceTime();
 }
 
 it('acceptance check 3: a Fajr offset of +3 moves the time and its notification 3 minutes later', async () => {
@@ -96,7 +92,7 @@ describe('the prompt', () => {
   });
 
   it('reports a blocked reminder channel once a reminder is planned', async () => {
-    await renderWithAccess({ isReminderChannelOn: false }, PATH);
+    await renderWithAccess({ isReminderChannelOn: false }, SCREEN_PATH);
     expect(screen.queryByText('Reminders are blocked on this phone')).toBeNull();
 
     await press(/Friday review/, 'switch');
@@ -132,7 +128,7 @@ describe('the prompt', () => {
   it('offers a retry when scheduling fails', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const listPending = jest.fn(async () => []).mockRejectedValueOnce(new Error('listPending failed'));
-    await renderWithAccess({ listPending }, PATH);
+    await renderWithAccess({ listPending }, SCREEN_PATH);
     expect(screen.getByText('Alerts could not be set')).toBeOnTheScreen();
 
     await press('Try again');
@@ -143,7 +139,7 @@ describe('the prompt', () => {
 
 describe('the Notifications screen', () => {
   it('shows the following prayer as the next alert when one is turned off', async () => {
-    await renderApp({ path: PATH });
+    await renderApp({ path: SCREEN_PATH });
 
     await press('Asr adhan alert', 'switch');
     await advanceTime(DEBOUNCE_MS);
@@ -152,7 +148,7 @@ describe('the Notifications screen', () => {
   });
 
   it('schedules a reminder that is turned on', async () => {
-    const { notifications } = await renderApp({ path: PATH });
+    const { notifications } = await renderApp({ path: SCREEN_PATH });
 
     await press(/Friday review/, 'switch');
     await advanceTime(DEBOUNCE_MS);
@@ -161,7 +157,7 @@ describe('the Notifications screen', () => {
   });
 
   it('sends a test alert', async () => {
-    const { notifications } = await renderApp({ path: PATH });
+    const { notifications } = await renderApp({ path: SCREEN_PATH });
 
     await press('Send a test alert');
 
@@ -173,7 +169,7 @@ describe('the Notifications screen', () => {
 
   it('says that alerts are paused in an excused period', async () => {
     const period = { id: 'period', start: { date: '2027-01-09', prayer: 'asr' }, end: null };
-    await renderApp({ path: PATH, prepare: () => excusedPeriodStore.save(period) });
+    await renderApp({ path: SCREEN_PATH, prepare: () => excusedPeriodStore.save(period) });
 
     expect(screen.getByText(/paused until the excused period ends/)).toBeOnTheScreen();
   });
@@ -181,8 +177,8 @@ describe('the Notifications screen', () => {
 
 describe('a tapped notification', () => {
   it('opens its screen on a cold start, above Today', async () => {
-    await renderWithAccess({ launchResponse: { ...TAP, data: { url: PATH } } });
-    expect(screen).toHavePathname(PATH);
+    await renderWithAccess({ launchResponse: { ...TAP_RESPONSE, data: { url: SCREEN_PATH } } });
+    expect(screen).toHavePathname(SCREEN_PATH);
 
     await press('Back');
 
@@ -190,7 +186,7 @@ describe('a tapped notification', () => {
   });
 
   it('opens a tab and leaves no screen beneath it', async () => {
-    const { notifications } = await renderApp({ path: PATH });
+    const { notifications } = await renderApp({ path: SCREEN_PATH });
 
     await tapNotification(notifications, '/khatma');
 
@@ -208,16 +204,16 @@ describe('a tapped notification', () => {
   });
 
   it('stays on the current screen for an unknown path', async () => {
-    const { notifications } = await renderApp({ path: PATH });
+    const { notifications } = await renderApp({ path: SCREEN_PATH });
 
     await tapNotification(notifications, '/settings/about');
 
-    expect(screen).toHavePathname(PATH);
+    expect(screen).toHavePathname(SCREEN_PATH);
   });
 
   it('logs and confirms an action that launched the app', async () => {
     const id = 'adhan/2027-01-10/dhuhr';
-    await renderWithAccess({ launchResponse: { ...TAP, id, action: 'mosque', data: { url: '/' } } });
+    await renderWithAccess({ launchResponse: { ...TAP_RESPONSE, id, action: 'mosque', data: { url: '/' } } });
 
     const log = selectPrayerLog(usePrayerLogStore.getState().partitions, {
       date: '2027-01-10',

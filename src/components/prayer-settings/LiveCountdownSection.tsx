@@ -8,7 +8,7 @@ import { getServices } from '@/services';
 import { useNotificationStore } from '@/stores/notification-store';
 import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
-/** Says that the system settings block the countdown, with the remedy. Renders nothing if they do not. */
+/** Says that the system settings block the countdown, with a link to them. Renders nothing if they do not. */
 function BlockedCountdownNotice(): ReactNode {
   const { t } = useTranslation();
   const isBlocked = useNotificationStore((state) => state.isLiveCountdownBlocked);

@@ -1,3 +1,4 @@
+import { APIA, CHICAGO, LONDON, RIYADH, TROMSO } from '@test-support/locations';
 import fc from 'fast-check';
 
 import {
@@ -11,11 +12,6 @@ import { addDays, DAY_MS, getLocalDate, listDates, MINUTE_MS } from '@/lib/time'
 
 import { planNotifications, REMINDER_KINDS } from '.';
 
-const RIYADH = { lat: 24.7136, lng: 46.6753, tz: 'Asia/Riyadh' };
-const LONDON = { lat: 51.5074, lng: -0.1278, tz: 'Europe/London' };
-const TROMSO = { lat: 69.6492, lng: 18.9553, tz: 'Europe/Oslo' };
-const APIA = { lat: -13.8333, lng: -171.7667, tz: 'Pacific/Apia' };
-const CHICAGO = { lat: 41.7924, lng: -87.5999, tz: 'America/Chicago' };
 const NOW = Date.parse('2027-01-10T13:38:00+03:00');
 const ISNA = { ...DEFAULT_PRAYER_SETTINGS, methodId: 7 };
 const schedule = createPrayerSchedule(RIYADH, DEFAULT_PRAYER_SETTINGS);
@@ -23,17 +19,17 @@ const { asr, fajr } = schedule.getTimes('2027-01-10');
 
 const mapPrayersTo = (value) => Object.fromEntries(PRAYERS.map((prayer) => [prayer, value]));
 
-function createPlan(changes = {}) {
+function createNotificationPlan(changes = {}) {
   const input = { schedule, now: NOW, excusedPeriods: [], loggedPrayerKeys: [], reminderDates: {} };
   return planNotifications({ ...DEFAULT_SETTINGS, ...input, ...changes });
 }
 
 function listIds(changes) {
-  return createPlan(changes).map(({ id }) => id);
+  return createNotificationPlan(changes).map(({ id }) => id);
 }
 
 function findInstant(id, changes) {
-  return createPlan(changes).find((notification) => notification.id === id)?.instant;
+  return createNotificationPlan(changes).find((notification) => notification.id === id)?.instant;
 }
 
 function enableAllReminders(today) {
@@ -45,20 +41,20 @@ function enableAllReminders(today) {
 }
 
 it('plans 12 days of adhan alerts by default, starting with the next prayer', () => {
-  const alerts = createPlan().filter(({ kind }) => kind === 'adhan');
+  const alerts = createNotificationPlan().filter(({ kind }) => kind === 'adhan');
 
   expect(alerts).toHaveLength(60);
   expect(alerts[0]).toMatchObject({ id: 'adhan/2027-01-10/asr', instant: asr });
 });
 
 it('ends with a renewal notice five minutes after the last alert', () => {
-  const [lastAlert, notice] = createPlan().slice(-2);
+  const [lastAlert, notice] = createNotificationPlan().slice(-2);
 
   expect(notice).toMatchObject({ kind: 'renewal', instant: lastAlert.instant + 5 * MINUTE_MS });
 });
 
 it('plans nothing when every alert is off', () => {
-  expect(createPlan({ adhanOn: mapPrayersTo(false) })).toEqual([]);
+  expect(createNotificationPlan({ adhanOn: mapPrayersTo(false) })).toEqual([]);
 });
 
 it('keeps the reminder before a prayer whose adhan is off', () => {
@@ -145,7 +141,7 @@ it('fits 64 with the test alert and keeps 7 days of adhan, unique and in the fut
   const property = fc.property(fc.constantFrom(RIYADH, LONDON, TROMSO, APIA), instants, (location, now) => {
     const localSchedule = createPrayerSchedule(location, DEFAULT_PRAYER_SETTINGS);
     const reminders = enableAllReminders(getLocalDate(now, location.tz));
-    const plan = createPlan({ schedule: localSchedule, now, ...reminders });
+    const plan = createNotificationPlan({ schedule: localSchedule, now, ...reminders });
     const adhanInstants = plan.filter(({ kind }) => kind === 'adhan').map(({ instant }) => instant);
     const expectedInstants = listUpcomingPrayers(localSchedule, now, 7).map(({ instant }) => instant);
 

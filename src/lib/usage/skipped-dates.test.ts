@@ -1,9 +1,9 @@
+import { LOS_ANGELES, SYDNEY } from '@test-support/locations';
+
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
 
 import { updateSkippedDates } from './skipped-dates';
 
-const LOS_ANGELES = { lat: 34.05, lng: -118.24, tz: 'America/Los_Angeles' };
-const SYDNEY = { lat: -33.87, lng: 151.21, tz: 'Australia/Sydney' };
 /** 13:00 on 12 January in Los Angeles. */
 const NOW = Date.parse('2027-01-13T08:00+11:00');
 

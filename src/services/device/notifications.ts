@@ -76,7 +76,7 @@ async function listPending(): Promise<PendingNotification[]> {
   });
 }
 
-async function schedule({
+async function scheduleNotification({
   id,
   kind,
   instant,
@@ -85,7 +85,7 @@ async function schedule({
   url,
   signature,
 }: NotificationRequest): Promise<void> {
-  const isAdhanLike = kind === 'adhan' || kind === 'test';
+  const usesAdhanChannel = kind === 'adhan' || kind === 'test';
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: {
@@ -94,15 +94,15 @@ async function schedule({
       // iOS reports a date trigger as an interval, so `listPending` reads the instant from here.
       data: { url, instant, signature },
       sound: 'default',
-      interruptionLevel: isAdhanLike || kind === 'beforePrayer' ? 'timeSensitive' : 'active',
+      interruptionLevel: usesAdhanChannel || kind === 'beforePrayer' ? 'timeSensitive' : 'active',
       ...(kind === 'adhan' && { categoryIdentifier: ADHAN_CATEGORY_ID }),
     },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: instant,
-      channelId: isAdhanLike ? ADHAN_CHANNEL_ID : REMINDER_CHANNEL_ID,
+      channelId: usesAdhanChannel ? ADHAN_CHANNEL_ID : REMINDER_CHANNEL_ID,
       // An alarm clock is the only Android alarm that Doze and battery policies do not defer.
-      delivery: isAdhanLike ? 'alarmClock' : 'bestEffort',
+      delivery: usesAdhanChannel ? 'alarmClock' : 'bestEffort',
     },
   });
   idsScheduledByProcess.add(id);
@@ -118,7 +118,7 @@ export const deviceNotifications: NotificationService = {
   },
   setLabels,
   listPending,
-  schedule,
+  schedule: scheduleNotification,
   cancel: Notifications.cancelScheduledNotificationAsync,
   dismiss: Notifications.dismissNotificationAsync,
   removeAll: async () => {

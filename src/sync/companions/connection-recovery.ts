@@ -1,6 +1,7 @@
 import { useCompanionsStatusStore } from '@/stores/companions-status-store';
 
-import { combineStopFunctions, subscribeToForeground } from '../app-state';
+import { subscribeToForeground } from '../app-state';
+import { combineStopFunctions } from '../stop-functions';
 import type { Session } from './session';
 
 /** Reconnects stale listeners when the network or the app returns, which Firestore detects only in a browser. */

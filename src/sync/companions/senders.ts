@@ -4,7 +4,8 @@ import { useLocationStore } from '@/stores/location-store';
 import { selectOutbox, useOutboxStore } from '@/stores/outbox-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
-import { combineStopFunctions, subscribeToForeground } from '../app-state';
+import { subscribeToForeground } from '../app-state';
+import { combineStopFunctions } from '../stop-functions';
 import { createProfileSender } from './profile-sender';
 import { sendSharedPrayers, sendTaps } from './send-outbox';
 import type { Session } from './session';

@@ -10,7 +10,7 @@ import type {
 import { snapshotStore, useSnapshotStore } from '@/stores/companions-snapshot-store';
 import { useCompanionsStatusStore } from '@/stores/companions-status-store';
 
-import { combineStopFunctions } from '../app-state';
+import { combineStopFunctions } from '../stop-functions';
 import { announceCompanionships, announceInvitations, announceMessages } from './announce-arrivals';
 import type { Session } from './session';
 

@@ -6,7 +6,7 @@ import { loadBackend } from '@/stores/backend-requests';
 import { INITIAL_CONNECTION_STATUS, useCompanionsStatusStore } from '@/stores/companions-status-store';
 import { deleteOutbox } from '@/stores/outbox-store';
 
-import { combineStopFunctions } from '../app-state';
+import { combineStopFunctions } from '../stop-functions';
 import { startConnectionRecovery } from './connection-recovery';
 import { startSenders } from './senders';
 import type { Session } from './session';
