@@ -27,6 +27,8 @@ function getStates() {
   return Object.fromEntries(getPlans().map(({ id, state }) => [id, state]));
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('loadActiveKhatma', () => {
   it('loads the entries of the active plan only', async () => {
     await storeRecords([completedPlan, newerPlan], [createEntry('2027-01-20', 604)]);
@@ -46,6 +48,18 @@ describe('listKhatmaCatchUpDates', () => {
     await storeRecords([createPlan()]);
     await loadActiveKhatma();
     expect(listKhatmaCatchUpDates('2027-01-01', 3)).toEqual(['2027-01-02', '2027-01-03']);
+  });
+
+  it('is unchanged after the entry that completed the plan is deleted', async () => {
+    await storeRecords([createPlan()]);
+    await loadActiveKhatma();
+    jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-10T12:00Z'));
+    const entry = createEntry('2027-01-10', 604);
+
+    saveEntry(entry);
+    saveEntry({ ...entry, isDeleted: true });
+
+    expect(listKhatmaCatchUpDates('2027-01-10', 1)).toEqual(['2027-01-10']);
   });
 
   it('is empty while the entries are not loaded', async () => {

@@ -35,6 +35,11 @@ function areEntriesLoaded(planId: string): boolean {
   return getLoadState(pageEntryStore.useStore.getState(), [planId]) === 'loaded';
 }
 
+/** Stores a state derived from the entries. `updatedAt` advances by 1 ms only, since `getBaselineDate` reads it. */
+function saveReconciledPlan(plan: KhatmaPlan): void {
+  khatmaPlanStore.merge([{ ...plan, updatedAt: plan.updatedAt + 1 }]);
+}
+
 /** Completes or reopens the plan `planId` to match its entries, which must be loaded. */
 export function reconcileKhatmaPlan(planId: string): void {
   const plans = getPlans();
@@ -42,7 +47,7 @@ export function reconcileKhatmaPlan(planId: string): void {
   if (!plan) return;
   const canBeActive = (findActivePlan(plans) ?? plan) === plan;
   const reconciledPlan = reconcilePlan(plan, getEntries(planId), canBeActive);
-  if (reconciledPlan !== plan) khatmaPlanStore.save(reconciledPlan);
+  if (reconciledPlan !== plan) saveReconciledPlan(reconciledPlan);
 }
 
 /** Loads the plans and the entries of the active one. Resolves to false if a read failed. */
@@ -78,5 +83,5 @@ export function listKhatmaCatchUpDates(today: LocalDate, dayCount: number): Loca
 export async function reconcileKhatmaPlans(): Promise<void> {
   const loadResults = await Promise.all([khatmaPlanStore.loadAll(), pageEntryStore.loadAll()]);
   if (loadResults.includes(false)) return;
-  for (const plan of listPlanCorrections(getPlans(), getEntries)) khatmaPlanStore.save(plan);
+  for (const plan of listPlanCorrections(getPlans(), getEntries)) saveReconciledPlan(plan);
 }

@@ -30,8 +30,8 @@ function calculatePagesPerDay(pagesRead: number, remainingDayCount: number): num
 }
 
 /**
- * Returns the date from which the active `plan` is measured against an even pace. An active plan is saved
- * only when it is started, extended, resumed or reopened, so that is the date of `updatedAt` in `tz`.
+ * Returns the date from which the active `plan` is measured against an even pace. That is the date of
+ * `updatedAt` in `tz`, which changes only when the user starts, extends or resumes the plan.
  */
 export function getBaselineDate({ startDate, updatedAt }: KhatmaPlan, tz: string): LocalDate {
   const updatedDate = getLocalDate(updatedAt, tz);
