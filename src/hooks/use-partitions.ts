@@ -7,14 +7,28 @@ import { getLoadState, type LoadState, type RecordStore } from '@/stores/persist
 
 type LoadedPartitions<T> = { loadState: LoadState; partitions: Record<string, Partition<T>> };
 
+/** Loads `partitionIds` of `store`, without subscribing to their records. */
+export function useLoadState<T extends StoredRecord>(
+  store: RecordStore<T>,
+  partitionIds: readonly string[],
+): LoadState {
+  const loadState = useStore(store.api, (state) => getLoadState(state, partitionIds));
+
+  useEffect(() => {
+    if (loadState === 'loading') void store.load(partitionIds);
+  }, [store, partitionIds, loadState]);
+
+  return loadState;
+}
+
 /** Loads `partitionIds` of `store` and subscribes to those partitions only. */
 export function usePartitions<T extends StoredRecord>(
   store: RecordStore<T>,
   partitionIds: readonly string[],
 ): LoadedPartitions<T> {
-  const loadState = useStore(store.useStore, (state) => getLoadState(state, partitionIds));
+  const loadState = useLoadState(store, partitionIds);
   const partitions = useStore(
-    store.useStore,
+    store.api,
     useShallow((state) => {
       const selectedPartitions: Record<string, Partition<T>> = {};
       for (const id of partitionIds) {
@@ -24,11 +38,6 @@ export function usePartitions<T extends StoredRecord>(
       return selectedPartitions;
     }),
   );
-
-  useEffect(() => {
-    if (loadState === 'loading') void store.load(partitionIds);
-  }, [store, partitionIds, loadState]);
-
   return { loadState, partitions };
 }
 

@@ -19,6 +19,8 @@ export const excusedPeriodStore = createRecordStore<ExcusedPeriod>({
   getPartitionId: () => SINGLE_PARTITION_ID,
 });
 
+export const useExcusedPeriodStore = excusedPeriodStore.useStore;
+
 type PeriodEditListener = (dates: LocalDate[]) => void;
 
 const periodEditListeners = new Set<PeriodEditListener>();

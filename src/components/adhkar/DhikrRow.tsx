@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui';
 import type { Dhikr } from '@/content/adhkar';
@@ -20,7 +20,8 @@ function formatDhikrStatus(count: number, target: number, { t }: Formatter): str
 
 export function DhikrRow({ set, dhikr }: { set: AdhkarSet; dhikr: Dhikr }): ReactNode {
   const formatter = useFormatter();
-  const count = useDhikrCount(set, dhikr);
+  // The list stays mounted under the counter and shows during a back swipe, so it updates, but after the counter.
+  const count = useDeferredValue(useDhikrCount(set, dhikr));
   return (
     <ListRow
       title={dhikr.title[formatter.language]}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { LoadFallback, Screen } from '@/components/ui';
-import { usePartitions } from '@/hooks/use-partitions';
+import { useLoadState } from '@/hooks/use-partitions';
 import type { AdhkarSet } from '@/lib/adhkar';
 import { getMonth } from '@/lib/time';
 import { dhikrSessionStore } from '@/stores/dhikr-session-store';
@@ -10,7 +10,7 @@ type SessionLoaderProps = { sets: readonly AdhkarSet[]; title: string; isTab?: b
 
 /** Renders the screen in `children` once the counts of `sets` are loaded, and a loading or error screen until then. */
 export function SessionLoader({ sets, title, isTab, children }: SessionLoaderProps): ReactNode {
-  const { loadState } = usePartitions(
+  const loadState = useLoadState(
     dhikrSessionStore,
     sets.map(({ date }) => getMonth(date)),
   );

@@ -17,7 +17,7 @@ type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  translateError = (message) => message,
+  translateError,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactNode {
   return (
@@ -31,7 +31,7 @@ export function FormTextField<Values extends FieldValues, Output>({
           value={value}
           onChangeText={onChange}
           onBlur={onBlur}
-          error={error?.message === undefined ? undefined : translateError(error.message)}
+          error={error?.message && translateError ? translateError(error.message) : error?.message}
         />
       )}
     />

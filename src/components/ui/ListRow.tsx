@@ -32,7 +32,7 @@ export function ListRow({
   isTrailingWide = false,
   titleColor,
   onPress,
-  hasChevron = onPress !== undefined,
+  hasChevron,
   ...touchableProps
 }: ListRowProps): ReactNode {
   const isStacked = useIsStackedLayout();
@@ -60,7 +60,7 @@ export function ListRow({
       </View>
       {!isStacked && valueText}
       {!isTrailingStacked && trailing}
-      {hasChevron && <Icon name="forward" size={20} />}
+      {(hasChevron ?? onPress !== undefined) && <Icon name="forward" size={20} />}
     </>
   );
 

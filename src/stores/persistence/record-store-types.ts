@@ -30,6 +30,8 @@ export type RecordStoreState<T> = {
 
 export type RecordStore<T extends StoredRecord> = RecordStoreOptions<T> & {
   useStore: UseBoundStore<StoreApi<RecordStoreState<T>>>;
+  /** The same store, for hooks that take it as an argument. React Compiler skips a function that passes a hook. */
+  api: StoreApi<RecordStoreState<T>>;
   /** Reads the partitions that are not in memory. Resolves to whether all of them are loaded. */
   load: (partitionIds: readonly string[]) => Promise<boolean>;
   /** Reads every stored partition. Resolves to whether all of them are loaded. */

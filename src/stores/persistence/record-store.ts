@@ -112,5 +112,5 @@ export function createRecordStore<T extends StoredRecord>(options: RecordStoreOp
     reset: () => setState(useStore.getInitialState()),
   });
 
-  return { ...options, useStore, load, loadAll, listPartitionIds, save, merge };
+  return { ...options, useStore, api: useStore, load, loadAll, listPartitionIds, save, merge };
 }
