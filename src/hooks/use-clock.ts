@@ -1,7 +1,11 @@
 import { getLocalDate, type LocalDate } from '@/lib/time';
 import { useClockStore } from '@/stores/clock-store';
+import { createLastResultCache } from '@/stores/last-result-cache';
 
 import { useSavedLocation } from './use-saved-location';
+
+// The conversion calls `Intl`, and a selector runs in every render of every subscriber.
+const getCachedDate = createLastResultCache<LocalDate>();
 
 /** Returns the current instant, updated each minute. Prayer times and midnight fall on whole minutes. */
 export function useNow(): number {
@@ -11,5 +15,5 @@ export function useNow(): number {
 /** Returns the date at the saved location. */
 export function useToday(): LocalDate {
   const { tz } = useSavedLocation();
-  return useClockStore((clock) => getLocalDate(clock.now, tz));
+  return useClockStore(({ now }) => getCachedDate([now, tz], () => getLocalDate(now, tz)));
 }

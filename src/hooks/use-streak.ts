@@ -1,17 +1,11 @@
-import { shallow } from 'zustand/shallow';
-
 import { calculateStreak, countRunBefore, type Streak } from '@/lib/prayer-log';
 import { getMonth } from '@/lib/time';
+import { createLastResultCache } from '@/stores/last-result-cache';
 import { usePrayerLogStore } from '@/stores/prayer-log-store';
 
 import { useStreakInput } from './use-streak-input';
 
-let cache: { dependencies: unknown[]; dayCount: number | null } | undefined;
-
-function getCachedDayCount(dependencies: unknown[], countDays: () => number | null): number | null {
-  if (!cache || !shallow(cache.dependencies, dependencies)) cache = { dependencies, dayCount: countDays() };
-  return cache.dayCount;
-}
+const getCachedDayCount = createLastResultCache<number | null>();
 
 /** Returns the current streak. A new log rescans only the recent months, however long the streak is. */
 export function useStreak(): Streak | null {

@@ -1,12 +1,11 @@
-import { shallow } from 'zustand/shallow';
-
-import { createFormatter, type Formatter, type FormatterOptions } from '@/i18n/formatter';
+import { createFormatter, type Formatter } from '@/i18n/formatter';
 
 import { useClockStore } from './clock-store';
+import { createLastResultCache } from './last-result-cache';
 import { getSavedTimeZone, useLocationStore } from './location-store';
 import { useSettingsStore } from './settings-store';
 
-let cache: { options: FormatterOptions; formatter: Formatter } | undefined;
+const getCachedFormatter = createLastResultCache<Formatter>();
 
 /** Returns the formatter for the current settings. The same object is returned until one of them changes. */
 export function getFormatter(): Formatter {
@@ -18,8 +17,7 @@ export function getFormatter(): Formatter {
     timeZone: getSavedTimeZone(),
     uses24HourClock: useClockStore.getState().uses24HourClock,
   };
-  if (!cache || !shallow(cache.options, options)) cache = { options, formatter: createFormatter(options) };
-  return cache.formatter;
+  return getCachedFormatter(Object.values(options), () => createFormatter(options));
 }
 
 /** Calls `listener` whenever the result of `getFormatter` may have changed. Returns the unsubscribe function. */

@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/shallow';
-
 import {
   createPrayerSchedule,
   type GeoLocation,
@@ -7,24 +5,18 @@ import {
   type PrayerSettings,
 } from '@/lib/prayer-times';
 
+import { createLastResultCache } from './last-result-cache';
 import { useLocationStore } from './location-store';
 import { useSettingsStore } from './settings-store';
 
-let cache: { inputs: unknown[]; schedule: PrayerSchedule } | undefined;
+const getCachedSchedule = createLastResultCache<PrayerSchedule>();
 
 /** Returns the schedule for these inputs. The same object is returned until one of them changes. */
 export function selectPrayerSchedule(location: GeoLocation, settings: PrayerSettings): PrayerSchedule {
-  const inputs = [
-    location,
-    settings.methodId,
-    settings.asrSchool,
-    settings.highLatitudeRule,
-    settings.offsets,
-  ];
-  if (!cache || !shallow(cache.inputs, inputs)) {
-    cache = { inputs, schedule: createPrayerSchedule(location, settings) };
-  }
-  return cache.schedule;
+  const { methodId, asrSchool, highLatitudeRule, offsets } = settings;
+  return getCachedSchedule([location, methodId, asrSchool, highLatitudeRule, offsets], () =>
+    createPrayerSchedule(location, settings),
+  );
 }
 
 /** Returns the schedule for the saved location, or null before onboarding. */
