@@ -8,7 +8,7 @@ import { OccasionList } from '@/components/calendar/OccasionList';
 import { SelectedDay } from '@/components/calendar/SelectedDay';
 import { TodayButton } from '@/components/calendar/TodayButton';
 import { useCalendarSelection } from '@/components/calendar/use-calendar-selection';
-import { EmptyState, Screen } from '@/components/ui';
+import { Deferred, EmptyState, Screen } from '@/components/ui';
 
 export default function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,9 +37,11 @@ export default function CalendarScreen(): ReactNode {
         onSelectDay={selectDay}
         onMoveMonth={moveMonth}
       />
-      <SelectedDay day={selectedDay} />
-      <OccasionList month={month} />
-      <HijriAdjustment />
+      <Deferred>
+        <SelectedDay day={selectedDay} />
+        <OccasionList month={month} />
+        <HijriAdjustment />
+      </Deferred>
     </Screen>
   );
 }

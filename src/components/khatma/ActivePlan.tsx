@@ -1,9 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice } from '@/components/ui';
+import { Button, Deferred, Notice } from '@/components/ui';
 import { useToday } from '@/hooks/use-clock';
-import { calculatePace, getMaxEntryPageCount, type KhatmaPlan, type PageEntry } from '@/lib/khatma';
+import { useSavedLocation } from '@/hooks/use-saved-location';
+import {
+  calculatePace,
+  getBaselineDate,
+  getMaxEntryPageCount,
+  type KhatmaPlan,
+  type PageEntry,
+} from '@/lib/khatma';
 import { logPages, logPortion } from '@/stores/khatma-actions';
 
 import { confirmLoggedEntry } from './entry-feedback';
@@ -18,8 +25,9 @@ import { RecentEntries } from './RecentEntries';
 export function ActivePlan({ plan, entries }: { plan: KhatmaPlan; entries: PageEntry[] }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const { tz } = useSavedLocation();
   const [openSheet, setOpenSheet] = useState<'log' | 'extend' | null>(null);
-  const pace = calculatePace(plan, entries, today);
+  const pace = calculatePace(plan, entries, today, getBaselineDate(plan, tz));
   const openExtendSheet = (): void => setOpenSheet('extend');
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -42,8 +50,10 @@ export function ActivePlan({ plan, entries }: { plan: KhatmaPlan; entries: PageE
       <PaceStats pace={pace} />
       <PortionCard portion={pace.portion} onLog={logTodayPortion} />
       <Button label={t('khatma.entry.log')} onPress={() => setOpenSheet('log')} />
-      <RecentEntries planId={plan.id} entries={entries} />
-      <PlanSection plan={plan} onExtend={openExtendSheet} />
+      <Deferred>
+        <RecentEntries planId={plan.id} entries={entries} />
+        <PlanSection plan={plan} onExtend={openExtendSheet} />
+      </Deferred>
       {openSheet === 'log' && (
         <EntrySheet
           title={t('khatma.entry.log')}

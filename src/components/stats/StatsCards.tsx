@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, LoadFallback } from '@/components/ui';
+import { Card, Deferred, EmptyState, LoadFallback } from '@/components/ui';
 import { countOutcomes, summarizeDays, TREND_DAY_COUNT, YEAR_DAY_COUNT } from '@/lib/stats';
 import { addDays, countDaysBetween, DAYS_PER_WEEK, listMonths, type LocalDate } from '@/lib/time';
 
@@ -58,16 +58,18 @@ export function StatsCards({ source }: { source: StatsSource }): ReactNode {
   return (
     <>
       <GradeCard input={input} />
-      <ChartCard
-        title={t('stats.trendTitle', { dayCount: TREND_DAY_COUNT })}
-        days={recentDays}
-        today={input.today}
-        DayChart={TrendChart}
-      />
-      <YearCard source={source} />
-      <MostMissedCard days={recentDays} />
-      <PrayerBreakdownCard days={recentDays} />
-      <StreakCard streakInput={streakInput} hasLoadFailed={fallbackState === 'failed'} />
+      <Deferred>
+        <ChartCard
+          title={t('stats.trendTitle', { dayCount: TREND_DAY_COUNT })}
+          days={recentDays}
+          today={input.today}
+          DayChart={TrendChart}
+        />
+        <YearCard source={source} />
+        <MostMissedCard days={recentDays} />
+        <PrayerBreakdownCard days={recentDays} />
+        <StreakCard streakInput={streakInput} hasLoadFailed={fallbackState === 'failed'} />
+      </Deferred>
     </>
   );
 }

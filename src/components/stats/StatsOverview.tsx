@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordLinks } from '@/components/excused/RecordLinks';
-import { Screen } from '@/components/ui';
+import { Deferred, Screen } from '@/components/ui';
 
 import { FocusGate } from './FocusGate';
 import { StatsCards } from './StatsCards';
@@ -23,7 +23,9 @@ export function StatsOverview(): ReactNode {
   return (
     <Screen title={t('common.tabs.stats')} isTab>
       <FocusedStatsCards />
-      <RecordLinks />
+      <Deferred>
+        <RecordLinks />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 export { Button } from './Button';
 export { Card } from './Card';
 export { ConfirmSheet } from './ConfirmSheet';
+export { Deferred } from './Deferred';
 export { DiscardSheet } from './DiscardSheet';
 export { EmptyState } from './EmptyState';
 export { EqualColumns } from './EqualColumns';

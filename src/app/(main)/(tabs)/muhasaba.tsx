@@ -7,7 +7,7 @@ import { DailyLogSection } from '@/components/muhasaba/DailyLogSection';
 import { HistoryLinks } from '@/components/muhasaba/HistoryLinks';
 import { ReviewSection } from '@/components/muhasaba/ReviewSection';
 import { DailyReminderSection } from '@/components/notifications/DailyReminderSection';
-import { Screen, Tag } from '@/components/ui';
+import { Deferred, Screen, Tag } from '@/components/ui';
 import { useIsStackedLayout, useScaledWidth } from '@/theme';
 
 /** Below this width, measured in unscaled text, only the short privacy label fits beside the title. */
@@ -25,9 +25,11 @@ export default function MuhasabaScreen(): ReactNode {
       {isStacked && <View style={styles.tagRow}>{privacyTag}</View>}
       <CovenantSection />
       <DailyLogSection />
-      <ReviewSection />
-      <HistoryLinks />
-      <DailyReminderSection title={t('muhasaba.reminders')} kinds={['eveningLog', 'fridayReview']} />
+      <Deferred>
+        <ReviewSection />
+        <HistoryLinks />
+        <DailyReminderSection title={t('muhasaba.reminders')} kinds={['eveningLog', 'fridayReview']} />
+      </Deferred>
     </Screen>
   );
 }

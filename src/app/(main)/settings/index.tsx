@@ -6,7 +6,7 @@ import { AccountSection } from '@/components/account/AccountSection';
 import { BackupSection } from '@/components/backup/BackupSection';
 import { formatLocationName } from '@/components/location/format-location-name';
 import { AppearanceSections } from '@/components/settings/AppearanceSections';
-import { IconBadge, ListGroup, ListRow, Screen } from '@/components/ui';
+import { Deferred, IconBadge, ListGroup, ListRow, Screen } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSavedLocation } from '@/hooks/use-saved-location';
 
@@ -29,15 +29,17 @@ export default function SettingsScreen(): ReactNode {
         />
       </ListGroup>
       <AccountSection />
-      <AppearanceSections />
-      <BackupSection />
-      <ListGroup>
-        <ListRow
-          title={t('about.title')}
-          leading={<IconBadge icon="info" />}
-          onPress={() => router.navigate('/settings/about')}
-        />
-      </ListGroup>
+      <Deferred>
+        <AppearanceSections />
+        <BackupSection />
+        <ListGroup>
+          <ListRow
+            title={t('about.title')}
+            leading={<IconBadge icon="info" />}
+            onPress={() => router.navigate('/settings/about')}
+          />
+        </ListGroup>
+      </Deferred>
     </Screen>
   );
 }
