@@ -1,10 +1,13 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Skeleton, Text, type IconName } from '@/components/ui';
-import { calculateLongestStreak, calculateStreak, type StreakInput } from '@/lib/prayer-log';
+import { useStreak } from '@/hooks/use-streak';
+import type { StreakInput } from '@/lib/prayer-log';
 import { SPACING, TYPE_STYLES, useIsStackedLayout } from '@/theme';
+
+import { useLongestStreak } from './use-longest-streak';
 
 type StreakFigureProps = { icon: IconName; label: string; dayCount: number | null; hasLoadFailed: boolean };
 
@@ -40,10 +43,8 @@ type StreakCardProps = { streakInput: StreakInput; hasLoadFailed: boolean };
 export function StreakCard({ streakInput, hasLoadFailed }: StreakCardProps): ReactNode {
   const { t } = useTranslation();
   const isStacked = useIsStackedLayout();
-  // Both figures can scan the whole history, so they are calculated after the rest of the screen has rendered.
-  const deferredInput = useDeferredValue<StreakInput | null>(streakInput, null);
-  const currentStreak = deferredInput && calculateStreak(deferredInput);
-  const longestDayCount = deferredInput && calculateLongestStreak(deferredInput);
+  const currentStreak = useStreak();
+  const longestDayCount = useLongestStreak(streakInput);
   return (
     <View style={[styles.figures, !isStacked && styles.horizontal]}>
       <StreakFigure

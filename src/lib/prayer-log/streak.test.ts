@@ -169,19 +169,21 @@ describe('dates that are not loaded', () => {
 });
 
 describe('calculateLongestStreak', () => {
-  it('returns the longest of the runs', () => {
+  it('returns the longest of the runs', async () => {
     const days = [COMPLETE, UNLOGGED, COMPLETE, COMPLETE, COMPLETE, MISSED, COMPLETE, COMPLETE];
-    expect(calculateLongestStreak(createInput(days))).toBe(3);
+    expect(await calculateLongestStreak(createInput(days))).toBe(3);
   });
 
-  it('continues across an excused day', () => {
+  it('continues across an excused day', async () => {
     expect(
-      calculateLongestStreak(createInput([COMPLETE, UNLOGGED, COMPLETE], excuseYesterday('fajr', 'isha'))),
+      await calculateLongestStreak(
+        createInput([COMPLETE, UNLOGGED, COMPLETE], excuseYesterday('fajr', 'isha')),
+      ),
     ).toBe(2);
   });
 
-  it('is null when any date is not loaded', () => {
+  it('is null when any date is not loaded', async () => {
     const input = createInput([COMPLETE, UNLOGGED, COMPLETE], { isDateLoaded: (date) => date >= YESTERDAY });
-    expect(calculateLongestStreak(input)).toBeNull();
+    expect(await calculateLongestStreak(input)).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { addDays, getLocalDate, getMonth, listDates, type LocalDate } from '@/lib/time';
+import { addDays, getLocalDate, getMonth, type LocalDate } from '@/lib/time';
 
 import { createDayClassifier, findOldestPendingDate, type StreakInput } from './day-outcome';
 
@@ -59,14 +59,21 @@ export function calculateStreak(
   return earlierDayCount === null ? null : { dayCount: dayCount + earlierDayCount, startsTomorrow: false };
 }
 
-/** Returns the length in days of the longest run, or null when any date since `firstDate` is not loaded. */
-export function calculateLongestStreak(input: StreakInput): number | null {
+/**
+ * Resolves to the length in days of the longest run, or to null when any date since `firstDate` is not loaded.
+ * `onMonthStart` is awaited before each month, so that the caller can yield to the event loop.
+ */
+export async function calculateLongestStreak(
+  input: StreakInput,
+  onMonthStart?: () => Promise<void>,
+): Promise<number | null> {
   const today = getLocalDate(input.now, input.schedule.tz);
   const classifyDay = createDayClassifier(input, today, findOldestPendingDate(input, today));
 
   let dayCount = 0;
   let longestDayCount = 0;
-  for (const date of listDates(input.firstDate, today)) {
+  for (let date = input.firstDate; date <= today; date = addDays(date, 1)) {
+    if (date.endsWith('-01')) await onMonthStart?.();
     const outcome = classifyDay(date);
     if (outcome === 'notLoaded') return null;
     if (outcome === 'missed' || outcome === 'incomplete') dayCount = 0;

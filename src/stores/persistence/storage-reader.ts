@@ -1,11 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ZodType } from 'zod';
 
+import { createTimeSlicer } from '../time-slice';
 import { setKeyStatus } from './storage-status-store';
 import { parseValue } from './stored-value';
-
-/** Parsing yields to the event loop after this long, so that loading history does not delay a tap. */
-const TIME_SLICE_MS = 8;
 
 type Row = readonly [key: string, text: string | null];
 
@@ -49,12 +47,9 @@ export async function readValues<T>(
   const values = new Map<string, T | undefined>();
   const generation = readGeneration;
   const rows = await readRows(keys);
-  let sliceStart = Date.now();
+  const yieldIfDue = createTimeSlicer();
   for (const [key, text] of rows) {
-    if (Date.now() - sliceStart > TIME_SLICE_MS) {
-      await new Promise((resolve) => setTimeout(resolve));
-      sliceStart = Date.now();
-    }
+    await yieldIfDue();
     if (generation !== readGeneration) break;
     const value = text === null ? undefined : parseValue(text, schema);
     const isCorrupt = text !== null && value === undefined;
