@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Button, IconBadge, ListRow, Notice, Sheet } from '@/components/ui';
+import { useFormatter } from '@/hooks/use-formatter';
 import { isolateDirection } from '@/i18n/bidi';
 import { MAX_BACKUP_MEGABYTES, type BackupResult } from '@/lib/backup';
 import { pickBackup } from '@/stores/backup/import-backup';
@@ -13,21 +14,25 @@ import { ImportSheet } from './ImportSheet';
 export function ImportRow(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [isBusy, setIsBusy] = useState(false);
+  const { formatPercent } = useFormatter();
+  // Null while idle, and 0 while the file picker is open.
+  const [progress, setProgress] = useState<number | null>(null);
+  const isBusy = progress !== null;
   const [result, setResult] = useState<BackupResult | null>(null);
   const closeResult = (): void => setResult(null);
 
   async function chooseFile(): Promise<void> {
     if (isBusy) return;
-    setIsBusy(true);
-    setResult(await pickBackup());
-    setIsBusy(false);
+    setProgress(0);
+    setResult(await pickBackup(setProgress));
+    setProgress(null);
   }
 
   return (
     <>
       <ListRow
         title={t('backup.import.title')}
+        value={progress ? formatPercent(progress) : undefined}
         leading={<IconBadge icon="download" />}
         trailing={
           isBusy && <ActivityIndicator aria-label={t('backup.import.checking')} color={colors.primary} />

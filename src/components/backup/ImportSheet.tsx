@@ -10,18 +10,20 @@ import { importBackup, type ImportFailure } from '@/stores/backup/import-backup'
 import { getFormatter } from '@/stores/formatter';
 import { showToast } from '@/stores/toast-store';
 
+import { MergeProgress } from './MergeProgress';
+
 /** Shows what a valid backup holds, and merges it on confirmation. */
 export function ImportSheet({ backup, onClose }: { backup: Backup; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
   const exportDate = getLocalDate(backup.exportedAt, useSavedLocation().tz);
-  const [isBusy, setIsBusy] = useState(false);
+  const [progress, setProgress] = useState<number | null>(null);
   const [failure, setFailure] = useState<ImportFailure | null>(null);
 
   async function mergeBackup(): Promise<void> {
-    setIsBusy(true);
-    const importFailure = await importBackup(backup);
-    setIsBusy(false);
+    setProgress(0);
+    const importFailure = await importBackup(backup, setProgress);
+    setProgress(null);
     setFailure(importFailure);
     if (importFailure) return;
     onClose();
@@ -29,14 +31,23 @@ export function ImportSheet({ backup, onClose }: { backup: Backup; onClose: () =
     showToast({ message: getFormatter().t('backup.import.done') });
   }
 
+  // The sheet stays open during a merge, so that the data cannot be erased or exported halfway through it.
+  function closeIfIdle(): void {
+    if (progress === null) onClose();
+  }
+
   return (
     <Sheet
       title={t('backup.import.exportedOn', { date: formatDate(exportDate, 'full') })}
-      onClose={onClose}
+      onClose={closeIfIdle}
       footer={
         <>
           {failure && <Notice tone="negative" message={t(`backup.import.failures.${failure}`)} />}
-          <Button label={t('backup.import.action')} isBusy={isBusy} onPress={mergeBackup} />
+          {progress === null ? (
+            <Button label={t('backup.import.action')} onPress={() => void mergeBackup()} />
+          ) : (
+            <MergeProgress progress={progress} />
+          )}
         </>
       }
     >

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import backupV1 from '@test-support/fixtures/backup-v1.json';
 import { advanceTime, press, renderApp } from '@test-support/render-app';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { PRAYERS } from '@/lib/prayer-times';
 import { listDates } from '@/lib/time';
@@ -17,6 +17,14 @@ async function pickFile(pickedText, pickedByteCount) {
   const storageBefore = await readStorage();
   await press('Import a backup');
   return storageBefore;
+}
+
+/** Returns the function that lets the write finish. */
+function delayNextWrite() {
+  let finishWrite;
+  const write = new Promise((resolve) => (finishWrite = resolve));
+  jest.mocked(AsyncStorage.setItem).mockReturnValueOnce(write);
+  return async () => finishWrite();
 }
 
 describe('export', () => {
@@ -56,6 +64,23 @@ describe('import', () => {
     await press('Merge records');
     await press('Back');
     expect(screen.getByRole('radio', { name: 'Thursday: 1 of 5 prayed' })).toBeOnTheScreen();
+  });
+
+  it('shows the progress while a write is pending', async () => {
+    await pickFile(BACKUP_TEXT);
+    const finishWrite = delayNextWrite();
+    await press('Merge records');
+    expect(screen.getByRole('progressbar', { name: /^Merging your records… \d+%$/ })).toBeOnTheScreen();
+    await act(finishWrite);
+  });
+
+  it('keeps the sheet open until the merge ends', async () => {
+    await pickFile(BACKUP_TEXT);
+    const finishWrite = delayNextWrite();
+    await press('Merge records');
+    await press('Close');
+    expect(screen.getByText('Backup from 8 January 2027')).toBeOnTheScreen();
+    await act(finishWrite);
   });
 
   it('restores the streak on a phone that was onboarded today', async () => {

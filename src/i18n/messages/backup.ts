@@ -17,6 +17,7 @@ export const backupMessages = {
     import: {
       title: 'استيراد نسخة احتياطية',
       checking: 'جارٍ فحص الملف…',
+      merging: 'جارٍ دمج السجلات… {{percent}}',
       exportedOn: 'نسخة بتاريخ {{date}}',
       note: 'تُضاف هذه السجلات إلى ما في هاتفك. وإن وُجد سجل في الاثنين بقي الأحدث، وكذلك الإعدادات والمدينة.',
       noRecords: 'لا شيء',
@@ -77,6 +78,7 @@ export const backupMessages = {
     import: {
       title: 'Import a backup',
       checking: 'Checking the file…',
+      merging: 'Merging your records… {{percent}}',
       exportedOn: 'Backup from {{date}}',
       note: 'These are added to what is on this phone. Where both have the same record, the newer is kept, as with your settings and city.',
       noRecords: 'None',

@@ -54,3 +54,8 @@ export const RECORD_SECTION_NAMES = [
 ] as const;
 
 export type RecordSectionName = (typeof RECORD_SECTION_NAMES)[number];
+
+/** Includes tombstones. */
+export function countRecords(sections: Record<RecordSectionName, unknown[]>): number {
+  return RECORD_SECTION_NAMES.reduce((count, name) => count + sections[name].length, 0);
+}

@@ -2,6 +2,7 @@ export {
   type Backup,
   BACKUP_APP_ID,
   BACKUP_FORMAT_VERSION,
+  countRecords,
   MAX_BACKUP_MEGABYTES,
   RECORD_SECTION_NAMES,
   type RecordSectionName,

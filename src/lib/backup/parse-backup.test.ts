@@ -12,8 +12,8 @@ it.each([
   ['with CRLF line ends', `${JSON.stringify(backup, null, 2)}\n`.replaceAll('\n', '\r\n')],
   ['with tab indentation', JSON.stringify(backup, null, '\t')],
   ['with another key order', JSON.stringify(backup, reverseKeys)],
-])('reads a backup saved %s', (_, savedText) => {
-  expect(parseBackup(savedText)).toEqual({ backup });
+])('reads a backup saved %s', async (_, savedText) => {
+  expect(await parseBackup(savedText)).toEqual({ backup });
 });
 
 it.each([
@@ -58,6 +58,16 @@ it.each([
     { cause: 'invalidDate', path: 'prayerLogs[0].date' },
   ],
   [
+    'a section that is not a list',
+    JSON.stringify({ ...backup, covenants: {} }),
+    { cause: 'invalidField', path: 'covenants' },
+  ],
+  [
+    'a missing section',
+    JSON.stringify({ ...backup, covenants: undefined }),
+    { cause: 'invalidField', path: 'covenants' },
+  ],
+  [
     'an unknown status',
     text.replace('"mosque"', '"late"'),
     { cause: 'invalidField', path: 'prayerLogs[1].status' },
@@ -72,6 +82,6 @@ it.each([
     text.replace('"planId":"plan-2"', '"planId":"../x"'),
     { cause: 'invalidField', path: 'pageEntries[0].planId' },
   ],
-])('refuses %s', (_, savedText, expectedError) => {
-  expect(parseBackup(savedText)).toEqual({ error: expectedError });
+])('refuses %s', async (_, savedText, expectedError) => {
+  expect(await parseBackup(savedText)).toEqual({ error: expectedError });
 });

@@ -4,8 +4,10 @@ import {
   BACKUP_APP_ID,
   BACKUP_FORMAT_VERSION,
   backupSchema,
+  countRecords,
   RECORD_SECTION_NAMES,
   type Backup,
+  type RecordSectionName,
 } from './backup-schema';
 
 type BackupError =
@@ -15,6 +17,13 @@ type BackupError =
 
 export type BackupResult = { backup: Backup } | { error: BackupError };
 
+type BackupOutline = Omit<Backup, RecordSectionName> & Record<RecordSectionName, unknown[]>;
+
+const RECORD_BATCH_SIZE = 20;
+
+const outlineSchema = backupSchema.extend(
+  Object.fromEntries(RECORD_SECTION_NAMES.map((name) => [name, z.custom(Array.isArray)])),
+);
 const appHeaderSchema = z.object({ app: z.literal(BACKUP_APP_ID) });
 const newerVersionSchema = z.object({ version: z.number().gt(BACKUP_FORMAT_VERSION) });
 
@@ -29,30 +38,19 @@ function findFieldInSeconds(record: object | null): string | undefined {
   )?.[0];
 }
 
-function findPathInSeconds(backup: Backup): string | undefined {
-  const headerField = findFieldInSeconds(backup);
-  if (headerField) return headerField;
-  for (const name of ['settings', 'location'] as const) {
-    const field = findFieldInSeconds(backup[name]);
-    if (field) return `${name}.${field}`;
-  }
-  for (const name of RECORD_SECTION_NAMES) {
-    for (const [index, record] of backup[name].entries()) {
-      const field = findFieldInSeconds(record);
-      if (field) return `${name}[${index}].${field}`;
-    }
-  }
-  return undefined;
-}
-
-function describeIssue(issue: z.core.$ZodIssue | undefined): BackupError {
-  const path = z.core.toDotPath(issue?.path ?? []);
+function describeIssue(error: z.ZodError, parentPath: PropertyKey[] = []): BackupError {
+  const path = z.core.toDotPath([...parentPath, ...(error.issues[0]?.path ?? [])]);
   const isDateField = /(date|weekStart|skippedDates\[\d+\])$/i.test(path);
   return { cause: isDateField ? 'invalidDate' : 'invalidField', path };
 }
 
-/** Validates all of a backup file's `text`, and returns the backup or the first fault. */
-export function parseBackup(text: string): BackupResult {
+function findUnitError(record: object | null, parentPath: PropertyKey[] = []): BackupError | undefined {
+  const field = findFieldInSeconds(record);
+  return field ? { cause: 'instantInSeconds', path: z.core.toDotPath([...parentPath, field]) } : undefined;
+}
+
+/** Validates everything but the items of the record sections. */
+function parseOutline(text: string): { outline: BackupOutline } | { error: BackupError } {
   let json: unknown;
   try {
     // `trim` also removes a byte order mark.
@@ -64,8 +62,42 @@ export function parseBackup(text: string): BackupResult {
   if (!appHeaderSchema.safeParse(json).success) return { error: { cause: 'otherApp' } };
   if (newerVersionSchema.safeParse(json).success) return { error: { cause: 'newerVersion' } };
 
-  const result = backupSchema.safeParse(json);
-  if (!result.success) return { error: describeIssue(result.error.issues[0]) };
-  const path = findPathInSeconds(result.data);
-  return path ? { error: { cause: 'instantInSeconds', path } } : { backup: result.data };
+  const result = outlineSchema.safeParse(json);
+  if (!result.success) return { error: describeIssue(result.error) };
+  const outline = result.data as BackupOutline;
+  const error =
+    findUnitError(outline) ??
+    findUnitError(outline.settings, ['settings']) ??
+    findUnitError(outline.location, ['location']);
+  return error ? { error } : { outline };
+}
+
+/**
+ * Validates all of a backup file's `text`, and resolves to the backup or the first fault. `onProgress` is
+ * awaited between batches of records with the fraction done, so that the caller can yield to the event loop.
+ */
+export async function parseBackup(
+  text: string,
+  onProgress?: (fraction: number) => Promise<void>,
+): Promise<BackupResult> {
+  const outlineResult = parseOutline(text);
+  if ('error' in outlineResult) return outlineResult;
+  const { outline } = outlineResult;
+
+  const totalCount = countRecords(outline);
+  let parsedCount = 0;
+  for (const name of RECORD_SECTION_NAMES) {
+    const recordSchema: z.ZodType<object> = z.compile(backupSchema.shape[name].element);
+    const records = outline[name];
+    for (let index = 0; index < records.length; index += 1) {
+      if (index % RECORD_BATCH_SIZE === 0) await onProgress?.(parsedCount / totalCount);
+      const result = recordSchema.safeParse(records[index]);
+      if (!result.success) return { error: describeIssue(result.error, [name, index]) };
+      const error = findUnitError(result.data, [name, index]);
+      if (error) return { error };
+      records[index] = result.data;
+      parsedCount += 1;
+    }
+  }
+  return { backup: outline as Backup };
 }

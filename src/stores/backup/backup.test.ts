@@ -33,7 +33,7 @@ async function exportStoredData(includesMuhasaba = true) {
   return JSON.parse(standIns.files.sharedFiles.at(-1).text);
 }
 
-const importData = (data) => importBackup(parseBackup(JSON.stringify(data)).backup);
+const importData = async (data) => importBackup((await parseBackup(JSON.stringify(data))).backup);
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: backupV1.exportedAt });

@@ -2,10 +2,8 @@ import {
   MAX_BACKUP_MEGABYTES,
   mergePreferences,
   parseBackup,
-  RECORD_SECTION_NAMES,
   type Backup,
   type BackupResult,
-  type RecordSectionName,
 } from '@/lib/backup';
 import { listPeriodCorrections } from '@/lib/excused';
 import { getMonth } from '@/lib/time';
@@ -22,27 +20,25 @@ import { saveReviewDraft, useReviewDraftStore } from '../review-draft-store';
 import { settingsStore, useSettingsStore } from '../settings-store';
 import { tasbihStore, useTasbihStore } from '../tasbih-store';
 import { usageStore, useUsageStore } from '../usage-store';
-import { loadBackupStores, RECORD_STORES, type SectionRecords } from './backup-stores';
+import { loadBackupStores } from './backup-stores';
+import { mergeRecords } from './merge-records';
+import { createProgressReporter, type ProgressListener } from './progress-reporter';
 
 export type ImportFailure = 'unread' | 'unsaved';
 
 /** Lets the user pick a file and validates it, changing nothing. Resolves to null if the user cancels. */
-export async function pickBackup(): Promise<BackupResult | null> {
+export async function pickBackup(onProgress?: ProgressListener): Promise<BackupResult | null> {
   let file: PickedFile | null = null;
   try {
     file = await getServices().files.pickFile();
     if (!file) return null;
     if (file.byteCount > MAX_BACKUP_MEGABYTES * 1_000_000) return { error: { cause: 'tooLarge' } };
-    return parseBackup(await file.readText());
+    return await parseBackup(await file.readText(), createProgressReporter(onProgress));
   } catch {
     return { error: { cause: 'unreadable' } };
   } finally {
     file?.release();
   }
-}
-
-function mergeRecords<Name extends RecordSectionName>(name: Name, records: SectionRecords[Name][]): void {
-  RECORD_STORES[name].merge(records);
 }
 
 /** Keeps the higher total of each phrase. A phone that has counted nothing also takes the phrase and target. */
@@ -67,9 +63,12 @@ function mergeReviewDrafts({ reviewDrafts, exportedAt }: Backup): void {
  * Merges `backup` into the local data; the newer of two records wins. Each key is written whole and the merge
  * is idempotent, so an interrupted import loses nothing and can be repeated.
  */
-export async function importBackup(backup: Backup): Promise<ImportFailure | null> {
+export async function importBackup(
+  backup: Backup,
+  onProgress?: ProgressListener,
+): Promise<ImportFailure | null> {
   if (!(await loadBackupStores())) return 'unread';
-  for (const name of RECORD_SECTION_NAMES) mergeRecords(name, backup[name]);
+  await mergeRecords(backup, onProgress);
   mergeTasbih(backup);
   mergeReviewDrafts(backup);
   usageStore.save(mergeUsage(useUsageStore.getState(), backup.usage));

@@ -8,6 +8,6 @@ export {
   type RecordStoreState,
 } from './record-store-types';
 export { acknowledgeQuarantinedKeys, useStorageStatusStore } from './storage-status-store';
-export { flushWrites } from './storage-writer';
+export { flushWrites, waitForActiveWrites } from './storage-writer';
 export { eraseStorage, resetStores, retryStorageOperations } from './store-registry';
 export { createValueStore } from './value-store';
