@@ -174,6 +174,13 @@ describe('the end of a plan', () => {
     expect(screen.getByLabelText('10 pages a day')).toBeOnTheScreen();
   });
 
+  it('is on track after an overdue plan is extended', async () => {
+    await renderPlan([createEntry('2027-01-02', 20)], createPlan({ days: 7 }));
+    await press('Extend the khatma');
+    await press('Extend');
+    expect(screen.getByLabelText(/^On track/)).toBeOnTheScreen();
+  });
+
   it('moves an abandoned plan to the past plans', async () => {
     await renderPlan([createEntry('2027-01-09', 100)]);
     await press('Stop the khatma');
