@@ -120,6 +120,9 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', { name: '__DEV__', message: 'Development code belongs in dev/.' }],
       'no-restricted-properties': ['error', ...APP_RESTRICTED_PROPERTIES],
       'no-restricted-syntax': ['error', ...APP_RESTRICTED_SYNTAX],
+      // These report the components and hooks that React Compiler would silently skip.
+      'react-hooks/hooks': 'error',
+      'react-hooks/todo': 'error',
     },
   },
   {
