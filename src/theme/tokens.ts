@@ -78,6 +78,9 @@ export const SKY_GRADIENTS = {
 } as const;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+/** Between a screen's content and each side of the window. */
+export const SCREEN_PADDING = SPACING.lg;
+export const CARD_FRAME = { padding: SPACING.lg, borderWidth: 1 } as const;
 export const RADIUS = { control: 12, card: 18, sheet: 28, full: 999 } as const;
 export const MIN_TARGET_SIZE = 44;
 export const MOTION_DURATION_MS = 220;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { createStyles, RADIUS, SPACING } from '@/theme';
+import { CARD_FRAME, createStyles, RADIUS, SPACING } from '@/theme';
 
 export function Card({ style, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
@@ -10,12 +10,11 @@ export function Card({ style, ...props }: ViewProps): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   card: {
+    ...CARD_FRAME,
     gap: SPACING.md,
-    padding: SPACING.lg,
     overflow: 'hidden',
     backgroundColor: colors.surface,
     borderColor: colors.border,
-    borderWidth: 1,
     borderRadius: RADIUS.card,
     borderCurve: 'continuous',
   },

@@ -5,12 +5,11 @@ import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } fro
 import { Text, Touchable } from '@/components/ui';
 import type { DaySummary } from '@/lib/stats';
 import type { LocalDate } from '@/lib/time';
-import { SPACING, useTheme } from '@/theme';
+import { CARD_FRAME, SCREEN_PADDING, useTheme } from '@/theme';
 
 import { LABEL_ROW_HEIGHT, type ChartLabel, type Point } from './geometry';
 
-/** The padding of `Screen`, and the padding and border of `Card`. */
-const SIDE_INSET = SPACING.lg + SPACING.lg + 1;
+const SIDE_INSET = SCREEN_PADDING + CARD_FRAME.borderWidth + CARD_FRAME.padding;
 
 /** Derived from the window instead of measured, so that a chart has its final size in its first frame. */
 export function useChartWidth(): number {
