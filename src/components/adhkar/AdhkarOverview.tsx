@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconBadge, ListGroup, ListRow, Screen } from '@/components/ui';
+import { Deferred, IconBadge, ListGroup, ListRow, Screen } from '@/components/ui';
 import { useNow } from '@/hooks/use-clock';
 import { usePrayerSchedule } from '@/hooks/use-saved-location';
 import { getCurrentSet, suggestCategory } from '@/lib/adhkar';
@@ -28,19 +28,21 @@ export function AdhkarOverview(): ReactNode {
     <SessionLoader sets={[suggestedSet, ...otherSets]} title={title} isTab>
       <Screen title={title} isTab>
         <SuggestedSetCard set={suggestedSet} />
-        <ListGroup>
-          {otherSets.map((set) => (
-            <SetRow key={set.category} set={set} />
-          ))}
-        </ListGroup>
-        <ListGroup>
-          <ListRow
-            title={t('adhkar.tasbih.title')}
-            subtitle={t('adhkar.tasbih.subtitle')}
-            leading={!isStacked && <IconBadge icon="beads" tone="current" size={46} />}
-            onPress={() => router.navigate('/adhkar/tasbih')}
-          />
-        </ListGroup>
+        <Deferred>
+          <ListGroup>
+            {otherSets.map((set) => (
+              <SetRow key={set.category} set={set} />
+            ))}
+          </ListGroup>
+          <ListGroup>
+            <ListRow
+              title={t('adhkar.tasbih.title')}
+              subtitle={t('adhkar.tasbih.subtitle')}
+              leading={!isStacked && <IconBadge icon="beads" tone="current" size={46} />}
+              onPress={() => router.navigate('/adhkar/tasbih')}
+            />
+          </ListGroup>
+        </Deferred>
       </Screen>
     </SessionLoader>
   );

@@ -22,8 +22,7 @@ export function ImportSheet({ backup, onClose }: { backup: Backup; onClose: () =
 
   async function mergeBackup(): Promise<void> {
     setProgress(0);
-    const importFailure = await importBackup(backup, setProgress);
-    setProgress(null);
+    const importFailure = await importBackup(backup, setProgress).finally(() => setProgress(null));
     setFailure(importFailure);
     if (importFailure) return;
     onClose();

@@ -34,6 +34,7 @@ export function DayCell({ day, isToday, isSelected, onSelect }: DayCellProps): R
   const styles = useStyles();
   const { foreground, background } = getCellColors(day.occasion, isToday, isSelected);
   const gregorianDate = getDateParts(day.date);
+  const separator = t('calendar.labelSeparator');
   const labelParts = [
     isToday && t('calendar.today'),
     `${formatWeekday(day.date)} ${formatHijriDate(day.date)}`,
@@ -45,7 +46,7 @@ export function DayCell({ day, isToday, isSelected, onSelect }: DayCellProps): R
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={labelParts.filter(Boolean).join(t('calendar.labelSeparator'))}
+      aria-label={labelParts.filter(Boolean).join(separator)}
       onPress={() => onSelect(day)}
       style={styles.target}
     >

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, SearchField, Sheet, Skeleton } from '@/components/ui';
+import { Button, Deferred, EmptyState, SearchField, Sheet, Skeleton } from '@/components/ui';
 import { DEED_GROUPS, DEEDS, type Deed, type DeedGroup, type DeedKind } from '@/content/deeds';
 import { useFormatter } from '@/hooks/use-formatter';
 import { MAX_DEED_TEXT_LENGTH, searchDeeds } from '@/lib/muhasaba';
@@ -51,44 +51,46 @@ export function DeedCatalog({ kind, date }: { kind: DeedKind; date: LocalDate })
   return (
     <>
       <SearchField label={t('muhasaba.catalog.search')} value={query} onChangeText={setQuery} />
-      <FlatList
-        // Search results start at the top of the list.
-        key={isSearching ? 'results' : 'groups'}
-        data={listSections().filter(({ deeds }) => deeds.length > 0)}
-        initialNumToRender={2}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {!isSearching && <GroupFilter value={selectedGroup} onChange={setSelectedGroup} />}
-            <Button
-              label={t('muhasaba.catalog.write')}
-              icon="edit"
-              variant="plain"
-              isCompact
-              onPress={() => setIsWriting(true)}
+      <Deferred>
+        <FlatList
+          // Search results start at the top of the list.
+          key={isSearching ? 'results' : 'groups'}
+          data={listSections().filter(({ deeds }) => deeds.length > 0)}
+          initialNumToRender={2}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {!isSearching && <GroupFilter value={selectedGroup} onChange={setSelectedGroup} />}
+              <Button
+                label={t('muhasaba.catalog.write')}
+                icon="edit"
+                variant="plain"
+                isCompact
+                onPress={() => setIsWriting(true)}
+              />
+            </View>
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon="search"
+              tone="neutral"
+              title={t('muhasaba.catalog.noResultsTitle')}
+              message={t('muhasaba.catalog.noResultsMessage')}
             />
-          </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            tone="neutral"
-            title={t('muhasaba.catalog.noResultsTitle')}
-            message={t('muhasaba.catalog.noResultsMessage')}
-          />
-        }
-        renderItem={({ item }) => (
-          <CatalogSection
-            title={item.title}
-            deeds={item.deeds}
-            isCompact={item.key === 'recent'}
-            onLog={logDeed}
-            onShowDetails={setPreviewedDeed}
-          />
-        )}
-      />
+          }
+          renderItem={({ item }) => (
+            <CatalogSection
+              title={item.title}
+              deeds={item.deeds}
+              isCompact={item.key === 'recent'}
+              onLog={logDeed}
+              onShowDetails={setPreviewedDeed}
+            />
+          )}
+        />
+      </Deferred>
       {previewedDeed && (
         <Sheet
           title={previewedDeed.title[language]}

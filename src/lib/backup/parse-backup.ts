@@ -31,11 +31,13 @@ const newerVersionSchema = z.object({ version: z.number().gt(BACKUP_FORMAT_VERSI
 const EPOCH_SECONDS_RANGE = { min: 1e9, max: 1e10 };
 
 /** Returns the name of the first instant field of `record`, such as `updatedAt`, that holds epoch seconds. */
-function findFieldInSeconds(record: object | null): string | undefined {
-  return Object.entries(record ?? {}).find(
-    ([name, value]) =>
-      name.endsWith('At') && value >= EPOCH_SECONDS_RANGE.min && value < EPOCH_SECONDS_RANGE.max,
-  )?.[0];
+function findFieldInSeconds(record: Record<string, unknown>): string | undefined {
+  return Object.keys(record).find((name) => {
+    const value = record[name];
+    const isInRange =
+      typeof value === 'number' && value >= EPOCH_SECONDS_RANGE.min && value < EPOCH_SECONDS_RANGE.max;
+    return isInRange && name.endsWith('At');
+  });
 }
 
 function describeIssue(error: z.ZodError, parentPath: PropertyKey[] = []): BackupError {
@@ -44,8 +46,11 @@ function describeIssue(error: z.ZodError, parentPath: PropertyKey[] = []): Backu
   return { cause: isDateField ? 'invalidDate' : 'invalidField', path };
 }
 
-function findUnitError(record: object | null, parentPath: PropertyKey[] = []): BackupError | undefined {
-  const field = findFieldInSeconds(record);
+function findUnitError(
+  record: Record<string, unknown> | null,
+  parentPath: PropertyKey[] = [],
+): BackupError | undefined {
+  const field = record && findFieldInSeconds(record);
   return field ? { cause: 'instantInSeconds', path: z.core.toDotPath([...parentPath, field]) } : undefined;
 }
 
@@ -87,7 +92,7 @@ export async function parseBackup(
   const totalCount = countRecords(outline);
   let parsedCount = 0;
   for (const name of RECORD_SECTION_NAMES) {
-    const recordSchema: z.ZodType<object> = z.compile(backupSchema.shape[name].element);
+    const recordSchema: z.ZodType<Record<string, unknown>> = z.compile(backupSchema.shape[name].element);
     const records = outline[name];
     for (let index = 0; index < records.length; index += 1) {
       if (index % RECORD_BATCH_SIZE === 0) await onProgress?.(parsedCount / totalCount);
