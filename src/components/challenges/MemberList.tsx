@@ -8,13 +8,14 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { isolateDirection } from '@/i18n/bidi';
 import type { ChallengeMember } from '@/services/companions/companions-types';
 import { selectIsOffline, useCompanionsStatusStore } from '@/stores/companions-status-store';
-import { SPACING } from '@/theme';
+import { SPACING, useIsStackedLayout } from '@/theme';
 
 type MemberListProps = { members: ChallengeMember[] | null; userId: string; target: number; footer: string };
 
 export function MemberList({ members, userId, target, footer }: MemberListProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const isStacked = useIsStackedLayout();
   const isUnreachable = useCompanionsStatusStore(
     (status) => selectIsOffline(status) || status.listenerState === 'failed',
   );
@@ -30,7 +31,7 @@ export function MemberList({ members, userId, target, footer }: MemberListProps)
         <ListGroup>
           {members.map((member) => (
             <View key={member.userId} accessible style={styles.row}>
-              <Avatar username={member.username} />
+              {!isStacked && <Avatar username={member.username} />}
               <View style={styles.body}>
                 <View style={styles.texts}>
                   <Text variant="bodyMedium" style={styles.name}>

@@ -8,7 +8,7 @@ import { useCompanionToday } from '@/hooks/use-companionships';
 import { useFormatter } from '@/hooks/use-formatter';
 import { isolateDirection } from '@/i18n/bidi';
 import type { Companionship } from '@/services/companions/companions-types';
-import { SPACING } from '@/theme';
+import { SPACING, useIsStackedLayout } from '@/theme';
 
 import { Avatar } from './Avatar';
 import { StatusCell } from './StatusCell';
@@ -21,6 +21,7 @@ export function CompanionRow({ companion }: { companion: Companionship }): React
   const { companionId, username } = companion;
   const { formatWeekday } = useFormatter();
   const { fontScale } = useWindowDimensions();
+  const isStacked = useIsStackedLayout();
   const companionToday = useCompanionToday(companion);
   const otherWeekday = companionToday === useToday() ? undefined : formatWeekday(companionToday);
   const prayers = useSharedDay(companionId, companionToday);
@@ -28,7 +29,7 @@ export function CompanionRow({ companion }: { companion: Companionship }): React
   return (
     <Touchable onPress={() => router.navigate(`/companions/${companionId}`)} style={styles.row}>
       <View style={styles.header}>
-        <Avatar username={username} />
+        {!isStacked && <Avatar username={username} />}
         <View style={styles.names}>
           <Text variant="bodyStrong">{isolateDirection(username)}</Text>
           {otherWeekday !== undefined && (

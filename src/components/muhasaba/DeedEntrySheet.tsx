@@ -35,7 +35,7 @@ export function DeedEntrySheet({ entry, onClose }: DeedEntrySheetProps): ReactNo
       title={title}
       onClose={onClose}
       footer={
-        <EqualColumns>
+        <EqualColumns minWindowWidth={360}>
           <Button
             label={deed ? noteAction : t('common.edit')}
             icon="edit"

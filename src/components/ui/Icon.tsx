@@ -62,8 +62,10 @@ export function Icon({ name, size = 22, color = 'textSecondary' }: IconProps): R
   const symbol = getSymbol(name, direction);
   // An SF Symbol fills its frame. A Material symbol is padded text, which the font scale would enlarge.
   const isSfSymbol = Platform.OS === 'ios';
+  // Material Symbols has no left-pointing variant of this symbol.
+  const isMirrored = name === 'signOut' && direction === 'rtl';
   return (
-    <View aria-hidden style={frameStyle}>
+    <View aria-hidden style={[frameStyle, isMirrored && styles.mirrored]}>
       <SymbolView
         name={{ ...symbol, web: symbol.android }}
         size={isSfSymbol ? size * 0.85 : size / fontScale}
@@ -74,4 +76,7 @@ export function Icon({ name, size = 22, color = 'textSecondary' }: IconProps): R
   );
 }
 
-const styles = StyleSheet.create({ frame: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

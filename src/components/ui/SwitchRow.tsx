@@ -27,6 +27,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       hasChevron={false}
+      isTrailingWide={rowProps.subtitle !== undefined}
       trailing={
         <View style={[styles.track, isOn && styles.trackOn]}>
           <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]} />

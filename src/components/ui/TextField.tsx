@@ -72,7 +72,7 @@ export function TextField({
           }}
           style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
         />
-        {trailing}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       {(message !== undefined || lengthLimit !== undefined) && (
         <View style={styles.footer}>
@@ -122,6 +122,8 @@ const useStyles = createStyles((colors) => ({
   },
   // Longer text scrolls inside the input, so that the whole field fits above a small phone's keyboard.
   multiline: { minHeight: 112, maxHeight: 180, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  // An icon button has its own padding.
+  trailing: { marginEnd: -SPACING.sm },
   footer: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   message: { flex: 1 },
 }));

@@ -195,7 +195,7 @@ export const muhasabaMessages = {
       noDaysTitle: 'Nothing in this month',
       noDaysMessage: 'Your covenants and what you note appear here, day by day.',
       noReviewsTitle: 'No reviews in this month',
-      noReviewsMessage: 'Each review you write stays here for you to return to.',
+      noReviewsMessage: 'Each review you write is kept here.',
     },
     reminders: 'Reminders',
     errors: {

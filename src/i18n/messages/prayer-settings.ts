@@ -1,7 +1,7 @@
 export const prayerSettingsMessages = {
   ar: {
     title: 'إعدادات الصلاة',
-    calculation: 'الحساب',
+    calculation: 'حساب المواقيت',
     city: 'المدينة',
     method: 'طريقة الحساب',
     suggested: 'الشائعة في بلدك',

@@ -20,7 +20,7 @@ import { MarkPath } from './MarkPath';
 import { MARKS, PRAYED_MARKS } from './marks';
 
 /** The unscaled width of the longest short month name, with a gap. */
-const MONTH_TEXT_WIDTHS = { ar: 42, en: 26 };
+const MONTH_TEXT_WIDTHS = { ar: 40, en: 26 };
 const MONTH_LABEL_WIDTH = 44;
 
 export function Heatmap({ firstDate, days, summary, onSelectDate }: DayChartProps): ReactNode {

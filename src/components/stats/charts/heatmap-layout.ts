@@ -19,7 +19,7 @@ const EDGE_INSET = 2;
 const CELL_TO_PITCH_RATIO = 0.8;
 const LABELED_ROW_INDEXES = [0, 2, 4, 6];
 /** How far the last month label of a band may extend into the card's padding. */
-const LABEL_OVERHANG = 14;
+const LABEL_OVERHANG = 16;
 
 export type HeatmapLayout = {
   firstDate: LocalDate;
