@@ -62,7 +62,7 @@ export function DailyLogSection(): ReactNode {
       ) : (
         <LoadFallback loadState={loadState} />
       )}
-      <EqualColumns>
+      <EqualColumns minWindowWidth={375}>
         <Button label={t('muhasaba.good.add')} onPress={() => openCatalog('good')} />
         <Button
           label={t('muhasaba.shortcoming.add')}
