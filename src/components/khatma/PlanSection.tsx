@@ -4,13 +4,16 @@ import { ReminderGroup } from '@/components/notifications/ReminderGroup';
 import { ConfirmSheet, ListRow, Section } from '@/components/ui';
 import { useToday } from '@/hooks/use-clock';
 import { useFormatter } from '@/hooks/use-formatter';
+import { usePrayerSchedule } from '@/hooks/use-saved-location';
 import { getEndDate, type KhatmaPlan } from '@/lib/khatma';
+import { getReminderInstant } from '@/lib/notifications';
 import { abandonPlan } from '@/stores/khatma-actions';
 
 /** The active plan's reminder, extension and abandonment. */
 export function PlanSection({ plan, onExtend }: { plan: KhatmaPlan; onExtend: () => void }): ReactNode {
-  const { t, formatDate } = useFormatter();
+  const { t, formatDate, formatTime } = useFormatter();
   const today = useToday();
+  const reminderInstant = getReminderInstant('khatmaCatchUp', today, usePrayerSchedule());
   const [isConfirmingAbandon, setIsConfirmingAbandon] = useState(false);
 
   return (
@@ -20,7 +23,7 @@ export function PlanSection({ plan, onExtend }: { plan: KhatmaPlan; onExtend: ()
           {
             kind: 'khatmaCatchUp',
             title: t('khatma.plan.reminder'),
-            subtitle: t('khatma.plan.reminderDescription'),
+            subtitle: t('khatma.plan.reminderDescription', { time: formatTime(reminderInstant) }),
           },
         ]}
       >

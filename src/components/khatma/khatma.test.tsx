@@ -257,3 +257,14 @@ it('turns the catch-up reminder off', async () => {
   await press(/Catch-up reminder/, 'switch');
   expect(useSettingsStore.getState().reminders.khatmaCatchUp).toBe(false);
 });
+
+it("gives the catch-up reminder's time in the phone's clock format", async () => {
+  await renderApp({
+    path: '/khatma',
+    prepare: ({ system }) => {
+      system.is24HourClock = true;
+      khatmaPlanStore.merge([createPlan()]);
+    },
+  });
+  expect(screen.getByText(/^At 20:00, if you are behind/)).toBeOnTheScreen();
+});

@@ -100,7 +100,7 @@ export const khatmaMessages = {
     plan: {
       title: 'الخطة',
       reminder: 'تذكير عند التأخّر',
-      reminderDescription: 'في الثامنة مساءً، إن تأخرت ولم تسجّل قراءة في ذلك اليوم',
+      reminderDescription: 'الساعة {{time}}، إن تأخرت ولم تسجّل قراءة في ذلك اليوم',
       extend: 'مدّد الختمة',
       endsOn: 'موعد الختم: {{date}}',
       extension: 'كم يومًا تضيف؟',
@@ -225,7 +225,7 @@ export const khatmaMessages = {
     plan: {
       title: 'Plan',
       reminder: 'Catch-up reminder',
-      reminderDescription: 'At 8 PM, if you are behind and have logged no pages that day',
+      reminderDescription: 'At {{time}}, if you are behind and have logged no pages that day',
       extend: 'Extend the khatma',
       endsOn: 'End date: {{date}}',
       extension: 'How many more days?',
