@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, SPACING, useIsStackedLayout } from '@/theme';
+import { createStyles, SCREEN_PADDING, SPACING, useIsStackedLayout } from '@/theme';
 
 import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -77,7 +77,7 @@ export function Screen({
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.xs },
   fixedContent: { flex: 1 },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   footerDivider: { borderTopWidth: 1, borderTopColor: colors.border },
