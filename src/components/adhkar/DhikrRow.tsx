@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui';
 import type { Dhikr } from '@/content/adhkar';
@@ -20,8 +20,7 @@ function formatDhikrStatus(count: number, target: number, { t }: Formatter): str
 
 export function DhikrRow({ set, dhikr }: { set: AdhkarSet; dhikr: Dhikr }): ReactNode {
   const formatter = useFormatter();
-  // The list stays mounted under the counter and shows during a back swipe, so it updates, but after the counter.
-  const count = useDeferredValue(useDhikrCount(set, dhikr));
+  const count = useDhikrCount(set, dhikr);
   return (
     <ListRow
       title={dhikr.title[formatter.language]}
