@@ -13,8 +13,10 @@ import {
   createAccount,
   createBackend,
   createCompanions,
+  createPendingRequest,
   createUser,
   PASSWORD,
+  readAccount,
 } from '../support/users';
 import { observeValue, readOnce, waitUntil } from '../support/wait';
 
@@ -38,7 +40,7 @@ describe('without a connection', () => {
     failNextRequest();
 
     await expect(backend.signInWithPassword(email, PASSWORD)).rejects.toMatchObject({ code: 'offline' });
-    expect(await new Promise(backend.watchAccount)).toBeNull();
+    expect(await readAccount(backend)).toBeNull();
   });
 
   it('fails a callable with "offline"', async () => {
@@ -63,7 +65,7 @@ describe('without a connection', () => {
     expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
   });
 
-  it('marks the last value as cached, and catches up on reconnection', async () => {
+  it('marks the last value as cached, and updates it on reconnection', async () => {
     const [owner, viewer] = await createCompanions();
     const prayers = await observeValue(watchPrayers(viewer, owner));
     await disableNetwork(getClientFirestore(viewer));
@@ -100,18 +102,17 @@ describe('without a connection', () => {
   });
 
   it('reports an accepted request only once the server has confirmed it', async () => {
-    const [requester, addressee] = [await createUser(), await createUser()];
-    await requester.backend.requestCompanionship(addressee.username);
-    const list = await observeValue(addressee.backend.watchCompanionships);
+    const [requester, addressee] = await createPendingRequest();
+    const companionships = await observeValue(addressee.backend.watchCompanionships);
     await disableNetwork(getClientFirestore(addressee));
 
     const answer = addressee.backend.answerRequest(requester.userId, 'accepted');
     await readOnce(requester.backend.watchCompanionships);
-    expect(list.value).toMatchObject([{ state: 'incoming' }]);
+    expect(companionships.value).toMatchObject([{ state: 'incoming' }]);
 
     await enableNetwork(getClientFirestore(addressee));
     await answer;
-    await waitUntil(() => expect(list.value).toMatchObject([{ state: 'accepted' }]));
+    await waitUntil(() => expect(companionships.value).toMatchObject([{ state: 'accepted' }]));
   });
 
   it('signs out', async () => {
@@ -121,7 +122,7 @@ describe('without a connection', () => {
 
     await user.backend.signOut();
 
-    expect(await new Promise(user.backend.watchAccount)).toBeNull();
+    expect(await readAccount(user.backend)).toBeNull();
   });
 });
 
@@ -156,7 +157,7 @@ describe('a sign-in whose response arrives after the timeout', () => {
 
     await completeRequest();
 
-    expect(await new Promise(backend.watchAccount)).toBeNull();
+    expect(await readAccount(backend)).toBeNull();
   });
 
   it('does not replace an account that signed in meanwhile', async () => {
@@ -167,7 +168,7 @@ describe('a sign-in whose response arrives after the timeout', () => {
 
     await completeRequest();
 
-    expect(await new Promise(backend.watchAccount)).toMatchObject({ userId: second.userId });
+    expect(await readAccount(backend)).toMatchObject({ userId: second.userId });
   });
 
   it('is undone if it completes during a second attempt that fails', async () => {
@@ -181,7 +182,7 @@ describe('a sign-in whose response arrives after the timeout', () => {
     await completeSecondRequest();
 
     expect(await errorCode).toBe('wrongCredentials');
-    expect(await new Promise(backend.watchAccount)).toBeNull();
+    expect(await readAccount(backend)).toBeNull();
   });
 });
 
@@ -205,19 +206,21 @@ it('refuses a signed-out caller', async () => {
 });
 
 describe('a client that skips validation', () => {
-  async function callDirectly(name: string, data: object) {
+  async function callWithoutValidation(name: string, data: object) {
     const { appName } = await createAccount();
     return httpsCallable(getFunctions(getApp(appName)), name)(data);
   }
 
   it.each(Object.keys(REQUEST_SCHEMAS))('is refused an unknown field by %s', async (name) => {
-    await expect(callDirectly(name, { role: 'admin' })).rejects.toMatchObject({
+    await expect(callWithoutValidation(name, { role: 'admin' })).rejects.toMatchObject({
       details: { code: 'invalidInput' },
     });
   });
 
   it('cannot add a paid flag to a valid profile', async () => {
-    await expect(callDirectly('createProfile', buildProfileInput({ isPaid: true }))).rejects.toMatchObject({
+    await expect(
+      callWithoutValidation('createProfile', buildProfileInput({ isPaid: true })),
+    ).rejects.toMatchObject({
       details: { code: 'invalidInput' },
     });
   });

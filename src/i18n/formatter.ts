@@ -3,7 +3,14 @@ import type { TFunction } from 'i18next';
 import { toHijriDate } from '@/lib/hijri';
 import type { PrayerRef } from '@/lib/prayer-times';
 import type { DigitSystem, Language } from '@/lib/settings';
-import { countDaysBetween, getWallClock, getWeekday, isFriday, type LocalDate } from '@/lib/time';
+import {
+  countDaysBetween,
+  getDateParts,
+  getWallClock,
+  getWeekday,
+  isFriday,
+  type LocalDate,
+} from '@/lib/time';
 
 import { i18n } from '.';
 import { getLocale, localizeDigits } from './digits';
@@ -64,12 +71,10 @@ export function createFormatter(options: FormatterOptions): Formatter {
     names.weekdays[width][getWeekday(date)] ?? '';
 
   const formatDate: Formatter['formatDate'] = (date, style = 'dayMonth') => {
-    const monthName = formatMonthName(
-      Number(date.slice(5, 7)),
-      style === 'short' ? 'gregorianShort' : 'gregorian',
-    );
-    const dayMonth = joinDayAndMonth(Number(date.slice(8)), monthName);
-    return formatNumber(style === 'full' ? `${dayMonth} ${date.slice(0, 4)}` : dayMonth);
+    const { year, month, day } = getDateParts(date);
+    const monthName = formatMonthName(month, style === 'short' ? 'gregorianShort' : 'gregorian');
+    const dayMonth = joinDayAndMonth(day, monthName);
+    return formatNumber(style === 'full' ? `${dayMonth} ${year}` : dayMonth);
   };
 
   return {
@@ -98,7 +103,7 @@ export function createFormatter(options: FormatterOptions): Formatter {
       if (dayOffset === -1) return names.yesterday;
       if (dayOffset === 1) return names.tomorrow;
       if (dayOffset < 0 && dayOffset > -7) return formatWeekday(date);
-      return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'full');
+      return formatDate(date, getDateParts(date).year === getDateParts(today).year ? 'dayMonth' : 'full');
     },
     formatHijriDate: (date) => {
       const hijri = toHijriDate(date, options.hijriAdjust);

@@ -9,7 +9,13 @@ import {
 import type { LocalDate } from '@/lib/time';
 import { getServices } from '@/services';
 
-import { getEntries, getPlans, khatmaPlanStore, pageEntryStore, reconcileKhatmaPlan } from './khatma-store';
+import {
+  getPageEntries,
+  getKhatmaPlans,
+  khatmaPlanStore,
+  pageEntryStore,
+  reconcileKhatmaPlan,
+} from './khatma-store';
 import type { RecordDraft } from './persistence';
 
 // Every action requires the plans to be loaded, and the entries of the plan that it changes.
@@ -21,7 +27,7 @@ function clampToStartDate(plan: KhatmaPlan, today: LocalDate): LocalDate {
 
 /** Does nothing while another plan is active. */
 export function startPlan(plan: Pick<KhatmaPlan, 'startDate' | 'days' | 'juzBoundaries'>): void {
-  if (findActivePlan(getPlans())) return;
+  if (findActivePlan(getKhatmaPlans())) return;
   khatmaPlanStore.save({ ...plan, id: getServices().system.createId(), state: 'active', closedDate: null });
 }
 
@@ -30,13 +36,13 @@ export function extendPlan(plan: KhatmaPlan, dayCount: number, today: LocalDate)
 }
 
 export function abandonPlan(plan: KhatmaPlan, today: LocalDate): void {
-  const closedDate = findLastEntryDate(getEntries(plan.id), clampToStartDate(plan, today));
+  const closedDate = findLastEntryDate(getPageEntries(plan.id), clampToStartDate(plan, today));
   khatmaPlanStore.save({ ...plan, state: 'abandoned', closedDate });
 }
 
 /** Makes an abandoned plan active again. Does nothing while another plan is active. */
 export function resumePlan(plan: KhatmaPlan): void {
-  if (findActivePlan(getPlans())) return;
+  if (findActivePlan(getKhatmaPlans())) return;
   khatmaPlanStore.save({ ...plan, state: 'active', closedDate: null });
 }
 
@@ -60,6 +66,6 @@ export function logPages(plan: KhatmaPlan, pageCount: number, today: LocalDate):
 
 /** Logs the unread part of today's portion. Returns undefined if there is none, as on a repeated tap. */
 export function logPortion(plan: KhatmaPlan, today: LocalDate): RecordDraft<PageEntry> | undefined {
-  const { unreadPageCount } = calculatePace(plan, getEntries(plan.id), today).portion;
+  const { unreadPageCount } = calculatePace(plan, getPageEntries(plan.id), today).portion;
   return unreadPageCount > 0 ? logPages(plan, unreadPageCount, today) : undefined;
 }

@@ -2,7 +2,7 @@ import { createEntry, createPlan } from '@test-support/khatma-fixtures';
 
 import { saveEntry } from './khatma-actions';
 import {
-  getPlans,
+  getKhatmaPlans,
   khatmaPlanStore,
   listKhatmaCatchUpDates,
   loadActiveKhatma,
@@ -24,7 +24,7 @@ async function storeRecords(plans, entries = []) {
 }
 
 function getStates() {
-  return Object.fromEntries(getPlans().map(({ id, state }) => [id, state]));
+  return Object.fromEntries(getKhatmaPlans().map(({ id, state }) => [id, state]));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -75,19 +75,19 @@ describe('reconcileKhatmaPlans', () => {
     const plans = [abandonedPlan, completedPlan, newerPlan];
     await storeRecords(plans, [createEntry('2027-01-20', 604)]);
     await reconcileKhatmaPlans();
-    expect(getPlans()).toEqual(plans);
+    expect(getKhatmaPlans()).toEqual(plans);
   });
 
   it('completes a plan whose entries sum above 604, on the date of its last entry', async () => {
     await storeRecords([createPlan()], [createEntry('2027-01-09', 400), createEntry('2027-01-05', 400)]);
     await reconcileKhatmaPlans();
-    expect(getPlans()).toMatchObject([{ state: 'completed', closedDate: '2027-01-09' }]);
+    expect(getKhatmaPlans()).toMatchObject([{ state: 'completed', closedDate: '2027-01-09' }]);
   });
 
   it('reopens a completed plan that has unread pages', async () => {
     await storeRecords([completedPlan], [createEntry('2027-01-20', 600)]);
     await reconcileKhatmaPlans();
-    expect(getPlans()).toMatchObject([{ state: 'active', closedDate: null }]);
+    expect(getKhatmaPlans()).toMatchObject([{ state: 'active', closedDate: null }]);
   });
 
   it('keeps only the newest of several active plans', async () => {
@@ -106,7 +106,7 @@ describe('reconcileKhatmaPlans', () => {
     const plan = createPlan({ state: 'abandoned', closedDate: '2027-01-03' });
     await storeRecords([plan], [createEntry('2027-01-08', 5)]);
     await reconcileKhatmaPlans();
-    expect(getPlans()).toMatchObject([{ state: 'abandoned', closedDate: '2027-01-08' }]);
+    expect(getKhatmaPlans()).toMatchObject([{ state: 'abandoned', closedDate: '2027-01-08' }]);
   });
 });
 

@@ -23,11 +23,11 @@ export const pageEntryStore = createRecordStore<PageEntry>({
 
 export const usePageEntryStore = pageEntryStore.useStore;
 
-export function getPlans(): KhatmaPlan[] {
+export function getKhatmaPlans(): KhatmaPlan[] {
   return listActiveRecords(khatmaPlanStore.useStore.getState().partitions[SINGLE_PARTITION_ID]);
 }
 
-export function getEntries(planId: string): PageEntry[] {
+export function getPageEntries(planId: string): PageEntry[] {
   return listActiveRecords(pageEntryStore.useStore.getState().partitions[planId]);
 }
 
@@ -42,18 +42,18 @@ function saveReconciledPlan(plan: KhatmaPlan): void {
 
 /** Completes or reopens the plan `planId` to match its entries, which must be loaded. */
 export function reconcileKhatmaPlan(planId: string): void {
-  const plans = getPlans();
+  const plans = getKhatmaPlans();
   const plan = plans.find(({ id }) => id === planId);
   if (!plan) return;
   const canBeActive = (findActivePlan(plans) ?? plan) === plan;
-  const reconciledPlan = reconcilePlan(plan, getEntries(planId), canBeActive);
+  const reconciledPlan = reconcilePlan(plan, getPageEntries(planId), canBeActive);
   if (reconciledPlan !== plan) saveReconciledPlan(reconciledPlan);
 }
 
 /** Loads the plans and the entries of the active one. Resolves to false if a read failed. */
 export async function loadActiveKhatma(): Promise<boolean> {
   if (!(await khatmaPlanStore.load([SINGLE_PARTITION_ID]))) return false;
-  const plan = findActivePlan(getPlans());
+  const plan = findActivePlan(getKhatmaPlans());
   if (!plan) return true;
   if (!(await pageEntryStore.load([plan.id]))) return false;
   // An entry and its plan are separate writes, and the process can end between them.
@@ -66,9 +66,9 @@ export async function loadActiveKhatma(): Promise<boolean> {
  * is read. Empty until `loadActiveKhatma` has succeeded. Ignores `settings.reminders.khatmaCatchUp`.
  */
 export function listKhatmaCatchUpDates(today: LocalDate, dayCount: number): LocalDate[] {
-  const plan = findActivePlan(getPlans());
+  const plan = findActivePlan(getKhatmaPlans());
   if (!plan || !areEntriesLoaded(plan.id)) return [];
-  const entries = getEntries(plan.id);
+  const entries = getPageEntries(plan.id);
   return listCatchUpDates({
     plan,
     entries,
@@ -83,5 +83,5 @@ export function listKhatmaCatchUpDates(today: LocalDate, dayCount: number): Loca
 export async function reconcileKhatmaPlans(): Promise<void> {
   const loadResults = await Promise.all([khatmaPlanStore.loadAll(), pageEntryStore.loadAll()]);
   if (loadResults.includes(false)) return;
-  for (const plan of listPlanCorrections(getPlans(), getEntries)) saveReconciledPlan(plan);
+  for (const plan of listPlanCorrections(getKhatmaPlans(), getPageEntries)) saveReconciledPlan(plan);
 }

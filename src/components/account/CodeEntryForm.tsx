@@ -30,7 +30,7 @@ export function CodeEntryForm({ email, onChangeEmail }: CodeEntryFormProps): Rea
     defaultValues: { code: '' },
   });
 
-  const submit = handleSubmit(({ code }) =>
+  const submitForm = handleSubmit(({ code }) =>
     signInRequest.run(async () => {
       resendRequest.clearError();
       const { wasPasswordReplaced } = await signInWithCode(email, code);
@@ -54,7 +54,7 @@ export function CodeEntryForm({ email, onChangeEmail }: CodeEntryFormProps): Rea
       footer={
         <>
           <RequestError error={signInRequest.error ?? resendRequest.error} />
-          <Button label={t('account.signIn.action')} isBusy={signInRequest.isBusy} onPress={submit} />
+          <Button label={t('account.signIn.action')} isBusy={signInRequest.isBusy} onPress={submitForm} />
         </>
       }
     >
@@ -72,7 +72,7 @@ export function CodeEntryForm({ email, onChangeEmail }: CodeEntryFormProps): Rea
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       <EqualColumns>
         <Button

@@ -26,7 +26,7 @@ export function SuggestedSetCard({ set }: { set: AdhkarSet }): ReactNode {
     <View style={[styles.card, { backgroundColor: gradient[1] }]}>
       <Gradient stops={gradient} />
       <Touchable onPress={() => openList(set.category)} style={styles.summary}>
-        <View style={styles.eyebrow}>
+        <View style={styles.labelRow}>
           <Text variant="secondary" color="onSky" style={styles.flexible}>
             {t('adhkar.suggested')}
           </Text>
@@ -66,7 +66,7 @@ const CARD_PADDING = SPACING.lg + SPACING.xs;
 const useStyles = createStyles((colors) => ({
   card: { overflow: 'hidden', borderRadius: RADIUS.card, borderCurve: 'continuous' },
   summary: { padding: CARD_PADDING, paddingBottom: SPACING.md },
-  eyebrow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   flexible: { flex: 1 },
   footer: { gap: SPACING.lg, paddingHorizontal: CARD_PADDING, paddingBottom: CARD_PADDING },
   footerRow: { flexDirection: 'row', alignItems: 'center' },

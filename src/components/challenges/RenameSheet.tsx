@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { RequestError } from '@/components/account/RequestError';
-import { Button, FormTextField } from '@/components/ui';
-import { FormSheet } from '@/components/ui/FormSheet';
+import { Button, FormSheet, FormTextField } from '@/components/ui';
 import { useFieldErrorTranslator } from '@/hooks/use-field-error';
 import { useRequest } from '@/hooks/use-request';
 import type { Challenge } from '@/services/companions/companions-types';

@@ -9,8 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { RequestError } from '@/components/account/RequestError';
-import { Button, FormTextField, ListGroup, OptionRow, Section } from '@/components/ui';
-import { FormSheet } from '@/components/ui/FormSheet';
+import { Button, FormSheet, FormTextField, ListGroup, OptionRow, Section } from '@/components/ui';
 import { useFieldErrorTranslator } from '@/hooks/use-field-error';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRequest } from '@/hooks/use-request';

@@ -3,13 +3,13 @@ import type { TFunction } from 'i18next';
 import { countPagesRead, MUSHAF_PAGE_COUNT, type PageEntry } from '@/lib/khatma';
 import { getServices } from '@/services';
 import { saveEntry } from '@/stores/khatma-actions';
-import { getEntries } from '@/stores/khatma-store';
+import { getPageEntries } from '@/stores/khatma-store';
 import type { RecordDraft } from '@/stores/persistence';
 import { showToast } from '@/stores/toast-store';
 
 /** Confirms a new entry with a haptic and a toast that can undo it. */
 export function confirmLoggedEntry(entry: RecordDraft<PageEntry>, t: TFunction): void {
-  const isPlanComplete = countPagesRead(getEntries(entry.planId)) === MUSHAF_PAGE_COUNT;
+  const isPlanComplete = countPagesRead(getPageEntries(entry.planId)) === MUSHAF_PAGE_COUNT;
   getServices().haptics.play(isPlanComplete ? 'success' : 'confirm');
   showToast({
     message: t('khatma.entry.logged', { pages: t('khatma.pageCount', { count: entry.pages }) }),

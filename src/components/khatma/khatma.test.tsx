@@ -5,7 +5,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { findActivePlan } from '@/lib/khatma';
 import { calculateReadingStreak } from '@/lib/khatma/reading-streak';
-import { getEntries, getPlans, khatmaPlanStore, pageEntryStore } from '@/stores/khatma-store';
+import { getPageEntries, getKhatmaPlans, khatmaPlanStore, pageEntryStore } from '@/stores/khatma-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
 jest.mock('@/lib/khatma/reading-streak', () => ({
@@ -119,7 +119,7 @@ describe('logging', () => {
     await renderPlan(entries);
     await logPages(text);
     expect(screen.getByRole('alert')).toHaveTextContent(expected);
-    expect(getEntries('plan')).toEqual(entries);
+    expect(getPageEntries('plan')).toEqual(entries);
   });
 
   it('refuses an end page behind the current one', async () => {
@@ -129,7 +129,7 @@ describe('logging', () => {
     await press('By last page', 'radio');
     await submitPages('90', 'Last page you read');
     expect(screen.getByRole('alert')).toHaveTextContent(/already reached page 100/);
-    expect(getEntries('plan')).toEqual(entries);
+    expect(getPageEntries('plan')).toEqual(entries);
   });
 
   it('restores a deleted entry with Undo', async () => {
@@ -217,7 +217,7 @@ describe('the reading streak', () => {
     calculateReadingStreak.mockClear();
     await press(/I read it/);
     const firstDates = calculateReadingStreak.mock.calls.map(([{ firstDate }]) => firstDate);
-    expect(firstDates).toEqual([findActivePlan(getPlans()).startDate]);
+    expect(firstDates).toEqual([findActivePlan(getKhatmaPlans()).startDate]);
   });
 
   it('includes a plan that was read while the active one was abandoned', async () => {

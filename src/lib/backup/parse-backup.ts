@@ -17,11 +17,11 @@ type BackupError =
 
 export type BackupResult = { backup: Backup } | { error: BackupError };
 
-type BackupOutline = Omit<Backup, RecordSectionName> & Record<RecordSectionName, unknown[]>;
+type BackupEnvelope = Omit<Backup, RecordSectionName> & Record<RecordSectionName, unknown[]>;
 
 const RECORD_BATCH_SIZE = 20;
 
-const outlineSchema = backupSchema.extend(
+const envelopeSchema = backupSchema.extend(
   Object.fromEntries(RECORD_SECTION_NAMES.map((name) => [name, z.custom(Array.isArray)])),
 );
 const appHeaderSchema = z.object({ app: z.literal(BACKUP_APP_ID) });
@@ -55,7 +55,7 @@ function findUnitError(
 }
 
 /** Validates everything but the items of the record sections. */
-function parseOutline(text: string): { outline: BackupOutline } | { error: BackupError } {
+function parseEnvelope(text: string): { envelope: BackupEnvelope } | { error: BackupError } {
   let json: unknown;
   try {
     // `trim` also removes a byte order mark.
@@ -67,14 +67,14 @@ function parseOutline(text: string): { outline: BackupOutline } | { error: Backu
   if (!appHeaderSchema.safeParse(json).success) return { error: { cause: 'otherApp' } };
   if (newerVersionSchema.safeParse(json).success) return { error: { cause: 'newerVersion' } };
 
-  const result = outlineSchema.safeParse(json);
+  const result = envelopeSchema.safeParse(json);
   if (!result.success) return { error: describeIssue(result.error) };
-  const outline = result.data as BackupOutline;
+  const envelope = result.data as BackupEnvelope;
   const error =
-    findUnitError(outline) ??
-    findUnitError(outline.settings, ['settings']) ??
-    findUnitError(outline.location, ['location']);
-  return error ? { error } : { outline };
+    findUnitError(envelope) ??
+    findUnitError(envelope.settings, ['settings']) ??
+    findUnitError(envelope.location, ['location']);
+  return error ? { error } : { envelope };
 }
 
 /**
@@ -85,15 +85,15 @@ export async function parseBackup(
   text: string,
   onProgress?: (fraction: number) => Promise<void>,
 ): Promise<BackupResult> {
-  const outlineResult = parseOutline(text);
-  if ('error' in outlineResult) return outlineResult;
-  const { outline } = outlineResult;
+  const envelopeResult = parseEnvelope(text);
+  if ('error' in envelopeResult) return envelopeResult;
+  const { envelope } = envelopeResult;
 
-  const totalCount = countRecords(outline);
+  const totalCount = countRecords(envelope);
   let parsedCount = 0;
   for (const name of RECORD_SECTION_NAMES) {
     const recordSchema: z.ZodType<Record<string, unknown>> = z.compile(backupSchema.shape[name].element);
-    const records = outline[name];
+    const records = envelope[name];
     for (let index = 0; index < records.length; index += 1) {
       if (index % RECORD_BATCH_SIZE === 0) await onProgress?.(parsedCount / totalCount);
       const result = recordSchema.safeParse(records[index]);
@@ -104,5 +104,5 @@ export async function parseBackup(
       parsedCount += 1;
     }
   }
-  return { backup: outline as Backup };
+  return { backup: envelope as Backup };
 }

@@ -28,14 +28,14 @@ export function reconcilePlan(
  */
 export function listPlanCorrections(
   plans: readonly KhatmaPlan[],
-  getEntries: (planId: string) => readonly PageEntry[],
+  getPageEntries: (planId: string) => readonly PageEntry[],
 ): KhatmaPlan[] {
   const candidates = sortPlansNewestFirst(plans).filter(
-    (plan) => reconcilePlan(plan, getEntries(plan.id), true).state === 'active',
+    (plan) => reconcilePlan(plan, getPageEntries(plan.id), true).state === 'active',
   );
   const activePlan = findActivePlan(candidates) ?? candidates[0];
   return plans.flatMap((plan) => {
-    const reconciledPlan = reconcilePlan(plan, getEntries(plan.id), plan === activePlan);
+    const reconciledPlan = reconcilePlan(plan, getPageEntries(plan.id), plan === activePlan);
     return reconciledPlan === plan ? [] : [reconciledPlan];
   });
 }

@@ -9,7 +9,7 @@ const DATE_LINE_THRESHOLD_MS = 12 * HOUR_MS;
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 /** Constructing a formatter costs far more than using one, so each zone's is cached. */
-function getFormatter(tz: string): Intl.DateTimeFormat {
+function getDateTimeFormat(tz: string): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(tz);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
@@ -28,7 +28,7 @@ function getFormatter(tz: string): Intl.DateTimeFormat {
 
 export function isValidTimeZone(tz: string): boolean {
   try {
-    getFormatter(tz);
+    getDateTimeFormat(tz);
     return true;
   } catch {
     return false;
@@ -37,7 +37,7 @@ export function isValidTimeZone(tz: string): boolean {
 
 /** Returns the milliseconds by which `tz` is ahead of UTC at `instant`. */
 export function getUtcOffset(instant: number, tz: string): number {
-  const parts = getFormatter(tz).formatToParts(instant);
+  const parts = getDateTimeFormat(tz).formatToParts(instant);
   const getPart = (type: Intl.DateTimeFormatPartTypes): number =>
     Number(parts.find((part) => part.type === type)?.value);
   // With `hour12: false`, some engines format the first hour of the day as 24.

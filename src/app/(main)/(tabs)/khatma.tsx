@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HistoryButton } from '@/components/khatma/HistoryButton';
 import { KhatmaOverview } from '@/components/khatma/KhatmaOverview';
-import { LoadFallback, Screen } from '@/components/ui';
+import { HeaderButton, LoadFallback, Screen } from '@/components/ui';
 import { useKhatmaPlans } from '@/hooks/use-khatma-plans';
 import { findCurrentPlan } from '@/lib/khatma';
 
@@ -17,7 +17,14 @@ export default function KhatmaScreen(): ReactNode {
       key={plan && `${plan.id}/${plan.state}`}
       isTab
       title={t('common.tabs.khatma')}
-      action={<HistoryButton />}
+      action={
+        <HeaderButton
+          label={t('khatma.history.title')}
+          icon="history"
+          variant="plain"
+          onPress={() => router.navigate('/khatma/history')}
+        />
+      }
     >
       {loadState === 'loaded' ? <KhatmaOverview plan={plan} /> : <LoadFallback loadState={loadState} />}
     </Screen>
