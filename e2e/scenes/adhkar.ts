@@ -1,5 +1,6 @@
 import { adhkarMessages } from '../../src/i18n/messages/adhkar';
 import { commonMessages } from '../../src/i18n/messages/common';
+import { pressButton } from '../support/press';
 
 const EVENING = '2027-01-10T16:00:00+03:00';
 const COUNT_BUTTON_NAME = /^(Count|عُدّ):/;
@@ -8,24 +9,23 @@ const getCounterPath = (category, dhikrId) => `/adhkar/${category}/counter?dhikr
 const SHORTEST_PATH = getCounterPath('sleep', 'sleep-allahu-akbar');
 const LONGEST_PATH = getCounterPath('sleep', 'sleep-end-of-al-baqarah');
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const tapRing = (page, clickCount) =>
   page.getByRole('button', { name: COUNT_BUTTON_NAME }).click({ clickCount });
 
 async function countFirstAdhkar(page, language) {
   const { start, counter } = adhkarMessages[language];
-  await clickButton(page, start);
+  await pressButton(page, start);
   for (const tapCount of [1, 3, 3]) {
     await tapRing(page, tapCount);
-    await clickButton(page, counter.nextDhikr);
+    await pressButton(page, counter.nextDhikr);
   }
   await tapRing(page, 1);
-  await clickButton(page, commonMessages[language].close);
+  await pressButton(page, commonMessages[language].close);
 }
 
 async function selectLargestText(page, language) {
   const { counter } = adhkarMessages[language];
-  await clickButton(page, counter.textSize);
+  await pressButton(page, counter.textSize);
   await page.getByRole('radio', { name: counter.textSizes.size40 }).click();
   await page.getByRole('dialog').getByRole('button', { name: commonMessages[language].close }).click();
 }
@@ -51,13 +51,13 @@ export const scenes = [
     name: 'adhkar-counter-source',
     path: getCounterPath('afterPrayer', 'after-prayer-istighfar'),
     sample: 'empty',
-    prepare: (page, language) => clickButton(page, adhkarMessages[language].counter.showExcerpts),
+    prepare: (page, language) => pressButton(page, adhkarMessages[language].counter.showExcerpts),
   },
   {
     name: 'adhkar-counter-text-size',
     path: getCounterPath('morning', 'morning-ayat-al-kursi'),
     sample: 'empty',
-    prepare: (page, language) => clickButton(page, adhkarMessages[language].counter.textSize),
+    prepare: (page, language) => pressButton(page, adhkarMessages[language].counter.textSize),
   },
   { name: 'adhkar-counter-shortest', path: SHORTEST_PATH, sample: 'empty', prepare: selectLargestText },
   { name: 'adhkar-counter-longest', path: LONGEST_PATH, sample: 'empty', prepare: selectLargestText },
@@ -74,6 +74,6 @@ export const scenes = [
     name: 'adhkar-tasbih-phrases',
     path: '/adhkar/tasbih',
     sample: 'empty',
-    prepare: (page, language) => clickButton(page, new RegExp(`^${adhkarMessages[language].tasbih.phrase}`)),
+    prepare: (page, language) => pressButton(page, new RegExp(`^${adhkarMessages[language].tasbih.phrase}`)),
   },
 ];

@@ -2,7 +2,7 @@ import { accountMessages } from '@/i18n/messages/account';
 import { challengesMessages } from '@/i18n/messages/challenges';
 import { companionsMessages } from '@/i18n/messages/companions';
 
-function press(page, name, role = 'button') {
+function pressTopmostControl(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).last().click();
 }
 
@@ -43,7 +43,7 @@ function setBackendState(page, changes) {
 async function submitCredentials(page, messages, action) {
   await page.getByLabel(messages.email).fill('new_user@example.test');
   await page.getByLabel(messages.password, { exact: true }).fill('not-the-password');
-  await press(page, action);
+  await pressTopmostControl(page, action);
 }
 
 const NO_COMPANIONS = { companionships: [], messages: [], challenges: [] };
@@ -51,7 +51,7 @@ const NO_COMPANIONS = { companionships: [], messages: [], challenges: [] };
 export const scenes = [
   createSignedOutScene('account-intro', '/account'),
   createSignedOutScene('account-sign-up', '/account/sign-up', (page, messages) =>
-    press(page, messages.signUp.action),
+    pressTopmostControl(page, messages.signUp.action),
   ),
   createSignedOutScene('account-sign-in', '/account/sign-in', (page, messages) =>
     submitCredentials(page, messages, messages.signIn.action),
@@ -61,19 +61,19 @@ export const scenes = [
     await page.getByText(messages.profile.title).waitFor();
   }),
   createSignedOutScene('account-code', '/account/code?email=test_main@example.test', (page, messages) =>
-    press(page, messages.code.send),
+    pressTopmostControl(page, messages.code.send),
   ),
   createSignedInScene('account-password', '/account/password?reason=replaced'),
   createSignedInScene('account-overview', '/account'),
   createSignedInScene('account-delete', '/account', (page, { account }) =>
-    press(page, account.delete.action),
+    pressTopmostControl(page, account.delete.action),
   ),
 
   createSignedOutScene('companions-signed-out', '/companions'),
   createSignedInScene('companions-badge', '/'),
   createSignedInScene('companions-requests', '/companions'),
   createSignedInScene('companions-list', '/companions', (page, { requests }) =>
-    press(page, `${requests.decline}: requester`),
+    pressTopmostControl(page, `${requests.decline}: requester`),
   ),
   createSignedInScene('companions-messages', '/companions', (page, { challenges }) =>
     page.getByText(challenges.all).scrollIntoViewIfNeeded(),
@@ -82,23 +82,25 @@ export const scenes = [
   createSignedInScene('companions-offline', '/companions', async (page, { visibility }) => {
     await page.getByText(visibility.title).waitFor();
     await page.evaluate(() => standIns.connectivity.setOnline(false));
-    await press(page, visibility.options.none, 'radio');
+    await pressTopmostControl(page, visibility.options.none, 'radio');
   }),
   createSignedInScene('companions-detail', '/companions/sharesAll'),
   createSignedInScene('companions-missing', '/companions/nobody'),
-  createSignedInScene('companions-dua', '/companions/sharesAll', (page, { send }) => press(page, send.dua)),
+  createSignedInScene('companions-dua', '/companions/sharesAll', (page, { send }) =>
+    pressTopmostControl(page, send.dua),
+  ),
   createSignedInScene('companions-reminder-limit', '/companions/sharesAll', async (page, { send }) => {
     await page.evaluate(() => (standIns.companionsBackend.overrides.sendReminder = 'reminderLimitReached'));
-    await press(page, send.reminder);
-    await press(page, send.action);
+    await pressTopmostControl(page, send.reminder);
+    await pressTopmostControl(page, send.action);
   }),
   createSignedInScene('companions-add', '/companions/add'),
   createSignedInScene('companions-scan', '/companions/add', (page, { addCompanion }) =>
-    press(page, addCompanion.scan),
+    pressTopmostControl(page, addCompanion.scan),
   ),
   createSignedInScene('companions-camera-denied', '/companions/add', async (page, { addCompanion }) => {
     await page.evaluate(() => (standIns.qrScanner.isPermitted = false));
-    await press(page, addCompanion.scan);
+    await pressTopmostControl(page, addCompanion.scan);
   }),
 
   createSignedInScene('challenges-list', '/challenges'),

@@ -1,24 +1,23 @@
-import { khatmaMessages } from '../../src/i18n/messages/khatma';
 import { commonMessages } from '../../src/i18n/messages/common';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+import { khatmaMessages } from '../../src/i18n/messages/khatma';
+import { pressFirstButton } from '../support/press';
 
 async function openLogSheet(page, language, text) {
-  await pressButton(page, khatmaMessages[language].entry.log);
+  await pressFirstButton(page, khatmaMessages[language].entry.log);
   await page.getByRole('textbox').fill(text);
 }
 
 async function submitEndPage(page, language, text) {
   await openLogSheet(page, language, text);
   await page.getByRole('radio', { name: khatmaMessages[language].entry.modes.endPage }).click();
-  await pressButton(page, commonMessages[language].save);
+  await pressFirstButton(page, commonMessages[language].save);
 }
 
 async function abandonPlan(page, language) {
   const messages = khatmaMessages[language];
-  await pressButton(page, messages.plan.abandon);
-  await pressButton(page, messages.plan.abandonConfirm);
-  await pressButton(page, messages.history.title);
+  await pressFirstButton(page, messages.plan.abandon);
+  await pressFirstButton(page, messages.plan.abandonConfirm);
+  await pressFirstButton(page, messages.history.title);
 }
 
 export const scenes = [
@@ -30,7 +29,7 @@ export const scenes = [
     name: 'khatma-portion-done',
     path: '/khatma',
     sample: 'one-month',
-    prepare: (page, language) => pressButton(page, khatmaMessages[language].portion.actionLabel),
+    prepare: (page, language) => pressFirstButton(page, khatmaMessages[language].portion.actionLabel),
   },
   {
     name: 'khatma-log',
@@ -64,13 +63,13 @@ export const scenes = [
     name: 'khatma-extend',
     path: '/khatma',
     sample: 'one-month',
-    prepare: (page, language) => pressButton(page, khatmaMessages[language].plan.extend),
+    prepare: (page, language) => pressFirstButton(page, khatmaMessages[language].plan.extend),
   },
   {
     name: 'khatma-abandon',
     path: '/khatma',
     sample: 'one-month',
-    prepare: (page, language) => pressButton(page, khatmaMessages[language].plan.abandon),
+    prepare: (page, language) => pressFirstButton(page, khatmaMessages[language].plan.abandon),
   },
   { name: 'khatma-history', path: '/khatma', sample: 'one-year', prepare: abandonPlan },
   { name: 'khatma-history-empty', path: '/khatma/history', sample: 'empty' },
@@ -80,14 +79,14 @@ export const scenes = [
     sample: 'one-month',
     prepare: async (page, language) => {
       await abandonPlan(page, language);
-      await pressButton(page, khatmaMessages[language].plan.states.abandoned);
+      await pressFirstButton(page, khatmaMessages[language].plan.states.abandoned);
     },
   },
   {
     name: 'khatma-edit-entry',
     path: '/khatma/plans/plan-2026-11-29',
     sample: 'one-year',
-    prepare: (page) => pressButton(page, /585|٥٨٥/),
+    prepare: (page) => pressFirstButton(page, /585|٥٨٥/),
   },
   { name: 'khatma-plan-not-found', path: '/khatma/plans/unknown', sample: 'empty' },
 ];

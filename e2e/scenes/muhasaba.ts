@@ -1,16 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import { commonMessages } from '@/i18n/messages/common';
 import { muhasabaMessages as messages } from '@/i18n/messages/muhasaba';
 import { notificationsMessages } from '@/i18n/messages/notifications';
 
+import { pressFirstButton } from '../support/press';
 import type { Scene } from '../support/scenes';
 
 const FRIDAY = '2027-01-15T14:00:00+03:00';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 export const scenes: Scene[] = [
   { name: 'muhasaba-tab', path: '/muhasaba', sample: 'one-month' },
@@ -27,7 +22,7 @@ export const scenes: Scene[] = [
     name: 'muhasaba-covenant-error',
     path: '/muhasaba',
     prepare: async (page, language) => {
-      await pressButton(page, messages[language].covenant.edit);
+      await pressFirstButton(page, messages[language].covenant.edit);
       await page.getByRole('textbox').clear();
       await page.getByRole('button', { name: commonMessages[language].save, exact: true }).click();
     },
@@ -35,7 +30,7 @@ export const scenes: Scene[] = [
   {
     name: 'muhasaba-entry',
     path: '/muhasaba',
-    prepare: (page, language) => pressButton(page, messages[language].shortcoming.details),
+    prepare: (page, language) => pressFirstButton(page, messages[language].shortcoming.details),
   },
   { name: 'muhasaba-catalog', path: '/muhasaba/add?kind=good' },
   { name: 'muhasaba-shortcomings', path: '/muhasaba/add?kind=shortcoming&date=2027-01-09', sample: 'empty' },
@@ -43,7 +38,7 @@ export const scenes: Scene[] = [
     name: 'muhasaba-deed',
     path: '/muhasaba/add?kind=good',
     prepare: (page, language) =>
-      pressButton(page, messages[language].catalog.showDetails.replace('{{title}}', '')),
+      pressFirstButton(page, messages[language].catalog.showDetails.replace('{{title}}', '')),
   },
   {
     name: 'muhasaba-no-results',
@@ -59,7 +54,7 @@ export const scenes: Scene[] = [
   {
     name: 'muhasaba-past-reviews',
     path: '/muhasaba/reviews',
-    prepare: (page, language) => pressButton(page, messages[language].history.previousMonth),
+    prepare: (page, language) => pressFirstButton(page, messages[language].history.previousMonth),
   },
   { name: 'muhasaba-no-reviews', path: '/muhasaba/reviews', sample: 'empty' },
 ];
