@@ -5,5 +5,9 @@ import { useDeferredValue, type ReactNode } from 'react';
  * Use it only at the end of a screen, where late content moves nothing.
  */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(children, null);
+  // React applies an initial value again when a frozen tab is shown with a changed value. An initial value
+  // for `children` would therefore unmount them, and lose their state and the scroll position.
+  const isMounted = useDeferredValue(true, false);
+  const deferredChildren = useDeferredValue(children);
+  return isMounted ? deferredChildren : null;
 }
