@@ -21,7 +21,8 @@ export function useStreak(): Streak | null {
         loadStates,
         historyLoadState,
         input.skippedDates,
-        input.excusedPeriods,
+        // Each component has its own array of the same periods.
+        ...input.excusedPeriods,
         ...earlierPartitions,
       ],
       () => countRunBefore(input, monthStart),
