@@ -162,6 +162,13 @@ it.each([0, 3, 8, 12])(
 );
 
 describe('eraseLocalData', () => {
+  it('leaves nothing of an import that is in progress', async () => {
+    let erasure;
+    await importBackup(backupV1, () => (erasure ??= eraseLocalData()));
+    await erasure;
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
   it('removes the location chosen during onboarding', async () => {
     chooseInitialLocation(backupV1.location);
     await eraseLocalData();

@@ -6,12 +6,14 @@ import { useOnboardingStore } from '../onboarding';
 import { eraseStorage } from '../persistence';
 import { prayerLogStore } from '../prayer-log-store';
 import { hideToast } from '../toast-store';
+import { waitForImports } from './import-backup';
 
 /**
  * Signs out and removes all stored data, which returns the app to onboarding. The notification and widget
  * subscribers clear their output once the location is gone. Resolves to false if the data is still there.
  */
 export async function eraseLocalData(): Promise<boolean> {
+  await waitForImports();
   try {
     await signOutForErasure();
     await eraseStorage();

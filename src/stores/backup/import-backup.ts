@@ -26,6 +26,8 @@ import { createProgressReporter, type ProgressListener } from './progress-report
 
 export type ImportFailure = 'unread' | 'unsaved';
 
+let previousImport: Promise<unknown> = Promise.resolve();
+
 /** Lets the user pick a file and validates it, changing nothing. Resolves to null if the user cancels. */
 export async function pickBackup(onProgress?: ProgressListener): Promise<BackupResult | null> {
   let file: PickedFile | null = null;
@@ -59,14 +61,7 @@ function mergeReviewDrafts({ reviewDrafts, exportedAt }: Backup): void {
   }
 }
 
-/**
- * Merges `backup` into the local data; the newer of two records wins. Each key is written whole and the merge
- * is idempotent, so an interrupted import loses nothing and can be repeated.
- */
-export async function importBackup(
-  backup: Backup,
-  onProgress?: ProgressListener,
-): Promise<ImportFailure | null> {
+async function mergeBackup(backup: Backup, onProgress?: ProgressListener): Promise<ImportFailure | null> {
   if (!(await loadBackupStores())) return 'unread';
   await mergeRecords(backup, onProgress);
   mergeTasbih(backup);
@@ -81,4 +76,19 @@ export async function importBackup(
   for (const period of listPeriodCorrections(getExcusedPeriods())) excusedPeriodStore.save(period);
   await reconcileKhatmaPlans();
   return (await flushWrites()) ? null : 'unsaved';
+}
+
+/**
+ * Merges `backup` into the local data; the newer of two records wins. Each key is written whole and the merge
+ * is idempotent, so an interrupted import loses nothing and can be repeated.
+ */
+export function importBackup(backup: Backup, onProgress?: ProgressListener): Promise<ImportFailure | null> {
+  const result = previousImport.then(() => mergeBackup(backup, onProgress));
+  previousImport = result.catch(() => undefined);
+  return result;
+}
+
+/** Resolves once no import is in progress. An import continues after its screen is unmounted. */
+export async function waitForImports(): Promise<void> {
+  await previousImport;
 }
