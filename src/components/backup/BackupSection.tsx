@@ -10,6 +10,9 @@ import { ImportRow } from './ImportRow';
 export function BackupSection(): ReactNode {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'export' | 'erase' | null>(null);
+  const [checkProgress, setCheckProgress] = useState<number | null>(null);
+  // A check ends by opening a sheet, which iOS cannot present while another one is open.
+  const isCheckingFile = checkProgress !== null;
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <Section title={t('backup.title')} footer={t('backup.footer')}>
@@ -17,13 +20,15 @@ export function BackupSection(): ReactNode {
         <ListRow
           title={t('backup.export.title')}
           leading={<IconBadge icon="share" />}
+          disabled={isCheckingFile}
           onPress={() => setOpenSheet('export')}
         />
-        <ImportRow />
+        <ImportRow progress={checkProgress} onProgress={setCheckProgress} />
         <ListRow
           title={t('backup.erase.title')}
           titleColor="negative"
           leading={<IconBadge icon="delete" tone="negative" />}
+          disabled={isCheckingFile}
           onPress={() => setOpenSheet('erase')}
         />
       </ListGroup>

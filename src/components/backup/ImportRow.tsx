@@ -11,21 +11,25 @@ import { useTheme } from '@/theme';
 
 import { ImportSheet } from './ImportSheet';
 
-export function ImportRow(): ReactNode {
+type ImportRowProps = {
+  /** The checked fraction of the file. Null while idle, and 0 while the file picker is open. */
+  progress: number | null;
+  onProgress: (progress: number | null) => void;
+};
+
+export function ImportRow({ progress, onProgress }: ImportRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatPercent } = useFormatter();
-  // Null while idle, and 0 while the file picker is open.
-  const [progress, setProgress] = useState<number | null>(null);
   const isBusy = progress !== null;
   const [result, setResult] = useState<BackupResult | null>(null);
   const closeResult = (): void => setResult(null);
 
   async function chooseFile(): Promise<void> {
     if (isBusy) return;
-    setProgress(0);
-    setResult(await pickBackup(setProgress));
-    setProgress(null);
+    onProgress(0);
+    setResult(await pickBackup(onProgress));
+    onProgress(null);
   }
 
   return (
@@ -38,7 +42,7 @@ export function ImportRow(): ReactNode {
           isBusy && <ActivityIndicator aria-label={t('backup.import.checking')} color={colors.primary} />
         }
         hasChevron={!isBusy}
-        onPress={chooseFile}
+        onPress={() => void chooseFile()}
       />
       {result && 'backup' in result && <ImportSheet backup={result.backup} onClose={closeResult} />}
       {result && 'error' in result && (

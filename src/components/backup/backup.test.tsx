@@ -59,6 +59,16 @@ describe('import', () => {
     expect(await readStorage()).toEqual(storageBefore);
   });
 
+  it.each(['Export a backup', 'Erase all local data'])(
+    'disables "%s" while a file is checked',
+    async (name) => {
+      const { files } = await renderApp({ path: '/settings' });
+      files.pickFile = async () => ({ byteCount: 1, readText: () => new Promise(() => undefined) });
+      await press('Import a backup');
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    },
+  );
+
   it('shows the merged logs on Today', async () => {
     await pickFile(BACKUP_TEXT);
     await press('Merge records');
