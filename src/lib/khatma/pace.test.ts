@@ -121,3 +121,8 @@ describe('an overdue plan with 100 pages read that is extended by 7 days on 1 Ma
     expect(calculatePace(extendedPlan, entries, today, baselineDate).daysBehind).toBe(expected);
   });
 });
+
+it('counts days behind from the start date if the plan was saved with a clock that was ahead', () => {
+  const baselineDate = getBaselineDate({ ...plan, updatedAt: Date.parse('2028-01-01') }, 'Asia/Riyadh');
+  expect(calculatePace(plan, [], '2027-01-05', baselineDate).daysBehind).toBe(4);
+});

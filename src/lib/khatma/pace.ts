@@ -66,13 +66,15 @@ export function calculatePace(
   const pagesRead = countPagesRead(entries);
   const pagesReadBeforeToday = countPagesRead(entries.filter(({ date }) => date < today));
   const hasReadToday = pagesRead > pagesReadBeforeToday;
+  // `baselineDate` is in the future if the plan was saved with a clock that was ahead.
+  const validBaselineDate = baselineDate > today ? plan.startDate : baselineDate;
   const lastPage = pagesReadBeforeToday + calculatePagesPerDay(pagesReadBeforeToday, remainingDayCount);
 
   return {
     pagesRead,
     dayNumber: elapsedDayCount + 1,
     pagesPerDay: calculatePagesPerDay(pagesRead, hasReadToday ? remainingDayCount - 1 : remainingDayCount),
-    daysBehind: countDaysBehind(plan, entries, today, baselineDate),
+    daysBehind: countDaysBehind(plan, entries, today, validBaselineDate),
     overdueDayCount: Math.max(0, 1 - remainingDayCount),
     portion: {
       firstPage: Math.min(pagesReadBeforeToday + 1, lastPage),
