@@ -33,6 +33,15 @@ describe('a change from Los Angeles to Sydney', () => {
     expect(applyChange({ ...flight, from, ageMs: MINUTE_MS })).toEqual(['2027-01-12']);
   });
 
+  it('adds the date when a city near the position that was just saved is chosen', () => {
+    const from = { ...SYDNEY, lat: SYDNEY.lat + 0.1, tz: LOS_ANGELES.tz };
+    expect(applyChange({ ...flight, from, ageMs: MINUTE_MS })).toEqual(['2027-01-12']);
+  });
+
+  it('adds the date when the previous location was saved with a clock that was ahead', () => {
+    expect(applyChange({ ...flight, ageMs: -30 * DAY_MS })).toEqual(['2027-01-12']);
+  });
+
   it('adds no date whose prayers are all logged', () => {
     expect(applyChange({ ...flight, lastLoggedDate: '2027-01-12' })).toEqual([]);
   });

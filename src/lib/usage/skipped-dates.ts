@@ -2,6 +2,7 @@ import type { LocationDraft, SavedLocation } from '@/lib/location';
 import { BACKFILL_DAY_COUNT, type GetPrayerStatus } from '@/lib/prayer-log';
 import { PRAYERS } from '@/lib/prayer-times';
 import { addDays, HOUR_MS, listDates, listSkippedDates, type LocalDate } from '@/lib/time';
+import { hasTravelled } from '@/lib/travel';
 
 /** Less than a flight across the Pacific. A location that is replaced sooner may have been chosen by mistake. */
 const CORRECTION_WINDOW_MS = 8 * HOUR_MS;
@@ -14,13 +15,14 @@ export type LocationChange = {
   getStatus: GetPrayerStatus;
 };
 
-/** Returns whether `change` replaces a recently saved position with one on the device's side of the date line. */
+/** Returns whether `change` replaces a recently saved position with a distant one on the device's side of the date line. */
 function isCorrection({ from, to, now, deviceTimeZone }: LocationChange): boolean {
-  const isSamePosition = from.lat === to.lat && from.lng === to.lng;
+  // `updatedAt` is in the future if it was saved with a clock that was ahead.
+  const isRecent = Math.abs(now - from.updatedAt) < CORRECTION_WINDOW_MS;
   const isAcrossFromDevice =
     listSkippedDates(now, deviceTimeZone, to.tz).length > 0 ||
     listSkippedDates(now, to.tz, deviceTimeZone).length > 0;
-  return now - from.updatedAt < CORRECTION_WINDOW_MS && !isSamePosition && !isAcrossFromDevice;
+  return isRecent && hasTravelled(from, to) && !isAcrossFromDevice;
 }
 
 /**
