@@ -8,19 +8,23 @@ import { runRequest } from './requests';
  */
 export function createSignInRunner(auth: Auth): <Result>(signIn: () => Promise<Result>) => Promise<Result> {
   let pendingCount = 0;
+  /** The user from before the pending requests, or the one that a successful request signed in. */
+  let expectedUserId: string | undefined;
 
   beforeAuthStateChanged(auth, (user) => {
     if (user && pendingCount === 0) throw new Error('The sign-in completed after its request timed out');
   });
 
   return async (signIn) => {
-    const previousUserId = auth.currentUser?.uid;
+    if (pendingCount === 0) expectedUserId = auth.currentUser?.uid;
     pendingCount += 1;
     try {
-      return await runRequest(signIn);
+      const result = await runRequest(signIn);
+      expectedUserId = auth.currentUser?.uid;
+      return result;
     } catch (error) {
       // An earlier request that timed out may have completed while this one was pending.
-      if (auth.currentUser?.uid !== previousUserId) await signOut(auth);
+      if (auth.currentUser?.uid !== expectedUserId) await signOut(auth);
       throw error;
     } finally {
       pendingCount -= 1;
