@@ -83,7 +83,7 @@ function findRows(words: string[], qualifierRows: number[] | null, limit: number
   return [...rowIndexes].slice(0, limit);
 }
 
-/** Returns the substrings to find in a line of keys, best match first. `keyWithoutArticles` has no articles. */
+/** Returns the substrings to find in a line of keys, best match first. */
 function listPatternsByRank(fullKey: string, keyWithoutArticles: string): Set<string> {
   return new Set([
     NAME_MARKER + fullKey + NAME_MARKER,
