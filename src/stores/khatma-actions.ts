@@ -41,9 +41,9 @@ export function abandonPlan(plan: KhatmaPlan, today: LocalDate): void {
 }
 
 /** Makes an abandoned plan active again. Does nothing while another plan is active. */
-export function resumePlan(plan: KhatmaPlan): void {
+export function resumePlan(plan: KhatmaPlan, today: LocalDate): void {
   if (findActivePlan(getKhatmaPlans())) return;
-  khatmaPlanStore.save({ ...plan, state: 'active', closedDate: null });
+  khatmaPlanStore.save({ ...plan, state: 'active', closedDate: null, baselineDate: today });
 }
 
 /** Inserts, replaces or deletes an entry, then completes or reopens its plan accordingly. */

@@ -1,6 +1,6 @@
 import { createEntry, createPlan } from '@test-support/khatma-fixtures';
 
-import { saveEntry } from './khatma-actions';
+import { resumePlan, saveEntry } from './khatma-actions';
 import {
   getKhatmaPlans,
   khatmaPlanStore,
@@ -27,8 +27,6 @@ function getStates() {
   return Object.fromEntries(getKhatmaPlans().map(({ id, state }) => [id, state]));
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('loadActiveKhatma', () => {
   it('loads the entries of the active plan only', async () => {
     await storeRecords([completedPlan, newerPlan], [createEntry('2027-01-20', 604)]);
@@ -53,13 +51,22 @@ describe('listKhatmaCatchUpDates', () => {
   it('is unchanged after the entry that completed the plan is deleted', async () => {
     await storeRecords([createPlan()]);
     await loadActiveKhatma();
-    jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-10T12:00Z'));
     const entry = createEntry('2027-01-10', 604);
 
     saveEntry(entry);
     saveEntry({ ...entry, isDeleted: true });
 
     expect(listKhatmaCatchUpDates('2027-01-10', 1)).toEqual(['2027-01-10']);
+  });
+
+  it('starts the day after a plan is resumed', async () => {
+    const plan = createPlan({ state: 'abandoned', closedDate: '2027-01-03' });
+    await storeRecords([plan]);
+    await reconcileKhatmaPlans();
+
+    resumePlan(plan, '2027-01-10');
+
+    expect(listKhatmaCatchUpDates('2027-01-10', 2)).toEqual(['2027-01-11']);
   });
 
   it('is empty while the entries are not loaded', async () => {

@@ -4,7 +4,6 @@ import { listActiveRecords } from '@/lib/records';
 import type { LocalDate } from '@/lib/time';
 
 import { getExcusedPeriods } from './excused-period-store';
-import { getSavedTimeZone } from './location-store';
 import { createRecordStore, getLoadState, SINGLE_PARTITION_ID } from './persistence';
 
 export const khatmaPlanStore = createRecordStore<KhatmaPlan>({
@@ -35,11 +34,6 @@ function areEntriesLoaded(planId: string): boolean {
   return getLoadState(pageEntryStore.useStore.getState(), [planId]) === 'loaded';
 }
 
-/** Stores a state derived from the entries. `updatedAt` advances by 1 ms only, since `getBaselineDate` reads it. */
-function saveReconciledPlan(plan: KhatmaPlan): void {
-  khatmaPlanStore.merge([{ ...plan, updatedAt: plan.updatedAt + 1 }]);
-}
-
 /** Completes or reopens the plan `planId` to match its entries, which must be loaded. */
 export function reconcileKhatmaPlan(planId: string): void {
   const plans = getKhatmaPlans();
@@ -47,7 +41,7 @@ export function reconcileKhatmaPlan(planId: string): void {
   if (!plan) return;
   const canBeActive = (findActivePlan(plans) ?? plan) === plan;
   const reconciledPlan = reconcilePlan(plan, getPageEntries(planId), canBeActive);
-  if (reconciledPlan !== plan) saveReconciledPlan(reconciledPlan);
+  if (reconciledPlan !== plan) khatmaPlanStore.save(reconciledPlan);
 }
 
 /** Loads the plans and the entries of the active one. Resolves to false if a read failed. */
@@ -69,19 +63,12 @@ export function listKhatmaCatchUpDates(today: LocalDate, dayCount: number): Loca
   const plan = findActivePlan(getKhatmaPlans());
   if (!plan || !areEntriesLoaded(plan.id)) return [];
   const entries = getPageEntries(plan.id);
-  return listCatchUpDates({
-    plan,
-    entries,
-    excusedPeriods: getExcusedPeriods(),
-    today,
-    dayCount,
-    tz: getSavedTimeZone(),
-  });
+  return listCatchUpDates({ plan, entries, excusedPeriods: getExcusedPeriods(), today, dayCount });
 }
 
 /** Makes every plan match its entries and leaves at most one active. Changes nothing if a read fails. */
 export async function reconcileKhatmaPlans(): Promise<void> {
   const loadResults = await Promise.all([khatmaPlanStore.loadAll(), pageEntryStore.loadAll()]);
   if (loadResults.includes(false)) return;
-  for (const plan of listPlanCorrections(getKhatmaPlans(), getPageEntries)) saveReconciledPlan(plan);
+  for (const plan of listPlanCorrections(getKhatmaPlans(), getPageEntries)) khatmaPlanStore.save(plan);
 }

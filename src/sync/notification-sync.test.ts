@@ -35,7 +35,7 @@ function enableReminder(kind) {
 
 function startKhatma(startDate) {
   const plan = { id: 'plan', days: 30, juzBoundaries: 'madinah', state: 'active', closedDate: null };
-  khatmaPlanStore.merge([{ ...plan, startDate, updatedAt: Date.parse(startDate) }]);
+  khatmaPlanStore.save({ ...plan, startDate });
   return waitForUpdate();
 }
 

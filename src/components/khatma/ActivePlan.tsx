@@ -3,14 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Deferred, Notice } from '@/components/ui';
 import { useToday } from '@/hooks/use-clock';
-import { useSavedLocation } from '@/hooks/use-saved-location';
-import {
-  calculatePace,
-  getBaselineDate,
-  getMaxEntryPageCount,
-  type KhatmaPlan,
-  type PageEntry,
-} from '@/lib/khatma';
+import { calculatePace, getMaxEntryPageCount, type KhatmaPlan, type PageEntry } from '@/lib/khatma';
 import { logPages, logPortion } from '@/stores/khatma-actions';
 
 import { confirmLoggedEntry } from './entry-feedback';
@@ -25,9 +18,8 @@ import { RecentEntries } from './RecentEntries';
 export function ActivePlan({ plan, entries }: { plan: KhatmaPlan; entries: PageEntry[] }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { tz } = useSavedLocation();
   const [openSheet, setOpenSheet] = useState<'log' | 'extend' | null>(null);
-  const pace = calculatePace(plan, entries, today, getBaselineDate(plan, tz));
+  const pace = calculatePace(plan, entries, today);
   const openExtendSheet = (): void => setOpenSheet('extend');
   const closeSheet = (): void => setOpenSheet(null);
 

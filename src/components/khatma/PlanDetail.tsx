@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button, LoadFallback, Text } from '@/components/ui';
+import { useToday } from '@/hooks/use-clock';
 import { useFormatter } from '@/hooks/use-formatter';
 import { countPagesRead, listPositionedEntries, type KhatmaPlan, type PositionedEntry } from '@/lib/khatma';
 import { resumePlan } from '@/stores/khatma-actions';
@@ -18,6 +19,7 @@ import { usePlanEntries } from './use-plan-entries';
 export function PlanDetail({ plan, canResume }: { plan: KhatmaPlan; canResume: boolean }): ReactNode {
   const formatter = useFormatter();
   const { t } = formatter;
+  const today = useToday();
   const { loadState, entries } = usePlanEntries(plan.id);
   const [editedEntry, setEditedEntry] = useState<PositionedEntry | null>(null);
   if (loadState !== 'loaded') return <LoadFallback loadState={loadState} />;
@@ -35,7 +37,7 @@ export function PlanDetail({ plan, canResume }: { plan: KhatmaPlan; canResume: b
           <Button
             label={t('khatma.plan.resume')}
             onPress={() => {
-              resumePlan(plan);
+              resumePlan(plan, today);
               returnToKhatmaTab();
             }}
           />

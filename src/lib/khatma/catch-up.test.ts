@@ -9,7 +9,6 @@ function listReminderDates(overrides) {
     excusedPeriods: [],
     today: '2027-01-05',
     dayCount: 3,
-    tz: 'Asia/Riyadh',
     ...overrides,
   });
 }
@@ -39,6 +38,6 @@ it('includes overdue dates when less than a day of reading is left', () => {
 });
 
 it('omits the date on which the plan was extended', () => {
-  const plan = createPlan({ updatedAt: Date.parse('2027-01-05T01:00+03:00') });
+  const plan = createPlan({ baselineDate: '2027-01-05' });
   expect(listReminderDates({ plan })).toEqual(['2027-01-06', '2027-01-07']);
 });

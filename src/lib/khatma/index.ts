@@ -19,7 +19,6 @@ export {
 export {
   calculatePace,
   extendSchedule,
-  getBaselineDate,
   getEndDate,
   type Pace,
   type PlanSchedule,

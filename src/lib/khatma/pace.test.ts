@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { addDays } from '@/lib/time';
 
-import { calculatePace, extendSchedule, getBaselineDate, getEndDate } from './pace';
+import { calculatePace, extendSchedule, getEndDate } from './pace';
 
 const plan = createPlan();
 
@@ -105,10 +105,7 @@ describe('extendSchedule', () => {
 });
 
 describe('an overdue plan with 100 pages read that is extended by 7 days on 1 March', () => {
-  const extendedPlan = {
-    ...extendSchedule(plan, 7, '2027-03-01'),
-    updatedAt: Date.parse('2027-03-01T01:00+03:00'),
-  };
+  const extendedPlan = extendSchedule(plan, 7, '2027-03-01');
 
   it.each([
     ['2027-03-01', 0, 0],
@@ -117,12 +114,10 @@ describe('an overdue plan with 100 pages read that is extended by 7 days on 1 Ma
     ['2027-03-04', 72, 2],
   ])('on %s with %i more pages read is %i days behind', (today, pages, expected) => {
     const entries = [createEntry('2027-01-01', 100), createEntry('2027-03-01', pages)];
-    const baselineDate = getBaselineDate(extendedPlan, 'Asia/Riyadh');
-    expect(calculatePace(extendedPlan, entries, today, baselineDate).daysBehind).toBe(expected);
+    expect(calculatePace(extendedPlan, entries, today).daysBehind).toBe(expected);
   });
 });
 
 it('counts days behind from the start date if the plan was saved with a clock that was ahead', () => {
-  const baselineDate = getBaselineDate({ ...plan, updatedAt: Date.parse('2028-01-01') }, 'Asia/Riyadh');
-  expect(calculatePace(plan, [], '2027-01-05', baselineDate).daysBehind).toBe(4);
+  expect(calculatePace({ ...plan, baselineDate: '2028-01-01' }, [], '2027-01-05').daysBehind).toBe(4);
 });

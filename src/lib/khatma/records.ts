@@ -13,6 +13,8 @@ export const khatmaPlanSchema = z.object({
   startDate: localDateSchema,
   /** An extension can raise this above the limit for a new plan. */
   days: z.int().positive().max(MAX_STORED_DAY_COUNT),
+  /** The date of the last extension or resumption, from which days behind are counted. */
+  baselineDate: localDateSchema.optional(),
   juzBoundaries: z.enum(['madinah', 'twentyPages']),
   state: z.enum(['active', 'completed', 'abandoned']),
   /** The date on which the plan was completed or abandoned. */
