@@ -43,14 +43,16 @@ type StreakCardProps = { streakInput: StreakInput; hasLoadFailed: boolean };
 export function StreakCard({ streakInput, hasLoadFailed }: StreakCardProps): ReactNode {
   const { t } = useTranslation();
   const isStacked = useIsStackedLayout();
-  const currentStreak = useStreak();
-  const longestDayCount = useLongestStreak(streakInput);
+  const currentDayCount = useStreak()?.dayCount ?? null;
+  const scannedDayCount = useLongestStreak(streakInput);
+  // The scan finishes after the render in which a new log extends the current streak.
+  const longestDayCount = scannedDayCount === null ? null : Math.max(scannedDayCount, currentDayCount ?? 0);
   return (
     <View style={[styles.figures, !isStacked && styles.horizontal]}>
       <StreakFigure
         icon="drop"
         label={t('stats.currentStreak')}
-        dayCount={currentStreak?.dayCount ?? null}
+        dayCount={currentDayCount}
         hasLoadFailed={hasLoadFailed}
       />
       <StreakFigure
