@@ -96,7 +96,7 @@ export async function resumeApp(localTime?: string) {
 }
 
 /** Presses the control with this accessible name. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   await fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }

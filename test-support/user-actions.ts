@@ -2,7 +2,7 @@ import type { StandIns } from '@dev/stand-ins';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTime, press } from './render-app';
+import { advanceTime, pressControl } from './render-app';
 
 /** Longer than the debounce of the notification and widget updates. */
 const SYNC_DELAY_MS = 500;
@@ -15,7 +15,7 @@ export async function navigateTo(path: string) {
 /** Presses `status` for each prayer of the day that Today shows. The day must not be a Friday. */
 export async function logAllPrayers(status = 'Mosque') {
   for (const prayer of ['Fajr', 'Dhuhr', 'Asr', 'Maghrib', 'Isha']) {
-    await press(`${prayer}: ${status}`, 'checkbox');
+    await pressControl(`${prayer}: ${status}`, 'checkbox');
   }
 }
 

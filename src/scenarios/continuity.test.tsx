@@ -1,5 +1,5 @@
 import { savePrayerAndReadingDays } from '@test-support/prayer-logs';
-import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import { advanceTime, pressControl, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import {
   listUpcomingNotifications,
   logAllPrayers,
@@ -19,17 +19,17 @@ describe('an excused week from 5 to 11 January, after three days of prayer and r
       settings: { liveCountdown: true },
       prepare: () => savePrayerAndReadingDays('2027-01-02', '2027-01-04'),
     });
-    await press(/^Excused days/);
-    await press('Start an excused period');
-    await press('Save');
+    await pressControl(/^Excused days/);
+    await pressControl('Start an excused period');
+    await pressControl('Save');
     await restartApp();
     return standIns;
   }
 
   async function endPeriod() {
     await resumeApp('2027-01-12 06:00');
-    await press('End excused period');
-    await press('Save');
+    await pressControl('End excused period');
+    await pressControl('Save');
   }
 
   it.each([
@@ -62,7 +62,7 @@ describe('an excused week from 5 to 11 January, after three days of prayer and r
   it('leaves the grades of both weeks intact', async () => {
     await startPeriod();
     await endPeriod();
-    await press('Fajr: Mosque', 'checkbox');
+    await pressControl('Fajr: Mosque', 'checkbox');
     await navigateTo('/stats');
     expect(screen.getByText('100% so far')).toBeOnTheScreen();
     expect(screen.getByText('Last week: A · 100%')).toBeOnTheScreen();
@@ -72,7 +72,7 @@ describe('an excused week from 5 to 11 January, after three days of prayer and r
     await startPeriod();
     await endPeriod();
     await navigateTo('/khatma');
-    await press(/^I read it/);
+    await pressControl(/^I read it/);
     expect(screen.getByLabelText('4 days reading streak')).toBeOnTheScreen();
   });
 });
@@ -80,17 +80,17 @@ describe('an excused week from 5 to 11 January, after three days of prayer and r
 /** Exports a backup from the running app and imports it on a newly onboarded phone. Returns that phone's stand-ins. */
 async function transferBackup(oldPhone) {
   await navigateTo('/settings');
-  await press('Export a backup');
-  await press(/^Include muhasaba/, 'switch');
-  await press('Export');
+  await pressControl('Export a backup');
+  await pressControl(/^Include muhasaba/, 'switch');
+  await pressControl('Export');
   await screen.unmount();
 
   const newPhone = await renderApp({ sample: 'first-use', now: '2027-01-10 13:45' });
-  for (const name of ['Continue', 'Use my location', 'Continue', 'Allow alerts']) await press(name);
+  for (const name of ['Continue', 'Use my location', 'Continue', 'Allow alerts']) await pressControl(name);
   newPhone.files.pickedText = oldPhone.files.sharedFiles[0].text;
   await navigateTo('/settings');
-  await press('Import a backup');
-  await press('Merge records');
+  await pressControl('Import a backup');
+  await pressControl('Merge records');
   return newPhone;
 }
 
@@ -104,7 +104,7 @@ describe('a change of phones after a month of use', () => {
     });
     const oldState = await readState(oldPhone);
     const newPhone = await transferBackup(oldPhone);
-    await press('Back');
+    await pressControl('Back');
     await advanceTime(TOAST_TIMEOUT_MS);
     return { oldState, newState: await readState(newPhone) };
   }

@@ -1,6 +1,6 @@
 import { AUCKLAND, HONOLULU, LOS_ANGELES, MAKKAH, SYDNEY, TROMSO } from '@test-support/locations';
 import { saveCompleteDays, savePrayerAndReadingDays } from '@test-support/prayer-logs';
-import { press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import { pressControl, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import {
   getStreakButton,
   listUpcomingNotifications,
@@ -21,7 +21,7 @@ async function acceptTravelBanner(standIns, destination, isoTime) {
   Object.assign(standIns.location, { isGranted: true, result: { coordinates: destination } });
   standIns.system.timeZone = destination.tz;
   await resumeAppAt(isoTime);
-  await press('Update');
+  await pressControl('Update');
 }
 
 describe('Ramadan 1448 in Makkah, from 8 February to 8 March 2027', () => {
@@ -61,11 +61,11 @@ describe('Ramadan 1448 in Makkah, from 8 February to 8 March 2027', () => {
 
   it('completes a 30-day khatma on its last day by reading each day’s portion', async () => {
     await renderMakkah('2027-02-08 06:00', { path: '/khatma/new' });
-    await press('30 days', 'radio');
-    await press('Start the khatma');
+    await pressControl('30 days', 'radio');
+    await pressControl('Start the khatma');
     for (const date of listDates('2027-02-08', '2027-03-09')) {
       await resumeApp(`${date} 21:00`);
-      await press(/^I read it/);
+      await pressControl(/^I read it/);
     }
     expect(screen.getByText('You completed the Quran')).toBeOnTheScreen();
   });
@@ -99,7 +99,7 @@ describe('midsummer in Tromsø, where Isha is at 00:23 and Fajr at 01:07', () =>
     await renderTromso('2027-06-22 00:10');
     expect(screen.getByRole('checkbox', { name: 'Last night’s Isha: Home' })).toBeDisabled();
     await resumeApp('2027-06-22 00:30');
-    await press('Last night’s Isha: Home', 'checkbox');
+    await pressControl('Last night’s Isha: Home', 'checkbox');
     expect(screen.getByRole('radio', { name: 'Yesterday: 1 of 5 prayed' })).toBeOnTheScreen();
   });
 
@@ -114,7 +114,7 @@ describe('midsummer in Tromsø, where Isha is at 00:23 and Fajr at 01:07', () =>
 
   it('keeps a count of the evening adhkar past midnight and until Fajr', async () => {
     await renderTromso('2027-06-21 23:55', { path: '/adhkar/evening/counter' });
-    await press(/^Count: 0 of 1/);
+    await pressControl(/^Count: 0 of 1/);
     await resumeApp('2027-06-22 00:30');
     await restartApp('/adhkar/evening');
     expect(screen.getByText(/^1 of \d+ done/)).toBeOnTheScreen();
@@ -179,7 +179,7 @@ describe('a trip across the date line after three days of prayer and reading, 9 
       await completeTrip();
       await resumeAppAt(nextEveningTime);
       await navigateTo('/khatma');
-      await press(/^I read it/);
+      await pressControl(/^I read it/);
       expect(screen.getByLabelText('4 days reading streak')).toBeOnTheScreen();
     });
 
@@ -193,7 +193,7 @@ describe('a trip across the date line after three days of prayer and reading, 9 
 describe('a trip between Auckland and Honolulu', () => {
   it('alerts for the Fajr of a date that repeats after an eastward flight', async () => {
     const standIns = await renderApp({ location: AUCKLAND, now: '2027-01-12 06:00' });
-    await press('Fajr: Mosque', 'checkbox');
+    await pressControl('Fajr: Mosque', 'checkbox');
     await acceptTravelBanner(standIns, HONOLULU, '2027-01-11T21:00-10:00');
     expect((await listUpcomingNotifications(standIns))[0].id).toBe('adhan/2027-01-12/fajr');
   });

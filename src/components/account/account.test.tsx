@@ -1,7 +1,7 @@
 import { TEST_PASSWORD } from '@dev/emulators/test-logins';
 import { STAND_IN_SIGN_IN_CODE } from '@dev/stand-ins/backend-requests';
 import { listRequests, renderSignedIn } from '@test-support/companions-screens';
-import { advanceTime, press, renderApp, restartApp } from '@test-support/render-app';
+import { advanceTime, pressControl, renderApp, restartApp } from '@test-support/render-app';
 import { typeText } from '@test-support/user-actions';
 import { act, screen, userEvent } from 'expo-router/testing-library';
 
@@ -15,18 +15,18 @@ it('says that companions are not available in a build without a backend', async 
 describe('after sign-up', () => {
   async function signUpAndFillProfile() {
     const standIns = await renderApp({ path: '/account' });
-    await press('Create account');
+    await pressControl('Create account');
     await typeText('E-mail address', ' New@Example.test ');
     await typeText('Password', 'long-enough');
-    await press('Create account');
+    await pressControl('Create account');
     await typeText('Username', ' @New_User ');
-    await press(/^Prayed only/, 'radio');
+    await pressControl(/^Prayed only/, 'radio');
     return standIns;
   }
 
   it('saves the profile and opens Companions', async () => {
     const { companionsBackend } = await signUpAndFillProfile();
-    await press('Save and start');
+    await pressControl('Save and start');
     expect(screen.getByText('No companions yet')).toBeOnTheScreen();
     expect(companionsBackend.store.getState().profile).toMatchObject({
       username: 'new_user',
@@ -37,7 +37,7 @@ describe('after sign-up', () => {
   it('reports a taken username', async () => {
     const { companionsBackend } = await signUpAndFillProfile();
     companionsBackend.overrides.createProfile = 'usernameTaken';
-    await press('Save and start');
+    await pressControl('Save and start');
     expect(screen.getByText('This username is taken. Try another.')).toBeOnTheScreen();
   });
 });
@@ -65,10 +65,10 @@ describe('code sign-in', () => {
   async function submitCode(code) {
     await renderApp({ path: '/account/sign-in' });
     await typeText('E-mail address', 'test_main@example.test');
-    await press(/Use a code/);
-    await press('Send code');
+    await pressControl(/Use a code/);
+    await pressControl('Send code');
     await typeText('Code', code);
-    await press('Sign in');
+    await pressControl('Sign in');
   }
 
   it('reports a wrong code', async () => {
@@ -79,7 +79,7 @@ describe('code sign-in', () => {
   it('offers a new password', async () => {
     await submitCode(STAND_IN_SIGN_IN_CODE);
     await typeText('New password', 'another-password');
-    await press('Save password');
+    await pressControl('Save password');
     expect(listRequests('setPassword')).toEqual([['another-password']]);
     expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
   });
@@ -96,19 +96,19 @@ it('shows the button on Today only while signed in, also after a restart', async
 it('warns of unsent changes before signing out', async () => {
   const { connectivity } = await renderSignedIn('/companions');
   await act(() => connectivity.setOnline(false));
-  await press('Nothing', 'radio');
+  await pressControl('Nothing', 'radio');
   expect(screen.getByText('1 change not sent yet')).toBeOnTheScreen();
   await restartApp('/account');
-  await press('Sign out');
+  await pressControl('Sign out');
   expect(screen.getByText(/Some changes have not been sent/)).toBeOnTheScreen();
-  await press('Sign out on this phone');
+  await pressControl('Sign out on this phone');
   expect(screen.getByRole('button', { name: 'Create account' })).toBeOnTheScreen();
 });
 
 it('keeps the account when its deletion fails', async () => {
   const { companionsBackend } = await renderSignedIn('/account');
   companionsBackend.overrides.deleteAccount = 'offline';
-  await press('Delete account');
-  await press('Delete my account');
+  await pressControl('Delete account');
+  await pressControl('Delete my account');
   expect(screen.getByText(/could not be reached/)).toBeOnTheScreen();
 });

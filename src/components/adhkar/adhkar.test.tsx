@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import { advanceTime, pressControl, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import { useKeepAwake } from 'expo-keep-awake';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
@@ -43,16 +43,16 @@ describe('the tab and lists', () => {
       now: '2027-01-10 07:00',
       prepare: () => saveCompletedMorningAdhkar(ADHKAR.morning.slice(0, 2)),
     });
-    await press('Continue');
+    await pressControl('Continue');
     expect(screen.getByText(ADHKAR.morning[2].arabic)).toBeOnTheScreen();
   });
 
   it('shows the count in the list after the counter closes', async () => {
     await renderApp({ path: '/adhkar' });
-    await press(/^Bedtime adhkar/);
-    await press(/^Subhan Allah/);
+    await pressControl(/^Bedtime adhkar/);
+    await pressControl(/^Subhan Allah/);
     await tapRing(5);
-    await press('Close');
+    await pressControl('Close');
     expect(getButton(/^Subhan Allah.*5 of 33/)).toBeOnTheScreen();
   });
 
@@ -71,7 +71,7 @@ describe('the tab and lists', () => {
 
   it.each(['morning', 'evening'])('turns on the %s reminder from its list', async (category) => {
     await renderApp({ path: `/adhkar/${category}` });
-    await press(/^Remind me/, 'switch');
+    await pressControl(/^Remind me/, 'switch');
     expect(useSettingsStore.getState().reminders[`${category}Adhkar`]).toBe(true);
   });
 
@@ -92,7 +92,7 @@ describe('the counter', () => {
     expect(screen.queryByRole('button', { name: 'Next dhikr' })).toBeNull();
     await tapRing(1);
     expect(haptics.playedKinds).toEqual([...Array(32).fill('tick'), 'success']);
-    await press('Next dhikr');
+    await pressControl('Next dhikr');
     expect(screen.getByText('الْحَمْدُ لِلَّهِ')).toBeOnTheScreen();
   });
 
@@ -150,24 +150,24 @@ describe('the counter', () => {
   it('undoes one tap', async () => {
     await renderApp({ path: AFTER_PRAYER_PATH });
     await tapRing(3);
-    await press('Undo one tap');
+    await pressControl('Undo one tap');
     expectCount('2 of 33');
   });
 
   it('resets the count after confirmation', async () => {
     await renderApp({ path: AFTER_PRAYER_PATH });
     await tapRing(3);
-    await press('Reset the count');
-    await press('Start from zero');
+    await pressControl('Reset the count');
+    await pressControl('Start from zero');
     expectCount('0 of 33');
   });
 
   it('keeps the count after Next and Previous', async () => {
     await renderApp({ path: AFTER_PRAYER_PATH });
     await tapRing(3);
-    await press('Next');
+    await pressControl('Next');
     expectCount('0 of 33');
-    await press('Previous');
+    await pressControl('Previous');
     expectCount('3 of 33');
   });
 
@@ -187,7 +187,7 @@ describe('the counter', () => {
     const [{ excerpt }] = subhanAllah.citations;
     await renderApp({ path: AFTER_PRAYER_PATH });
     expect(screen.queryByText(excerpt)).toBeNull();
-    await press('Show source text');
+    await pressControl('Show source text');
     expect(screen.getByText(excerpt)).toBeOnTheScreen();
   });
 
@@ -201,8 +201,8 @@ describe('the counter', () => {
 
   it('applies the selected text size', async () => {
     await renderApp({ path: AFTER_PRAYER_PATH });
-    await press('Text size');
-    await press('Largest', 'radio');
+    await pressControl('Text size');
+    await pressControl('Largest', 'radio');
     await restartApp(AFTER_PRAYER_PATH);
     expect(screen.getByText(subhanAllah.arabic)).toHaveStyle({ fontSize: 40 });
   });
@@ -215,7 +215,7 @@ describe('the last dhikr of a set', () => {
       prepare: () => saveCompletedMorningAdhkar(ADHKAR.morning.slice(1)),
     });
     await tapRing(1);
-    await press('Finish');
+    await pressControl('Finish');
   });
 
   it('ends with the completion state', () => {
@@ -223,7 +223,7 @@ describe('the last dhikr of a set', () => {
   });
 
   it('leads to the tab, where the set is completed', async () => {
-    await press('Done');
+    await pressControl('Done');
     expect(getButton(/^Morning adhkar.*Completed/)).toBeOnTheScreen();
   });
 });
@@ -239,8 +239,8 @@ it.each([AFTER_PRAYER_PATH, TASBIH_PATH])('does not render the header of %s on a
 describe('the tasbih', () => {
   async function renderRoundsOfTen() {
     const standIns = await renderApp({ path: TASBIH_PATH });
-    await press(/^Per round/);
-    await press('10 times', 'radio');
+    await pressControl(/^Per round/);
+    await pressControl('10 times', 'radio');
     return standIns;
   }
 
@@ -260,19 +260,19 @@ describe('the tasbih', () => {
   it('resets every round', async () => {
     await renderRoundsOfTen();
     await tapRing(11);
-    await press('Reset the count');
-    await press('Start from zero');
+    await pressControl('Reset the count');
+    await pressControl('Start from zero');
     expectCount('0 of 10');
   });
 
   it('keeps a separate count for each phrase', async () => {
     await renderApp({ path: TASBIH_PATH });
     await tapRing(4);
-    await press(/^Phrase/);
-    await press(/^Allahu Akbar/, 'radio');
+    await pressControl(/^Phrase/);
+    await pressControl(/^Allahu Akbar/, 'radio');
     expectCount('0 of 33');
-    await press(/^Phrase/);
-    await press(/^Subhan Allah/, 'radio');
+    await pressControl(/^Phrase/);
+    await pressControl(/^Subhan Allah/, 'radio');
     expectCount('4 of 33');
   });
 
@@ -286,8 +286,8 @@ describe('the tasbih', () => {
   it('opens on retry after a failed read', async () => {
     await renderApp({ path: '/adhkar' });
     jest.mocked(AsyncStorage.multiGet).mockRejectedValueOnce(new Error('multiGet failed'));
-    await press(/^Tasbih/);
-    await press('Try again');
+    await pressControl(/^Tasbih/);
+    await pressControl('Try again');
     expectCount('0 of 33');
   });
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import backupV1 from '@test-support/fixtures/backup-v1.json';
-import { advanceTime, press, renderApp } from '@test-support/render-app';
+import { advanceTime, pressControl, renderApp } from '@test-support/render-app';
 import { act, screen } from 'expo-router/testing-library';
 
 import { PRAYERS } from '@/lib/prayer-times';
@@ -15,7 +15,7 @@ async function pickFile(pickedText, pickedByteCount) {
     prepare: ({ files }) => Object.assign(files, { pickedText, pickedByteCount }),
   });
   const storageBefore = await readStorage();
-  await press('Import a backup');
+  await pressControl('Import a backup');
   return storageBefore;
 }
 
@@ -30,24 +30,24 @@ function delayNextWrite() {
 describe('export', () => {
   it('shares one dated file', async () => {
     const { files } = await renderApp({ path: '/settings' });
-    await press('Export a backup');
-    await press('Export');
+    await pressControl('Export a backup');
+    await pressControl('Export');
     expect(files.sharedFiles.map(({ fileName }) => fileName)).toEqual(['deemah-backup-2027-01-10.json']);
   });
 
   it('includes muhasaba once the user turns it on', async () => {
     const { files } = await renderApp({ path: '/settings', sample: 'one-month' });
-    await press('Export a backup');
-    await press(/^Include muhasaba/, 'switch');
-    await press('Export');
+    await pressControl('Export a backup');
+    await pressControl(/^Include muhasaba/, 'switch');
+    await pressControl('Export');
     expect(JSON.parse(files.sharedFiles[0].text).covenants).toHaveLength(31);
   });
 
   it('reports a share sheet that fails', async () => {
     const { files } = await renderApp({ path: '/settings' });
     files.shareJsonFile = () => Promise.reject(new Error('disk full'));
-    await press('Export a backup');
-    await press('Export');
+    await pressControl('Export a backup');
+    await pressControl('Export');
     expect(screen.getByRole('alert')).toHaveTextContent(/could not be created or shared/);
   });
 });
@@ -64,22 +64,22 @@ describe('import', () => {
     async (name) => {
       const { files } = await renderApp({ path: '/settings' });
       files.pickFile = async () => ({ byteCount: 1, readText: () => new Promise(() => undefined) });
-      await press('Import a backup');
+      await pressControl('Import a backup');
       expect(screen.getByRole('button', { name })).toBeDisabled();
     },
   );
 
   it('shows the merged logs on Today', async () => {
     await pickFile(BACKUP_TEXT);
-    await press('Merge records');
-    await press('Back');
+    await pressControl('Merge records');
+    await pressControl('Back');
     expect(screen.getByRole('radio', { name: 'Thursday: 1 of 5 prayed' })).toBeOnTheScreen();
   });
 
   it('shows the progress while a write is pending', async () => {
     await pickFile(BACKUP_TEXT);
     const finishWrite = delayNextWrite();
-    await press('Merge records');
+    await pressControl('Merge records');
     expect(screen.getByRole('progressbar', { name: /^Merging your records… \d+%$/ })).toBeOnTheScreen();
     await act(finishWrite);
   });
@@ -87,8 +87,8 @@ describe('import', () => {
   it('keeps the sheet open until the merge ends', async () => {
     await pickFile(BACKUP_TEXT);
     const finishWrite = delayNextWrite();
-    await press('Merge records');
-    await press('Close');
+    await pressControl('Merge records');
+    await pressControl('Close');
     expect(screen.getByText('Backup from 8 January 2027')).toBeOnTheScreen();
     await act(finishWrite);
   });
@@ -98,8 +98,8 @@ describe('import', () => {
       PRAYERS.map((prayer) => ({ date, prayer, status: 'home', loggedAt: 1, updatedAt: 1 })),
     );
     await pickFile(JSON.stringify({ ...backupV1, prayerLogs, excusedPeriods: [] }));
-    await press('Merge records');
-    await press('Back');
+    await pressControl('Merge records');
+    await pressControl('Back');
     expect(screen.getByRole('button', { name: 'Streak: 70 days' })).toBeOnTheScreen();
   });
 
@@ -123,8 +123,8 @@ describe('erasing all local data', () => {
     standIns = await renderApp({ path: '/settings', sample: 'one-month' });
     await advanceTime(2000);
     expect(standIns.notifications.pending.size).toBeGreaterThan(0);
-    await press('Erase all local data');
-    await press('Erase everything');
+    await pressControl('Erase all local data');
+    await pressControl('Erase everything');
     await advanceTime(2000);
   });
 
@@ -141,8 +141,8 @@ describe('erasing all local data', () => {
   });
 
   it('leads through onboarding to an empty Today', async () => {
-    await press('English', 'radio');
-    for (const name of ['Continue', 'Use my location', 'Continue', 'Not now']) await press(name);
+    await pressControl('English', 'radio');
+    for (const name of ['Continue', 'Use my location', 'Continue', 'Not now']) await pressControl(name);
     expect(screen.getByRole('button', { name: 'Streak: 0 days' })).toBeOnTheScreen();
   });
 });

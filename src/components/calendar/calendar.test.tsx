@@ -1,4 +1,4 @@
-import { press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import { pressControl, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import { act, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -35,7 +35,7 @@ it('follows today past midnight', async () => {
 
 it('shows the prayer times of the tapped day', async () => {
   await renderCalendar();
-  await press(/30 Sha‘ban/, 'radio');
+  await pressControl(/30 Sha‘ban/, 'radio');
   const { maghrib } = calculatePrayerTimes(
     '2027-02-07',
     useLocationStore.getState().location,
@@ -47,7 +47,7 @@ it('shows the prayer times of the tapped day', async () => {
 it('renders only the weeks whose selection changes', async () => {
   await renderCalendar();
   DayCell.mockClear();
-  await press(/ 5 Sha‘ban/, 'radio');
+  await pressControl(/ 5 Sha‘ban/, 'radio');
   expect(DayCell).toHaveBeenCalledTimes(7);
 });
 
@@ -76,7 +76,7 @@ describe('paging', () => {
     ['Previous month', 'Rajab 1448'],
   ])('"%s" shows %s', async (buttonName, expected) => {
     await renderCalendar();
-    await press(buttonName);
+    await pressControl(buttonName);
     expect(screen.getByRole('heading', { name: expected })).toBeOnTheScreen();
   });
 
@@ -93,8 +93,8 @@ describe('paging', () => {
 
   it('returns to today', async () => {
     await renderCalendar();
-    await press('Next month');
-    await press('Go to today');
+    await pressControl('Next month');
+    await pressControl('Go to today');
     expect(getSelectedDay()).toHaveAccessibleName(/^Today/);
   });
 });
@@ -102,14 +102,14 @@ describe('paging', () => {
 describe('adjustment', () => {
   it('keeps the month in view and moves its Gregorian dates', async () => {
     await renderCalendar();
-    await press('Next month');
-    await press('Decrease Hijri date');
+    await pressControl('Next month');
+    await pressControl('Decrease Hijri date');
     expect(getSelectedDay()).toHaveAccessibleName('Tuesday 1 Ramadan 1448, 9 February, Ramadan');
   });
 
   it('applies to Today after a restart', async () => {
     await renderCalendar();
-    await press('Increase Hijri date');
+    await pressControl('Increase Hijri date');
     await restartApp('/');
     expect(screen.getByText(/3 Sha‘ban 1448/)).toBeOnTheScreen();
   });

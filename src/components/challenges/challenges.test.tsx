@@ -1,22 +1,22 @@
 import { listRequests, renderSignedIn, setBackendState } from '@test-support/companions-screens';
-import { advanceTime, press } from '@test-support/render-app';
+import { advanceTime, pressControl } from '@test-support/render-app';
 import { typeText } from '@test-support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 it('requires an invitee', async () => {
   await renderSignedIn('/challenges/new');
-  await press('Start challenge');
+  await pressControl('Start challenge');
   expect(screen.getByText('Choose at least one companion.')).toBeOnTheScreen();
 });
 
 it('creates a challenge from the selected template and the edited target', async () => {
   await renderSignedIn('/challenges');
-  await press('New challenge');
+  await pressControl('New challenge');
   await typeText('Target', '٥٠٠');
-  await press(/^Istighfar/, 'radio');
+  await pressControl(/^Istighfar/, 'radio');
 
-  await press(/prayed_only/, 'checkbox');
-  await press('Start challenge');
+  await pressControl(/prayed_only/, 'checkbox');
+  await pressControl('Start challenge');
   expect(listRequests('createChallenge')).toEqual([
     [
       {
@@ -34,16 +34,16 @@ it('creates a challenge from the selected template and the edited target', async
 
 it('asks before discarding an edited form', async () => {
   await renderSignedIn('/challenges');
-  await press('New challenge');
+  await pressControl('New challenge');
   await typeText('Title', 'Our own title');
-  await press('Back');
-  await press('Discard');
+  await pressControl('Back');
+  await pressControl('Discard');
   expect(screen.getByText('In progress')).toBeOnTheScreen();
 });
 
 it('counts a tap at once and only once after the server confirms it', async () => {
   await renderSignedIn('/challenges/istighfar');
-  await press(/Astaghfirullah/);
+  await pressControl(/Astaghfirullah/);
   expect(screen.getByLabelText('613 of 1000')).toBeOnTheScreen();
   await advanceTime(2000);
   expect(listRequests('reportChallengeCount')).toHaveLength(1);
@@ -56,7 +56,7 @@ it('stops the counter at the target and then shows the challenge as done', async
   await setBackendState(({ challenges }) => ({
     challenges: challenges.map((challenge) => ({ ...challenge, target: 613 })),
   }));
-  await press(/Astaghfirullah/);
+  await pressControl(/Astaghfirullah/);
   expect(haptics.playedKinds).toEqual(['success']);
   expect(screen.getByRole('button', { name: /Astaghfirullah/ })).toBeDisabled();
   await advanceTime(2000);
@@ -67,14 +67,14 @@ it('says what joining reveals, and shows the members only after it', async () =>
   await renderSignedIn('/challenges/invitation');
   expect(screen.getByText(/all members see your username and count/)).toBeOnTheScreen();
   expect(screen.queryByText('Members')).toBeNull();
-  await press('Join challenge');
+  await pressControl('Join challenge');
   expect(screen.getByText('You')).toBeOnTheScreen();
 });
 
 it('says why Fajr does not count while nothing is shared', async () => {
   await renderSignedIn('/companions');
-  await press('Nothing', 'radio');
-  await press(/40 Fajr prayers/);
+  await pressControl('Nothing', 'radio');
+  await pressControl(/40 Fajr prayers/);
   expect(screen.getByText(/because you share no prayers/)).toBeOnTheScreen();
 });
 
@@ -85,17 +85,17 @@ it('shows the not-found state for an unknown id', async () => {
 
 it('asks before discarding an edited title', async () => {
   await renderSignedIn('/challenges/fajr');
-  await press('Edit title');
+  await pressControl('Edit title');
   await typeText('Title', 'Fajr with family');
-  await press('Close');
+  await pressControl('Close');
   expect(screen.getByText('Discard what you wrote?')).toBeOnTheScreen();
 });
 
 it('lets the creator edit the title', async () => {
   await renderSignedIn('/challenges/fajr');
-  await press('Edit title');
+  await pressControl('Edit title');
   await typeText('Title', 'Fajr with family');
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText(/Fajr with family/)).toBeOnTheScreen();
 });
 
@@ -107,8 +107,8 @@ it('shows no counter in an expired challenge', async () => {
 
 it('leaves a challenge after a confirmation', async () => {
   await renderSignedIn('/challenges');
-  await press(/Monday fasts/);
-  await press('Leave challenge');
-  await press('Leave');
+  await pressControl(/Monday fasts/);
+  await pressControl('Leave challenge');
+  await pressControl('Leave');
   expect(screen.queryByText(/Monday fasts/)).toBeNull();
 });

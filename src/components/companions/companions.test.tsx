@@ -1,6 +1,6 @@
 import { createCompanionship } from '@dev/sample-data/companions';
 import { listRequests, renderSignedIn, setBackendState } from '@test-support/companions-screens';
-import { advanceTime, press } from '@test-support/render-app';
+import { advanceTime, pressControl } from '@test-support/render-app';
 import { typeText } from '@test-support/user-actions';
 import { act, screen } from 'expo-router/testing-library';
 
@@ -28,21 +28,21 @@ describe('Companions', () => {
 
   it('accepts a request', async () => {
     await renderSignedIn('/companions');
-    await press('Accept: requester');
+    await pressControl('Accept: requester');
     expect(screen.getByRole('button', { name: /requester.*Fajr/ })).toBeOnTheScreen();
   });
 
   it('withdraws a request', async () => {
     await renderSignedIn('/companions');
-    await press('Withdraw: addressee');
+    await pressControl('Withdraw: addressee');
     expect(screen.queryByText(/addressee/)).toBeNull();
   });
 
   it('excludes read messages from the badge count', async () => {
     await renderSignedIn('/');
-    await press('Companions, 4 new');
+    await pressControl('Companions, 4 new');
     expect(screen.getByText('Shall we meet at the mosque?')).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByRole('button', { name: 'Companions, 2 new' })).toBeOnTheScreen();
   });
 
@@ -53,7 +53,7 @@ describe('Companions', () => {
         { id: 'new', senderId: 'sharesAll', type: 'dua', presetId: 'ease', note: '', sentAt: Date.now() },
       ],
     });
-    await press('View');
+    await pressControl('View');
     expect(screen.getByText('Last 7 days')).toBeOnTheScreen();
   });
 });
@@ -61,25 +61,25 @@ describe('Companions', () => {
 describe('Companion Detail', () => {
   it('refuses a note over 140 characters', async () => {
     await renderSignedIn('/companions/sharesAll');
-    await press('Send du‘a');
+    await pressControl('Send du‘a');
     await typeText('Note (optional)', 'a'.repeat(141));
-    await press('Send');
+    await pressControl('Send');
     expect(screen.getByText('Keep the note to 140 characters.')).toBeOnTheScreen();
     expect(listRequests('sendDua')).toEqual([]);
   });
 
   it('counts an emoji as one character of the note', async () => {
     await renderSignedIn('/companions/sharesAll');
-    await press('Send du‘a');
+    await pressControl('Send du‘a');
     await typeText('Note (optional)', '🤲'.repeat(140));
     expect(screen.getByText('140 of 140')).toBeOnTheScreen();
   });
 
   it('asks before discarding a note', async () => {
     await renderSignedIn('/companions/sharesAll');
-    await press('Send du‘a');
+    await pressControl('Send du‘a');
     await typeText('Note (optional)', 'Note');
-    await press('Close');
+    await pressControl('Close');
     expect(screen.getByText('Discard what you wrote?')).toBeOnTheScreen();
   });
 
@@ -91,11 +91,11 @@ describe('Companion Detail', () => {
   it('retries a reminder under the same id', async () => {
     const { companionsBackend } = await renderSignedIn('/companions/sharesAll');
     companionsBackend.overrides.sendReminder = 'timeout';
-    await press('Send reminder');
-    await press('Shall we meet at the mosque?', 'radio');
-    await press('Send');
+    await pressControl('Send reminder');
+    await pressControl('Shall we meet at the mosque?', 'radio');
+    await pressControl('Send');
     companionsBackend.overrides = {};
-    await press('Send');
+    await pressControl('Send');
     const [firstAttempt, secondAttempt] = listRequests('sendReminder');
     expect(firstAttempt).toEqual([
       { messageId: expect.any(String), recipientId: 'sharesAll', presetId: 'mosque', note: '' },
@@ -106,16 +106,16 @@ describe('Companion Detail', () => {
   it('offers no retry for a du‘a that timed out', async () => {
     const { companionsBackend } = await renderSignedIn('/companions/sharesAll');
     companionsBackend.overrides.sendDua = 'timeout';
-    await press('Send du‘a');
-    await press('Send');
+    await pressControl('Send du‘a');
+    await pressControl('Send');
     expect(screen.getByText(/is sent when it returns/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
   });
 
   it('removes the companion after a confirmation', async () => {
     await renderSignedIn('/companions/sharesAll');
-    await press('Remove companion');
-    await press('Remove');
+    await pressControl('Remove companion');
+    await pressControl('Remove');
     expect(screen.getByText('What companions see')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /shares_all.*Fajr/ })).toBeNull();
   });
@@ -124,20 +124,20 @@ describe('Companion Detail', () => {
 describe('Add Companion', () => {
   it('copies the own code', async () => {
     const { textSharing } = await renderSignedIn('/companions/add');
-    await press('Copy');
+    await pressControl('Copy');
     expect(textSharing.copiedTexts).toEqual(['K7QM-4XPA']);
   });
 
   it('shares the own code', async () => {
     const { textSharing } = await renderSignedIn('/companions/add');
-    await press('Share');
+    await pressControl('Share');
     expect(textSharing.sharedTexts).toEqual([expect.stringContaining('K7QM-4XPA')]);
   });
 
   it('recognizes the own code without a request', async () => {
     await renderSignedIn('/companions/add');
     await typeText('Their code or username', 'k7qm-4xpa');
-    await press('Send request');
+    await pressControl('Send request');
     expect(screen.getByText(/That is you/)).toBeOnTheScreen();
     expect(listRequests('requestCompanionship')).toEqual([]);
   });
@@ -149,7 +149,7 @@ describe('Add Companion', () => {
     const { companionsBackend } = await renderSignedIn('/companions/add');
     companionsBackend.overrides.requestCompanionship = errorCode;
     await typeText('Their code or username', 'someone');
-    await press('Send request');
+    await pressControl('Send request');
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
@@ -157,7 +157,7 @@ describe('Add Companion', () => {
     const { companionsBackend } = await renderSignedIn('/companions/add');
     companionsBackend.requestCompanionship = async (username) => ({ username, state: 'accepted' });
     await typeText('Their code or username', 'requester');
-    await press('Send request');
+    await pressControl('Send request');
     expect(screen.getByText(/are now companions/)).toBeOnTheScreen();
   });
 
@@ -169,14 +169,14 @@ describe('Add Companion', () => {
 
   it('rejects a QR code that is not a pair link', async () => {
     const { qrScanner } = await renderSignedIn('/companions/add');
-    await press('Scan their code');
+    await pressControl('Scan their code');
     await act(() => qrScanner.scan('https://example.test'));
     expect(screen.getByText(/not a Deemah companion code/)).toBeOnTheScreen();
   });
 
   it('sends one request for a repeatedly scanned code', async () => {
     const { qrScanner } = await renderSignedIn('/companions/add');
-    await press('Scan their code');
+    await pressControl('Scan their code');
     await act(() => [1, 2].forEach(() => qrScanner.scan(createPairLink('W3HT9CNE'))));
     await advanceTime();
     expect(listRequests('requestCompanionship')).toEqual([['W3HT-9CNE']]);
@@ -185,8 +185,8 @@ describe('Add Companion', () => {
   it('opens the system settings when the camera is denied', async () => {
     const { qrScanner, system } = await renderSignedIn('/companions/add');
     qrScanner.isPermitted = false;
-    await press('Scan their code');
-    await press('Open phone settings');
+    await pressControl('Scan their code');
+    await pressControl('Open phone settings');
     expect(system.openSettingsCount).toBe(1);
   });
 });

@@ -1,5 +1,5 @@
 import { saveCompleteDays } from '@test-support/prayer-logs';
-import { press, renderApp, restartApp } from '@test-support/render-app';
+import { pressControl, renderApp, restartApp } from '@test-support/render-app';
 import { screen } from 'expo-router/testing-library';
 
 import { excusedPeriodStore, getExcusedPeriods } from '@/stores/excused-period-store';
@@ -17,9 +17,9 @@ function saveMissedFajr(date) {
 describe('excused periods', () => {
   it('starts one from Today at the current unlogged prayer', async () => {
     await renderApp();
-    await press(/^Excused days/);
-    await press('Start an excused period');
-    await press('Save');
+    await pressControl(/^Excused days/);
+    await pressControl('Start an excused period');
+    await pressControl('Save');
     expect(getExcusedPeriods()).toMatchObject([
       { start: { date: '2027-01-10', prayer: 'dhuhr' }, end: null },
     ]);
@@ -32,8 +32,8 @@ describe('excused periods', () => {
 
   it('ends one from Today, which makes the current prayer due', async () => {
     await renderApp({ prepare: () => savePeriod('2027-01-08') });
-    await press('End excused period');
-    await press('Save');
+    await pressControl('End excused period');
+    await pressControl('Save');
     expect(screen.getByRole('checkbox', { name: 'Dhuhr: Home' })).toBeEnabled();
   });
 
@@ -55,33 +55,33 @@ describe('excused periods', () => {
 
   it('does not ask again after "Not yet"', async () => {
     await renderApp({ prepare: () => savePeriod('2026-12-26') });
-    await press('Not yet');
+    await pressControl('Not yet');
     await restartApp();
     expect(screen.queryByText(/Has your excused period ended/)).toBeNull();
   });
 
   it('corrects the start afterwards', async () => {
     await renderApp({ path: '/excused', prepare: () => savePeriod('2027-01-05', '2027-01-07') });
-    await press(/^From Fajr, Tuesday/);
-    await press('First excused prayer: previous day');
-    await press('Save');
+    await pressControl(/^From Fajr, Tuesday/);
+    await pressControl('First excused prayer: previous day');
+    await pressControl('Save');
     expect(screen.getByText('From Fajr, Monday')).toBeOnTheScreen();
   });
 
   it('refuses an end before the start and names the cause', async () => {
     await renderApp({ path: '/excused', prepare: () => savePeriod('2027-01-05', '2027-01-05') });
-    await press(/^From Fajr/);
-    await press('Last excused prayer: previous day');
-    await press('Save');
+    await pressControl(/^From Fajr/);
+    await pressControl('Last excused prayer: previous day');
+    await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(/comes before the first/);
   });
 
   it('restores a deleted period on undo', async () => {
     await renderApp({ path: '/excused', prepare: () => savePeriod('2027-01-05', '2027-01-07') });
-    await press(/^From Fajr/);
-    await press('Delete excused period');
+    await pressControl(/^From Fajr/);
+    await pressControl('Delete excused period');
     expect(getExcusedPeriods()).toHaveLength(0);
-    await press('Undo');
+    await pressControl('Undo');
     expect(getExcusedPeriods()).toHaveLength(1);
   });
 });
@@ -105,7 +105,7 @@ describe('make-up prayers', () => {
 
   it('clears a prayer that is made up', async () => {
     await renderApp({ path: '/make-up', prepare: () => saveMissedFajr('2027-01-09') });
-    await press('Mark done: Fajr, Yesterday');
+    await pressControl('Mark done: Fajr, Yesterday');
     await restartApp('/make-up');
     expect(screen.getByText('Nothing to make up')).toBeOnTheScreen();
   });
@@ -118,8 +118,8 @@ describe('make-up prayers', () => {
         saveMissedFajr('2027-01-07');
       },
     });
-    await press(/^Mark done: Fajr/);
-    await press('Back');
+    await pressControl(/^Mark done: Fajr/);
+    await pressControl('Back');
     expect(screen.getByRole('button', { name: 'Streak: 2 days' })).toBeOnTheScreen();
   });
 });

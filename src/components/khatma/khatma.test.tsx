@@ -1,6 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createEntry, createPlan } from '@test-support/khatma-fixtures';
-import { advanceTime, launchApp, prepareApp, press, renderApp, restartApp } from '@test-support/render-app';
+import {
+  advanceTime,
+  launchApp,
+  prepareApp,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '@test-support/render-app';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { findActivePlan } from '@/lib/khatma';
@@ -25,11 +32,11 @@ function renderPlan(entries, plan = createPlan(), path = '/khatma') {
 
 async function submitPages(text, label = 'Pages read') {
   await fireEvent.changeText(screen.getByLabelText(label), text);
-  await press('Save');
+  await pressControl('Save');
 }
 
 async function logPages(text) {
-  await press('Log pages');
+  await pressControl('Log pages');
   await submitPages(text);
 }
 
@@ -40,10 +47,10 @@ function expectPagesRead(pageCount) {
 describe('a new plan', () => {
   it('acceptance check 6: 20 pages of a new 30-day plan leave 21 a day and complete juz 1', async () => {
     await renderApp({ path: '/khatma' });
-    await press('Start a khatma');
-    await press('30 days', 'radio');
-    await press(/20 pages a juz/, 'radio');
-    await press('Start the khatma');
+    await pressControl('Start a khatma');
+    await pressControl('30 days', 'radio');
+    await pressControl(/20 pages a juz/, 'radio');
+    await pressControl('Start the khatma');
     await logPages('20');
     expect(screen.getByLabelText('21 pages a day')).toBeOnTheScreen();
     expect(screen.getByText('Juz 1 complete')).toBeOnTheScreen();
@@ -51,7 +58,7 @@ describe('a new plan', () => {
 
   it('uses the Madinah boundaries by default, where 20 pages leave one in juz 1', async () => {
     await renderApp({ path: '/khatma/new' });
-    await press('Start the khatma');
+    await pressControl('Start the khatma');
     await logPages('20');
     expect(screen.getByText('1 page left in juz 1')).toBeOnTheScreen();
   });
@@ -71,10 +78,10 @@ describe('a new plan', () => {
 
   it('asks before a typed length is discarded', async () => {
     await renderApp({ path: '/khatma' });
-    await press('Start a khatma');
+    await pressControl('Start a khatma');
     await fireEvent.changeText(screen.getByLabelText('Number of days'), '90');
-    await press('Back');
-    await press('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
     expect(screen.getByRole('button', { name: 'Start a khatma' })).toBeOnTheScreen();
   });
 
@@ -87,7 +94,7 @@ describe('a new plan', () => {
 describe('logging', () => {
   it('logs the unread part of the portion in one tap', async () => {
     await renderPlan([createEntry('2027-01-09', 184), createEntry('2027-01-10', 5)]);
-    await press(/I read it/);
+    await pressControl(/I read it/);
     expectPagesRead(204);
     expect(screen.getByText('Today’s portion is done')).toBeOnTheScreen();
   });
@@ -101,8 +108,8 @@ describe('logging', () => {
 
   it('logs by end page', async () => {
     await renderPlan([createEntry('2027-01-09', 100)]);
-    await press('Log pages');
-    await press('By last page', 'radio');
+    await pressControl('Log pages');
+    await pressControl('By last page', 'radio');
     await submitPages('۱۲۰', 'Last page you read');
     expectPagesRead(120);
   });
@@ -125,8 +132,8 @@ describe('logging', () => {
   it('refuses an end page behind the current one', async () => {
     const entries = [createEntry('2027-01-09', 100)];
     await renderPlan(entries);
-    await press('Log pages');
-    await press('By last page', 'radio');
+    await pressControl('Log pages');
+    await pressControl('By last page', 'radio');
     await submitPages('90', 'Last page you read');
     expect(screen.getByRole('alert')).toHaveTextContent(/already reached page 100/);
     expect(getPageEntries('plan')).toEqual(entries);
@@ -134,10 +141,10 @@ describe('logging', () => {
 
   it('restores a deleted entry with Undo', async () => {
     await renderPlan([createEntry('2027-01-09', 100)]);
-    await press(/Yesterday/);
-    await press('Delete');
+    await pressControl(/Yesterday/);
+    await pressControl('Delete');
     expectPagesRead(0);
-    await press('Undo');
+    await pressControl('Undo');
     expectPagesRead(100);
   });
 });
@@ -152,7 +159,7 @@ describe('the end of a plan', () => {
   it('reopens a plan when the entry that completed it is corrected', async () => {
     const plan = createPlan({ state: 'completed', closedDate: '2027-01-10' });
     await renderPlan([createEntry('2027-01-09', 600), createEntry('2027-01-10', 4)], plan);
-    await press(/Pages 601–604/);
+    await pressControl(/Pages 601–604/);
     await submitPages('3');
     expectPagesRead(603);
   });
@@ -160,7 +167,7 @@ describe('the end of a plan', () => {
   it('lets an entry be corrected when merged entries sum above 604', async () => {
     const plan = createPlan({ state: 'completed', closedDate: '2027-01-09' });
     await renderPlan([createEntry('2027-01-08', 500), createEntry('2027-01-09', 500)], plan);
-    await press(/Yesterday/);
+    await pressControl(/Yesterday/);
     await submitPages('50');
     expectPagesRead(550);
   });
@@ -168,32 +175,32 @@ describe('the end of a plan', () => {
   it('extends an overdue plan from today', async () => {
     await renderPlan([createEntry('2027-01-02', 534)], createPlan({ days: 7 }));
     expect(screen.getByLabelText('3 days overdue')).toBeOnTheScreen();
-    await press('Extend the khatma');
-    await press('Extend');
+    await pressControl('Extend the khatma');
+    await pressControl('Extend');
     expect(screen.getByText('End date: 16 January 2027')).toBeOnTheScreen();
     expect(screen.getByLabelText('10 pages a day')).toBeOnTheScreen();
   });
 
   it('is on track after an overdue plan is extended', async () => {
     await renderPlan([createEntry('2027-01-02', 20)], createPlan({ days: 7 }));
-    await press('Extend the khatma');
-    await press('Extend');
+    await pressControl('Extend the khatma');
+    await pressControl('Extend');
     expect(screen.getByLabelText(/^On track/)).toBeOnTheScreen();
   });
 
   it('moves an abandoned plan to the past plans', async () => {
     await renderPlan([createEntry('2027-01-09', 100)]);
-    await press('Stop the khatma');
-    await press('Yes, stop it');
-    await press('Past khatmas');
+    await pressControl('Stop the khatma');
+    await pressControl('Yes, stop it');
+    await pressControl('Past khatmas');
     expect(screen.getByRole('button', { name: /Stopped khatma/ })).toBeOnTheScreen();
   });
 
   it('resumes an abandoned plan', async () => {
     await renderPlan([], createPlan({ state: 'abandoned', closedDate: '2027-01-09' }));
-    await press('Past khatmas');
-    await press(/Stopped khatma/);
-    await press('Resume this khatma');
+    await pressControl('Past khatmas');
+    await pressControl(/Stopped khatma/);
+    await pressControl('Resume this khatma');
     expect(screen.getByRole('button', { name: 'Log pages' })).toBeOnTheScreen();
   });
 
@@ -215,7 +222,7 @@ describe('the reading streak', () => {
   it('recalculates only the dates of the active plan after a new entry', async () => {
     await renderApp({ path: '/khatma', sample: 'one-year' });
     calculateReadingStreak.mockClear();
-    await press(/I read it/);
+    await pressControl(/I read it/);
     const firstDates = calculateReadingStreak.mock.calls.map(([{ firstDate }]) => firstDate);
     expect(firstDates).toEqual([findActivePlan(getKhatmaPlans()).startDate]);
   });
@@ -254,7 +261,7 @@ describe('the reading streak', () => {
 
 it('turns the catch-up reminder off', async () => {
   await renderPlan([]);
-  await press(/Catch-up reminder/, 'switch');
+  await pressControl(/Catch-up reminder/, 'switch');
   expect(useSettingsStore.getState().reminders.khatmaCatchUp).toBe(false);
 });
 

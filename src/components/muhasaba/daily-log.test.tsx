@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import { advanceTime, pressControl, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import { clearStorageFaults, failReads } from '@test-support/storage-faults';
 import { tapNotification, typeText } from '@test-support/user-actions';
 import { router } from 'expo-router';
@@ -26,11 +26,11 @@ function createEntrySaver(fields = {}) {
 describe('covenant', () => {
   it('stays confirmed after an edit and a restart', async () => {
     await renderApp({ path: TAB_PATH });
-    await press('Confirm for today');
+    await pressControl('Confirm for today');
     await resumeApp('2027-01-10 15:00');
-    await press('Edit covenant');
+    await pressControl('Edit covenant');
     await typeText(COVENANT_LABEL, 'Call my mother');
-    await press('Save');
+    await pressControl('Save');
     await restartApp(TAB_PATH);
     expect(screen.getByText('Call my mother')).toBeOnTheScreen();
     expect(screen.getByText(/Confirmed at (1:38 PM|13:38)/)).toBeOnTheScreen();
@@ -45,19 +45,19 @@ describe('covenant', () => {
 
   it('keeps a text of 501 characters in the field and names the limit', async () => {
     await renderApp({ path: TAB_PATH });
-    await press('Edit covenant');
+    await pressControl('Edit covenant');
     await typeText(COVENANT_LABEL, 'a'.repeat(501));
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(/longer than 500 characters/);
     expect(screen.getByLabelText(COVENANT_LABEL)).toHaveDisplayValue('a'.repeat(501));
   });
 
   it('asks before discarding a change', async () => {
     await renderApp({ path: TAB_PATH });
-    await press('Edit covenant');
+    await pressControl('Edit covenant');
     await typeText(COVENANT_LABEL, 'Call my mother');
-    await press('Close');
-    await press('Keep writing');
+    await pressControl('Close');
+    await pressControl('Keep writing');
     expect(screen.getByLabelText(COVENANT_LABEL)).toHaveDisplayValue('Call my mother');
   });
 });
@@ -65,17 +65,17 @@ describe('covenant', () => {
 describe('adding an entry', () => {
   it('logs a catalogue deed in two presses', async () => {
     await renderApp({ path: TAB_PATH });
-    await press('Add good deed');
-    await press(/^Prayed on time/);
+    await pressControl('Add good deed');
+    await pressControl(/^Prayed on time/);
     await restartApp(TAB_PATH);
     expect(screen.getByRole('button', { name: /^Prayed on time/ })).toBeOnTheScreen();
   });
 
   it('logs to yesterday while yesterday is selected', async () => {
     await renderApp({ path: TAB_PATH });
-    await press('Yesterday', 'radio');
-    await press('Add shortcoming');
-    await press(/^Wasted time/);
+    await pressControl('Yesterday', 'radio');
+    await pressControl('Add shortcoming');
+    await pressControl(/^Wasted time/);
     expect([hasDeedEntries('2027-01-09'), hasDeedEntries('2027-01-10')]).toEqual([true, false]);
   });
 
@@ -88,20 +88,20 @@ describe('adding an entry', () => {
 
   it('turns a search without results into free text', async () => {
     await renderApp({ path: TAB_PATH });
-    await press('Add good deed');
+    await pressControl('Add good deed');
     await typeText('Search deeds', 'Fixed a bicycle');
     expect(screen.getByText('Nothing in the list matches')).toBeOnTheScreen();
-    await press('Write in your own words');
-    await press('Save');
+    await pressControl('Write in your own words');
+    await pressControl('Save');
     expect(screen.getByRole('button', { name: /Fixed a bicycle/ })).toBeOnTheScreen();
   });
 
   it('keeps free text that is being written when a new month begins', async () => {
     await renderApp({ path: '/muhasaba/add?date=2027-01-30', now: '2027-01-31 23:59' });
-    await press('Write in your own words');
+    await pressControl('Write in your own words');
     await typeText('What happened?', 'Fixed a bicycle');
     await resumeApp('2027-02-01 00:01');
-    await press('Save');
+    await pressControl('Save');
     expect(hasDeedEntries('2027-01-30')).toBe(true);
   });
 
@@ -117,50 +117,50 @@ describe('an entry', () => {
       path: TAB_PATH,
       prepare: createEntrySaver({ kind: 'shortcoming', catalogId: 'excess' }),
     });
-    await press(/^Was wasteful/);
+    await pressControl(/^Was wasteful/);
     expect(screen.getByText(/^Quran, .* 7:31$/)).toBeOnTheScreen();
     expect(screen.getByText(/^Take only what you need/)).toBeOnTheScreen();
   });
 
   it('keeps an added note', async () => {
     await renderApp({ path: TAB_PATH, prepare: createEntrySaver() });
-    await press(/^Gave charity/);
-    await press('Add a note');
+    await pressControl(/^Gave charity/);
+    await pressControl('Add a note');
     await typeText('Note', 'After Dhuhr');
-    await press('Save');
+    await pressControl('Save');
     await restartApp(TAB_PATH);
     expect(screen.getByRole('button', { name: /Gave charity.*After Dhuhr/ })).toBeOnTheScreen();
   });
 
   it('leaves no text in storage when it is deleted', async () => {
     await renderApp({ path: TAB_PATH, prepare: createEntrySaver({ text: 'After Dhuhr' }) });
-    await press(/^Gave charity/);
-    await press('Delete');
+    await pressControl(/^Gave charity/);
+    await pressControl('Delete');
     expect(screen.getByText('Nothing noted yet')).toBeOnTheScreen();
     expect(await AsyncStorage.getItem('deed-entries/2027-01')).not.toMatch(/After Dhuhr|charity/);
   });
 
   it('is restored with its note by undo', async () => {
     await renderApp({ path: TAB_PATH, prepare: createEntrySaver({ text: 'After Dhuhr' }) });
-    await press(/^Gave charity/);
-    await press('Delete');
-    await press('Undo');
+    await pressControl(/^Gave charity/);
+    await pressControl('Delete');
+    await pressControl('Undo');
     expect(screen.getByRole('button', { name: /Gave charity.*After Dhuhr/ })).toBeOnTheScreen();
   });
 });
 
 it('reads an earlier month only when it is opened', async () => {
   await renderApp({ path: TAB_PATH, prepare: createEntrySaver({ date: '2026-11-03' }) });
-  await press('Earlier days');
-  await press('Previous month');
+  await pressControl('Earlier days');
+  await pressControl('Previous month');
   expect(hasDeedEntries('2026-11-03')).toBe(false);
-  await press('Previous month');
+  await pressControl('Previous month');
   expect(screen.getByRole('heading', { name: 'Tuesday 3 November' })).toBeOnTheScreen();
 });
 
 it('turns on one reminder without the other', async () => {
   await renderApp({ path: TAB_PATH });
-  await press(/^Friday/, 'switch');
+  await pressControl(/^Friday/, 'switch');
   expect(useSettingsStore.getState().reminders).toMatchObject({ fridayReview: true, eveningLog: false });
 });
 
@@ -195,8 +195,8 @@ describe('while free text is being written', () => {
 
   beforeEach(async () => {
     ({ notifications } = await renderApp({ path: TAB_PATH }));
-    await press('Add good deed');
-    await press('Write in your own words');
+    await pressControl('Add good deed');
+    await pressControl('Write in your own words');
     await typeText('What happened?', 'Fixed a bicycle');
   });
 
@@ -208,19 +208,19 @@ describe('while free text is being written', () => {
   });
 
   it('Save returns to the tab', async () => {
-    await press('Save');
+    await pressControl('Save');
     expect(screen).toHavePathname(TAB_PATH);
   });
 
   it('a tapped notification asks before discarding the text', async () => {
     await tapNotification(notifications, '/');
-    await press('Keep writing');
+    await pressControl('Keep writing');
     expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('Fixed a bicycle');
   });
 
   it('a tapped notification opens its screen once the text is discarded', async () => {
     await tapNotification(notifications, '/');
-    await press(/^Discard/);
+    await pressControl(/^Discard/);
     expect(screen).toHavePathname('/');
     expect(router.canDismiss()).toBe(false);
   });

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import { pressControl, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import { failReads } from '@test-support/storage-faults';
 import { typeText } from '@test-support/user-actions';
 import { act, screen } from 'expo-router/testing-library';
@@ -15,7 +15,7 @@ const FIRST_QUESTION = 'What do I thank Allah for this week?';
 
 it('acceptance check 8: on Thursday the review is locked and shows the unlock day', async () => {
   await renderApp({ path: TAB_PATH, now: THURSDAY });
-  await press(/^Friday review/);
+  await pressControl(/^Friday review/);
   expect(screen.getByRole('heading', { name: 'Opens Friday 15 January at Fajr' })).toBeOnTheScreen();
   expect(screen.queryByLabelText(FIRST_QUESTION)).toBeNull();
 });
@@ -29,7 +29,7 @@ it('opens at Friday’s Fajr, not at midnight', async () => {
 
 it('keeps last week’s review editable beside the locked one', async () => {
   await renderApp({ path: TAB_PATH, sample: 'one-month', now: THURSDAY });
-  await press(/^Last week’s review/);
+  await pressControl(/^Last week’s review/);
   expect(screen.getByLabelText(FIRST_QUESTION)).toHaveDisplayValue('I kept Fajr on most days.');
 });
 
@@ -40,8 +40,8 @@ it('does not offer a week that ended before the first use', async () => {
 
 it('shows an older review without fields', async () => {
   await renderApp({ path: '/muhasaba/reviews', sample: 'one-month' });
-  await press('Previous month');
-  await press(/^26 Dec – 1 Jan/);
+  await pressControl('Previous month');
+  await pressControl(/^26 Dec – 1 Jan/);
   expect(screen.getByText('I kept Fajr on most days.')).toBeOnTheScreen();
   expect(screen.queryByLabelText(FIRST_QUESTION)).toBeNull();
 });
@@ -55,18 +55,18 @@ it('totals a week that spans two months', async () => {
 
 it('saves the trimmed answer and leaves no draft', async () => {
   await renderApp({ path: TAB_PATH, now: FRIDAY });
-  await press(/^Friday review/);
+  await pressControl(/^Friday review/);
   await typeText(FIRST_QUESTION, 'My health ');
-  await press('Save');
+  await pressControl('Save');
   await restartApp(TAB_PATH);
-  await press(/^Friday review.*Saved/);
+  await pressControl(/^Friday review.*Saved/);
   expect(screen.getByLabelText(FIRST_QUESTION)).toHaveDisplayValue('My health');
 });
 
 it('refuses an answer of 1,001 characters', async () => {
   await renderApp({ path: REVIEW_PATH, now: FRIDAY });
   await typeText(FIRST_QUESTION, 'a'.repeat(1001));
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(/longer than 1000 characters/);
   expect(hasWeeklyReview('2027-01-09')).toBe(false);
 });
@@ -74,9 +74,9 @@ it('refuses an answer of 1,001 characters', async () => {
 it('keeps a draft across leaving the screen and a restart', async () => {
   await renderApp({ path: REVIEW_PATH, now: FRIDAY });
   await typeText(FIRST_QUESTION, 'My health');
-  await press('Back');
+  await pressControl('Back');
   await restartApp(TAB_PATH);
-  await press(/^Friday review.*Unsaved draft/);
+  await pressControl(/^Friday review.*Unsaved draft/);
   expect(screen.getByLabelText(FIRST_QUESTION)).toHaveDisplayValue('My health');
 });
 
@@ -92,7 +92,7 @@ it('reports a failed save and keeps the draft', async () => {
   await renderApp({ path: REVIEW_PATH, now: FRIDAY });
   await typeText(FIRST_QUESTION, 'My health');
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText(/could not save this/)).toBeOnTheScreen();
   await restartApp(REVIEW_PATH);
   expect(screen.getByLabelText(FIRST_QUESTION)).toHaveDisplayValue('My health');
@@ -120,7 +120,7 @@ describe.each(['weekly-reviews/2027-01', 'review-drafts'])('when %s cannot be re
     failReads('deed-entries/2020-01');
     await act(() => deedEntryStore.load(['2020-01']));
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByLabelText(FIRST_QUESTION)).toHaveDisplayValue('My health');
   });

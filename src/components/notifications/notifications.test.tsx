@@ -1,5 +1,5 @@
 import { RIYADH } from '@dev/sample-data/locations';
-import { advanceTime, press, renderApp, resumeApp } from '@test-support/render-app';
+import { advanceTime, pressControl, renderApp, resumeApp } from '@test-support/render-app';
 import { tapNotification } from '@test-support/user-actions';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
@@ -28,7 +28,7 @@ it('acceptance check 3: a Fajr offset of +3 moves the time and its notification 
   const { formatTime } = getFormatter();
   expect(screen.getAllByText(formatTime(initialInstant))).not.toHaveLength(0);
 
-  for (let step = 0; step < 3; step += 1) await press('Increase Fajr minutes');
+  for (let step = 0; step < 3; step += 1) await pressControl('Increase Fajr minutes');
   await advanceTime(DEBOUNCE_MS);
 
   expect(getFajrInstant()).toBe(initialInstant + 3 * MINUTE_MS);
@@ -49,7 +49,7 @@ describe('onboarding', () => {
       chooseInitialLocation(RIYADH);
     });
 
-    await press(label);
+    await pressControl(label);
     await advanceTime(DEBOUNCE_MS);
 
     expect(screen).toHavePathname('/');
@@ -61,7 +61,7 @@ describe('the prompt', () => {
   it('asks for a permission that can still be requested', async () => {
     await renderWithAccess({ permission: 'requestable' });
 
-    await press('Allow alerts');
+    await pressControl('Allow alerts');
 
     expect(screen.queryByText('Alerts are off')).toBeNull();
   });
@@ -73,7 +73,7 @@ describe('the prompt', () => {
     const { notifications, system } = await renderWithAccess(access);
     expect(screen.getByText(title)).toBeOnTheScreen();
 
-    await press('Open phone settings');
+    await pressControl('Open phone settings');
     Object.assign(notifications, { permission: 'granted', isAdhanChannelOn: true });
     await resumeApp();
 
@@ -95,7 +95,7 @@ describe('the prompt', () => {
     await renderWithAccess({ isReminderChannelOn: false }, SCREEN_PATH);
     expect(screen.queryByText('Reminders are blocked on this phone')).toBeNull();
 
-    await press(/Friday review/, 'switch');
+    await pressControl(/Friday review/, 'switch');
     await advanceTime(DEBOUNCE_MS);
 
     expect(screen.getByText('Reminders are blocked on this phone')).toBeOnTheScreen();
@@ -104,7 +104,7 @@ describe('the prompt', () => {
   it('reports a blocked Lock Screen countdown until it is allowed in the system settings', async () => {
     const { widgets } = await renderApp({ path: '/settings/prayer' });
     widgets.isLiveCountdownAllowed = false;
-    await press(/Lock Screen countdown/, 'switch');
+    await pressControl(/Lock Screen countdown/, 'switch');
     await advanceTime(DEBOUNCE_MS);
     const expectedSetting = Platform.OS === 'android' ? /“Live countdown”/ : /“Live Activities”/;
     expect(screen.getByText(expectedSetting)).toBeOnTheScreen();
@@ -120,7 +120,7 @@ describe('the prompt', () => {
     await renderWithAccess({ canScheduleExactly: false });
     expect(screen.getByText('Alerts may arrive late')).toBeOnTheScreen();
 
-    await press('Open phone settings');
+    await pressControl('Open phone settings');
 
     expect(screen.queryByText('Alerts may arrive late')).toBeNull();
   });
@@ -131,7 +131,7 @@ describe('the prompt', () => {
     await renderWithAccess({ listPending }, SCREEN_PATH);
     expect(screen.getByText('Alerts could not be set')).toBeOnTheScreen();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('Time for Asr')).toBeOnTheScreen();
   });
@@ -141,7 +141,7 @@ describe('the Notifications screen', () => {
   it('shows the following prayer as the next alert when one is turned off', async () => {
     await renderApp({ path: SCREEN_PATH });
 
-    await press('Asr adhan alert', 'switch');
+    await pressControl('Asr adhan alert', 'switch');
     await advanceTime(DEBOUNCE_MS);
 
     expect(screen.getByText('Time for Maghrib')).toBeOnTheScreen();
@@ -150,7 +150,7 @@ describe('the Notifications screen', () => {
   it('schedules a reminder that is turned on', async () => {
     const { notifications } = await renderApp({ path: SCREEN_PATH });
 
-    await press(/Friday review/, 'switch');
+    await pressControl(/Friday review/, 'switch');
     await advanceTime(DEBOUNCE_MS);
 
     expect(notifications.pending.has('fridayReview/2027-01-15')).toBe(true);
@@ -159,7 +159,7 @@ describe('the Notifications screen', () => {
   it('sends a test alert', async () => {
     const { notifications } = await renderApp({ path: SCREEN_PATH });
 
-    await press('Send a test alert');
+    await pressControl('Send a test alert');
 
     expect(notifications.pending.get('test')).toMatchObject({
       title: 'Test alert',
@@ -180,7 +180,7 @@ describe('a tapped notification', () => {
     await renderWithAccess({ launchResponse: { ...TAP_RESPONSE, data: { url: SCREEN_PATH } } });
     expect(screen).toHavePathname(SCREEN_PATH);
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen).toHavePathname('/');
   });

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import { pressControl, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import { searchCity, selectCairo } from '@test-support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
@@ -9,14 +9,14 @@ import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 async function requestLocation(result) {
   const standIns = await renderApp({ sample: 'first-use' });
   if (result) standIns.location.result = result;
-  await press('Continue');
-  await press('Use my location');
+  await pressControl('Continue');
+  await pressControl('Use my location');
   return standIns;
 }
 
 async function finishOnboarding() {
-  await press('Continue');
-  await press('Not now');
+  await pressControl('Continue');
+  await pressControl('Not now');
 }
 
 it('acceptance check 1: shows five times for the detected city with no network', async () => {
@@ -34,7 +34,7 @@ it('acceptance check 1: shows five times for the detected city with no network',
 
 it('switches language at once', async () => {
   await renderApp({ sample: 'first-use', language: 'ar' });
-  await press('English', 'radio');
+  await pressControl('English', 'radio');
   expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
 });
 
@@ -83,8 +83,8 @@ it('keeps the user’s method when it is repeated after a corrupt location', asy
   await renderApp({ prepare: () => updateSettings({ methodId: 3 }) });
   await AsyncStorage.setItem('location', '{"version":1,"da');
   await restartApp();
-  await press('Continue');
-  await press('Use my location');
+  await pressControl('Continue');
+  await pressControl('Use my location');
   expect(useSettingsStore.getState().methodId).toBe(3);
 });
 
@@ -98,7 +98,7 @@ it('is not shown again after a restart', async () => {
 it('defaults to Western digits in the Maghreb', async () => {
   const { location } = await renderApp({ sample: 'first-use', language: 'ar' });
   location.result = { coordinates: { lat: 33.59, lng: -7.62 } };
-  await press('متابعة');
-  await press('استخدم موقعي');
+  await pressControl('متابعة');
+  await pressControl('استخدم موقعي');
   expect(screen.getByLabelText(/^الفجر \d+:\d\d/)).toBeOnTheScreen();
 });

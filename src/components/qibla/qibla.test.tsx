@@ -1,5 +1,5 @@
 import { RIYADH } from '@dev/sample-data/locations';
-import { press, renderApp, resumeApp } from '@test-support/render-app';
+import { pressControl, renderApp, resumeApp } from '@test-support/render-app';
 import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Platform } from 'react-native';
 
@@ -88,20 +88,20 @@ describe('without a heading', () => {
 
   it('starts the compass once permission is granted', async () => {
     await renderQibla(({ heading }) => heading.setFailure('permissionRequired'));
-    await press('Allow location');
+    await pressControl('Allow location');
     expect(screen.getByText('Turn right')).toBeOnTheScreen();
   });
 
   it('opens the system settings for a blocked permission', async () => {
     const { system } = await renderQibla(({ heading }) => heading.setFailure('permissionBlocked'));
-    await press('Open phone settings');
+    await pressControl('Open phone settings');
     expect(system.openSettingsCount).toBe(1);
   });
 
   it('shows that it is searching after a retry', async () => {
     const { heading } = await renderQibla(({ heading }) => heading.setFailure('unavailable'));
     jest.spyOn(heading, 'watchHeading').mockReturnValue(() => undefined);
-    await press('Try again');
+    await pressControl('Try again');
     expect(screen.getByText('Finding your direction')).toBeOnTheScreen();
   });
 
@@ -116,6 +116,6 @@ describe('without a heading', () => {
 it('stops the sensor on leaving the screen', async () => {
   const { heading } = await renderQibla();
   expect(heading.listeners.size).toBe(1);
-  await press('Back');
+  await pressControl('Back');
   expect(heading.listeners.size).toBe(0);
 });

@@ -1,5 +1,5 @@
 import { RIYADH } from '@dev/sample-data/locations';
-import { press, renderApp, restartApp } from '@test-support/render-app';
+import { pressControl, renderApp, restartApp } from '@test-support/render-app';
 import { selectCairo } from '@test-support/user-actions';
 import { act, screen } from 'expo-router/testing-library';
 
@@ -25,14 +25,14 @@ describe('Prayer Settings', () => {
   it('acceptance check 2: Hanafi moves Asr later and no other time', async () => {
     await renderApp({ path: '/settings/prayer' });
     expect(listShownTimes()).toEqual(DEFAULT_TIME_LABELS);
-    await press(/^Asr time/);
-    await press(/^Hanafi/, 'radio');
+    await pressControl(/^Asr time/);
+    await pressControl(/^Hanafi/, 'radio');
     expect(listShownTimes()).toEqual(DEFAULT_TIME_LABELS.with(3, 'Asr 3:47 PM'));
   });
 
   it('moves Fajr 3 minutes later, and no other time, for an offset of +3', async () => {
     await renderApp({ path: '/settings/prayer' });
-    for (let index = 0; index < 3; index += 1) await press('Increase Fajr minutes');
+    for (let index = 0; index < 3; index += 1) await pressControl('Increase Fajr minutes');
     expect(listShownTimes()).toEqual(DEFAULT_TIME_LABELS.with(0, 'Fajr 5:20 AM'));
   });
 
@@ -60,7 +60,7 @@ describe('Prayer Settings', () => {
 
   it('offers 15 methods', async () => {
     await renderApp({ path: '/settings/prayer' });
-    await press(/^Calculation method/);
+    await pressControl(/^Calculation method/);
     expect(screen.getAllByRole('radio')).toHaveLength(15);
   });
 
@@ -74,9 +74,9 @@ describe('Prayer Settings', () => {
     ['Use this method', 'Egyptian General Authority of Survey'],
   ])('after a move to Egypt and "%s", uses %s', async (answer, expectedMethod) => {
     await renderApp({ path: '/settings/prayer' });
-    await press(/^City/);
+    await pressControl(/^City/);
     await selectCairo();
-    await press(answer);
+    await pressControl(answer);
     expect(screen.getByText(expectedMethod)).toBeOnTheScreen();
   });
 
@@ -84,7 +84,7 @@ describe('Prayer Settings', () => {
     const { location } = await renderApp({ path: '/settings/city' });
     let resolvePosition;
     location.requestPosition = () => new Promise((resolve) => (resolvePosition = resolve));
-    await press('Use my location');
+    await pressControl('Use my location');
     await selectCairo();
     await act(async () => resolvePosition(location.result));
     expect(useLocationStore.getState().location.city.en).toBe('Cairo');
@@ -94,34 +94,34 @@ describe('Prayer Settings', () => {
 describe('Settings', () => {
   it('switches language and direction without a restart', async () => {
     await renderApp({ path: '/settings' });
-    await press('العربية', 'radio');
+    await pressControl('العربية', 'radio');
     expect(screen.getByText('الإعدادات')).toHaveStyle({ writingDirection: 'rtl' });
   });
 
   it('overrides the system theme', async () => {
     await renderApp({ path: '/settings' });
-    await press('Dark', 'radio');
+    await pressControl('Dark', 'radio');
     expect(screen.getByText('Settings')).toHaveStyle({ color: COLORS.dark.textPrimary });
   });
 
   it('applies Western digits to Today', async () => {
     await renderApp({ language: 'ar' });
-    await press('الإعدادات');
-    await press('مغربية 123', 'radio');
-    await press('رجوع');
+    await pressControl('الإعدادات');
+    await pressControl('مغربية 123', 'radio');
+    await pressControl('رجوع');
     expect(screen.getByRole('radio', { name: 'اليوم: صلّيت 0 من 5' })).toBeOnTheScreen();
   });
 
   it('keeps a change across a restart', async () => {
     await renderApp({ path: '/settings' });
-    await press('Dark', 'radio');
+    await pressControl('Dark', 'radio');
     await restartApp();
     expect(useSettingsStore.getState().theme).toBe('dark');
   });
 
   it('states in About that no scholar has reviewed the content', async () => {
     await renderApp({ path: '/settings' });
-    await press('About Deemah');
+    await pressControl('About Deemah');
     expect(screen.getByText(/No scholar has reviewed them/)).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { saveCompleteDays } from '@test-support/prayer-logs';
-import { advanceTime, launchApp, prepareApp, press, renderApp, restartApp } from '@test-support/render-app';
+import {
+  advanceTime,
+  launchApp,
+  prepareApp,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '@test-support/render-app';
 import { clearStorageFaults, failReads, failWrites } from '@test-support/storage-faults';
 import { screen } from 'expo-router/testing-library';
 
@@ -35,9 +42,9 @@ describe('a failed read of this month', () => {
   });
 
   it('loses neither the stored logs nor a new one', async () => {
-    await press('Fajr: Mosque', 'checkbox');
+    await pressControl('Fajr: Mosque', 'checkbox');
     clearStorageFaults();
-    await press('Try again');
+    await pressControl('Try again');
     await restartApp();
     expect(screen.getAllByRole('radio', { name: /Yesterday: 5 of 5|Today: 1 of 5/ })).toHaveLength(2);
   });
@@ -56,7 +63,7 @@ describe('a failed read of the location', () => {
 
   it('opens Today when a retry succeeds', async () => {
     clearStorageFaults();
-    await press('Try again');
+    await pressControl('Try again');
     expect(screen.getByText('Asr in')).toBeOnTheScreen();
   });
 });
@@ -65,7 +72,7 @@ describe('a failed write', () => {
   beforeEach(async () => {
     await renderApp();
     failWrites();
-    await press('Fajr: Mosque', 'checkbox');
+    await pressControl('Fajr: Mosque', 'checkbox');
   });
 
   it('is reported', () => {
@@ -82,7 +89,7 @@ describe('a failed write', () => {
 
 it('leads from an unknown link to Today', async () => {
   await renderApp({ path: '/unknown' });
-  await press('Go to Today');
+  await pressControl('Go to Today');
   expect(screen.getByText('Asr in')).toBeOnTheScreen();
 });
 
@@ -94,6 +101,6 @@ it('recovers from a render error on retry', async () => {
   await renderApp();
   getSkyPoint.mockRestore();
   consoleError.mockRestore();
-  await press('Try again');
+  await pressControl('Try again');
   expect(screen.getByText('Asr in')).toBeOnTheScreen();
 });

@@ -1,5 +1,12 @@
 import { saveCompleteDays } from '@test-support/prayer-logs';
-import { advanceTime, launchApp, prepareApp, press, renderApp, restartApp } from '@test-support/render-app';
+import {
+  advanceTime,
+  launchApp,
+  prepareApp,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '@test-support/render-app';
 import { clearStorageFaults, failReads } from '@test-support/storage-faults';
 import { logAllPrayers, navigateTo } from '@test-support/user-actions';
 import { fireEvent, screen } from 'expo-router/testing-library';
@@ -37,7 +44,7 @@ function renderFullWeek({ prepare, ...options } = {}) {
 /** The release has no coordinates, since on Android they can refer to another view. */
 async function tapChart(name, locationX, locationY) {
   await fireEvent(screen.getByRole('img', { name }), 'pressIn', { nativeEvent: { locationX, locationY } });
-  await press(name, 'img');
+  await pressControl(name, 'img');
 }
 
 it.each(['Yesterday', 'Today'])(
@@ -48,8 +55,8 @@ it.each(['Yesterday', 'Today'])(
     await logAllPrayers('Home');
     expect(screen.getByRole('button', { name: 'Streak: 2 days' })).toBeOnTheScreen();
 
-    await press(new RegExp(`^${day}:`), 'radio');
-    await press('Dhuhr: Missed', 'checkbox');
+    await pressControl(new RegExp(`^${day}:`), 'radio');
+    await pressControl('Dhuhr: Missed', 'checkbox');
     expect(screen.getByRole('button', { name: 'Streak: 0 days' })).toBeOnTheScreen();
 
     await navigateTo('/stats');
@@ -77,7 +84,7 @@ describe('the grade', () => {
 
   it('is not lowered by the prayers before an evening installation', async () => {
     await renderApp({ now: '2027-01-10 20:00' });
-    await press('Isha: Mosque', 'checkbox');
+    await pressControl('Isha: Mosque', 'checkbox');
     await navigateTo('/stats');
     expect(screen.getByText('100% so far')).toBeOnTheScreen();
   });
@@ -110,21 +117,21 @@ describe('the grade', () => {
     await renderFullWeek({ prepare: () => saveMissedPrayer('2027-01-13') });
     expectFigures();
     await navigateTo('/make-up');
-    await press(/Fajr, Wednesday/);
-    await press('Back');
+    await pressControl(/Fajr, Wednesday/);
+    await pressControl('Back');
     expectFigures();
   });
 
   it('shows its arithmetic', async () => {
     await renderFullWeek();
-    await press(/^Details and earlier weeks/);
+    await pressControl(/^Details and earlier weeks/);
     expect(screen.getByText('35 × 0.9 = 31.5')).toBeOnTheScreen();
     expect(screen.getByText('31.5 ÷ 35 = 90%')).toBeOnTheScreen();
   });
 
   it('reaches A at home once home prayers count in full', async () => {
     await renderFullWeek({ path: '/stats/grade' });
-    await press(/^Count home prayers in full/, 'switch');
+    await pressControl(/^Count home prayers in full/, 'switch');
     await restartApp('/stats');
     expect(screen.getByLabelText('Grade: A')).toBeOnTheScreen();
   });
@@ -137,7 +144,7 @@ describe('the grade', () => {
 
   it('opens an earlier week', async () => {
     await renderFullWeek({ path: '/stats/grade', now: '2027-01-17 13:00' });
-    await press(/9 January – 15 January/);
+    await pressControl(/9 January – 15 January/);
     expect(screen.getByText('31.5 of 35 points')).toBeOnTheScreen();
   });
 });
@@ -159,7 +166,7 @@ describe('the most-missed prayer', () => {
 
   it('sets a reminder 15 minutes before it', async () => {
     await renderFullWeek({ prepare: () => saveMissedPrayer('2027-01-13') });
-    await press(/Remind me before Fajr/);
+    await pressControl(/Remind me before Fajr/);
     await restartApp('/stats');
     expect(screen.getByRole('button', { name: /Reminder set before Fajr/ })).toHaveTextContent(/15 minutes/);
   });
@@ -171,7 +178,7 @@ describe('the most-missed prayer', () => {
         saveMissedPrayer('2027-01-13');
       },
     });
-    await press(/Remind me before Fajr/);
+    await pressControl(/Remind me before Fajr/);
     expect(screen.getByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
   });
 });
@@ -200,15 +207,15 @@ describe('the charts', () => {
 
   it('open today when a screen reader activates them', async () => {
     await renderFullWeek();
-    await press(/^Chart, Your year/, 'img');
+    await pressControl(/^Chart, Your year/, 'img');
     expect(screen.getByRole('heading', { name: '15 January 2027' })).toBeOnTheScreen();
   });
 
   it('can be read day by day with buttons', async () => {
     await renderFullWeek({ prepare: () => saveMissedPrayer('2027-01-14') });
-    await press('Your year: day by day');
+    await pressControl('Your year: day by day');
     expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
-    await press('Previous day');
+    await pressControl('Previous day');
     expect(screen.getByLabelText('Fajr: Missed')).toBeOnTheScreen();
   });
 });
@@ -244,7 +251,7 @@ describe('loading and updating', () => {
     await renderFullWeek();
     await navigateTo('/');
     jest.mocked(summarizeDays).mockClear();
-    await press('Asr: Missed', 'checkbox');
+    await pressControl('Asr: Missed', 'checkbox');
     expect(summarizeDays).not.toHaveBeenCalled();
     await navigateTo('/stats');
     expect(summarizeDays).toHaveBeenCalled();

@@ -4,7 +4,7 @@ import {
   advanceTime,
   launchApp,
   prepareApp,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   resumeApp,
@@ -32,8 +32,8 @@ describe('the streak', () => {
 
   it.each(['Yesterday', 'Today'])('is 0 after a missed Dhuhr on %s', async (day) => {
     await reachStreakOfTwo();
-    await press(new RegExp(`^${day}:`), 'radio');
-    await press('Dhuhr: Missed', 'checkbox');
+    await pressControl(new RegExp(`^${day}:`), 'radio');
+    await pressControl('Dhuhr: Missed', 'checkbox');
     expect(getStreakButton()).toHaveTextContent(/0 days$/);
   });
 
@@ -70,21 +70,21 @@ describe('the streak', () => {
 describe('logging', () => {
   it('replaces the previous status', async () => {
     await renderApp();
-    await press('Fajr: Mosque', 'checkbox');
-    await press('Fajr: Home', 'checkbox');
+    await pressControl('Fajr: Mosque', 'checkbox');
+    await pressControl('Fajr: Home', 'checkbox');
     expect(screen.getAllByRole('checkbox', { checked: true })).toEqual([getStatusButton('Fajr: Home')]);
   });
 
   it('clears the selected status when it is tapped again', async () => {
     await renderApp();
-    await press('Fajr: Mosque', 'checkbox');
-    await press('Fajr: Mosque', 'checkbox');
+    await pressControl('Fajr: Mosque', 'checkbox');
+    await pressControl('Fajr: Mosque', 'checkbox');
     expect(getStatusButton('Fajr: Mosque')).not.toBeChecked();
   });
 
   it('plays a haptic', async () => {
     const { haptics } = await renderApp();
-    await press('Fajr: Mosque', 'checkbox');
+    await pressControl('Fajr: Mosque', 'checkbox');
     expect(haptics.playedKinds).toEqual(['confirm']);
   });
 
@@ -109,7 +109,7 @@ describe('logging', () => {
 
   it('logs last night’s Isha on yesterday’s date before Fajr', async () => {
     await renderApp({ now: '2027-01-11 00:30' });
-    await press('Last night’s Isha: Home', 'checkbox');
+    await pressControl('Last night’s Isha: Home', 'checkbox');
     expect(screen.getByRole('radio', { name: 'Yesterday: 1 of 5 prayed' })).toBeOnTheScreen();
   });
 
@@ -160,7 +160,7 @@ describe('the passage of time', () => {
 
   it('selects today again on returning to the foreground', async () => {
     await renderApp();
-    await press(/^Yesterday:/, 'radio');
+    await pressControl(/^Yesterday:/, 'radio');
     await resumeApp('2027-01-10 16:00');
     expect(screen.getByRole('radio', { name: /^Today:/ })).toBeChecked();
   });

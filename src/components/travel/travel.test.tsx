@@ -1,5 +1,5 @@
 import { RIYADH } from '@dev/sample-data/locations';
-import { advanceTime, press, renderApp, restartApp, resumeApp } from '@test-support/render-app';
+import { advanceTime, pressControl, renderApp, restartApp, resumeApp } from '@test-support/render-app';
 import { screen } from 'expo-router/testing-library';
 
 import { findNearestCity } from '@/lib/cities/find-nearest-city';
@@ -87,25 +87,25 @@ describe('detection', () => {
 describe('Update', () => {
   it('saves the position', async () => {
     await renderAppAt(JEDDAH);
-    await press('Update');
+    await pressControl('Update');
     expect(getSavedLocation()).toMatchObject({ ...JEDDAH, city: { en: 'Jeddah' } });
   });
 
   it('removes the banner', async () => {
     await renderAppAt(JEDDAH);
-    await press('Update');
+    await pressControl('Update');
     expect(queryBanner()).toBeNull();
   });
 
   it('keeps the method in another country', async () => {
     await renderAppAt(CAIRO);
-    await press('Update');
+    await pressControl('Update');
     expect(useSettingsStore.getState().methodId).toBe(UMM_AL_QURA_METHOD_ID);
   });
 
   it('changes to the country’s method on request', async () => {
     await renderAppAt(CAIRO);
-    await press('Update with method');
+    await pressControl('Update with method');
     expect(useSettingsStore.getState().methodId).toBe(EGYPTIAN_METHOD_ID);
     expect(getSavedLocation()).toMatchObject(CAIRO);
   });
@@ -114,7 +114,7 @@ describe('Update', () => {
 describe('Dismiss', () => {
   it('hides the banner across a restart', async () => {
     await renderAppAt(JEDDAH);
-    await press('Dismiss');
+    await pressControl('Dismiss');
     await restartApp();
     expect(queryBanner()).toBeNull();
   });
@@ -124,14 +124,14 @@ describe('Dismiss', () => {
     [81, true],
   ])('%i km from the dismissal, shows the banner: %s', async (distanceKm, isExpected) => {
     const standIns = await renderAppAt(JEDDAH);
-    await press('Dismiss');
+    await pressControl('Dismiss');
     await resumeAppAt(standIns, moveNorth(JEDDAH, distanceKm));
     expect(queryBanner() !== null).toBe(isExpected);
   });
 
   it('does not apply to a later trip to the same city', async () => {
     const standIns = await renderAppAt(JEDDAH);
-    await press('Dismiss');
+    await pressControl('Dismiss');
     await resumeAppAt(standIns, RIYADH);
     await resumeAppAt(standIns, JEDDAH);
     expect(queryBanner()).toBeOnTheScreen();
@@ -142,13 +142,13 @@ describe('a device time zone that changes after the position', () => {
   it('is saved if it changes before Update', async () => {
     const { system } = await renderAppAt(CAIRO);
     system.timeZone = 'Africa/Cairo';
-    await press('Update');
+    await pressControl('Update');
     expect(getSavedLocation().tz).toBe('Africa/Cairo');
   });
 
   it('is saved within a minute if it changes after Update', async () => {
     const { system } = await renderAppAt(CAIRO);
-    await press('Update');
+    await pressControl('Update');
     system.timeZone = 'Africa/Cairo';
     await advanceTime(MINUTE_MS);
     expect(getSavedLocation().tz).toBe('Africa/Cairo');
@@ -156,7 +156,7 @@ describe('a device time zone that changes after the position', () => {
 
   it('is saved at the next launch', async () => {
     const { system } = await renderAppAt(CAIRO);
-    await press('Update');
+    await pressControl('Update');
     system.timeZone = 'Africa/Cairo';
     await restartApp();
     expect(getSavedLocation().tz).toBe('Africa/Cairo');
@@ -164,7 +164,7 @@ describe('a device time zone that changes after the position', () => {
 
   it('is not applied to a location that the user has left', async () => {
     const standIns = await renderAppAt(JEDDAH);
-    await press('Update');
+    await pressControl('Update');
     standIns.system.timeZone = 'Africa/Cairo';
     await resumeAppAt(standIns, CAIRO);
     expect(getSavedLocation().tz).toBe('Asia/Riyadh');
